@@ -1,0 +1,48 @@
+import { format } from 'date-fns/format';
+
+import { convertToDeviceDate } from './calendarDates.js';
+
+/** Formats a `YYYY-MM-DD` date with a date-fns pattern; by default "1 Jun 2027". */
+export function formatDate(date, pattern = 'd MMM yyyy') {
+  return format(convertToDeviceDate(date), pattern);
+}
+
+/** "1 Jun" */
+export function formatShortDate(date) {
+  return formatDate(date, 'd MMM');
+}
+
+/** "Tue 1 Jun" */
+export function formatWeekdayDate(date) {
+  return formatDate(date, 'EEE d MMM');
+}
+
+/** "June 2027", from `YYYY-MM-DD` or `YYYY-MM`. */
+export function formatMonth(dateOrMonth) {
+  return formatDate(`${dateOrMonth.slice(0, 7)}-01`, 'MMMM yyyy');
+}
+
+/** "1–5 Jun 2027", "28 May – 2 Jun 2027" or "30 Dec 2027 – 2 Jan 2028" */
+export function formatDateRange(startDate, endDate) {
+  const endText = formatDate(endDate);
+  if (startDate === endDate) return endText;
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
+    return `${formatDate(startDate, 'd')}–${endText}`;
+  }
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${isSameYear ? formatShortDate(startDate) : formatDate(startDate)} – ${endText}`;
+}
+
+/** "Sat 10 Jul, 22:00", or "Sat 10 Jul" for a date without a time. */
+export function formatLocalDateTime(localDateTime) {
+  const [date, time] = localDateTime.split('T');
+  return time ? `${formatWeekdayDate(date)}, ${time}` : formatWeekdayDate(date);
+}
+
+/** "12 h 45 min", "4 h" or "50 min" */
+export function formatDuration(durationMinutes) {
+  const hours = Math.floor(durationMinutes / 60);
+  const minutes = durationMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

@@ -1,0 +1,27 @@
+export {
+  addDaysToDate,
+  convertFromDeviceDate,
+  convertToDeviceDate,
+  getDayCount,
+  getDayDifference,
+  isCalendarDate,
+  listDates,
+} from './calendarDates.js';
+export {
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatLocalDateTime,
+  formatMonth,
+  formatShortDate,
+  formatWeekdayDate,
+} from './formatting.js';
+export { isLocalDateTime, isTimeOfDay, parseTimeOfDay } from './timesOfDay.js';
+export {
+  convertToInstant,
+  getLocalDate,
+  getLocalDateTime,
+  getUtcOffsetMinutes,
+  isValidTimezone,
+} from './timezones.js';
+export { getTripStatus } from './tripStatus.js';
