@@ -1,0 +1,12 @@
+import { commonMessages } from './common';
+
+/** Reason code to text, or to a function of the error's details. */
+const MESSAGES = {
+  ...commonMessages,
+};
+
+/** Returns the text that users see for `error`, never its technical message. */
+export function getErrorMessage(error) {
+  const message = MESSAGES[error?.reason] ?? 'Something went wrong. Please try again.';
+  return typeof message === 'function' ? message(error.details ?? {}) : message;
+}

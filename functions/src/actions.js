@@ -1,0 +1,5 @@
+import { createActionRouter } from './platform/createActionRouter.js';
+
+export const actions = {};
+
+export const routeAction = createActionRouter(actions);

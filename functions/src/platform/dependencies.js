@@ -1,0 +1,16 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+let dependencies;
+
+/** Returns what handlers receive as their first argument. Tests pass their own variants. */
+export function getDependencies() {
+  if (!dependencies) {
+    const app = initializeApp();
+    const firestore = getFirestore(app);
+    firestore.settings({ ignoreUndefinedProperties: true });
+    dependencies = { firestore, auth: getAuth(app), getNow: Date.now };
+  }
+  return dependencies;
+}
