@@ -1,0 +1,2 @@
+/** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
+export const SEEDS = [];

@@ -1,0 +1,67 @@
+import { rm, utimes } from 'node:fs/promises';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import { watch } from 'chokidar';
+
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demoData/demoAccounts.js';
+import { seedDemoData } from '../demoData/seedDemoData.js';
+import { startEmulators } from './emulators.js';
+import { getAppUrl, getDevPorts, LOOPBACK_HOST, resolvePath } from './environment.js';
+import { runExpo } from './expo.js';
+import { assertEmulatorPrerequisites, assertPortsFree, isPortListening } from './prerequisites.js';
+import { exitCommand, registerCleanup, runCommand, waitUntil } from './processes.js';
+
+const DATA_DIRECTORY = resolvePath('dev/.data');
+
+/** The Functions emulator watches only functions/, so a change in domain/ is relayed to it. */
+function watchDomainSources() {
+  const watcher = watch(resolvePath('domain/src'), {
+    ignoreInitial: true,
+    ignored: /\.test\.js$/,
+  });
+  watcher.on('all', () => utimes(resolvePath('functions/package.json'), new Date(), new Date()));
+  registerCleanup(() => watcher.close());
+}
+
+function printSummary(ports, isLan) {
+  const phoneUrls = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => isLan && family === 'IPv4' && !internal)
+    .map(({ address }) => `On a phone with Expo Go: exp://${address}:${ports.app}`);
+  const logins = Object.values(DEMO_ACCOUNTS).map(
+    ({ email, displayName }) => `  ${email.padEnd(24)}${displayName}`,
+  );
+  console.log(
+    [
+      `\nRoamfold is ready at ${getAppUrl(ports)}`,
+      ...phoneUrls,
+      `\nDemo logins (password: ${DEMO_PASSWORD})`,
+      ...logins,
+      '\nCtrl-C saves the data and stops everything.\n',
+    ].join('\n'),
+  );
+}
+
+await runCommand(async () => {
+  const { values: options } = parseArgs({
+    options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } },
+  });
+  const ports = getDevPorts();
+  assertEmulatorPrerequisites();
+  await assertPortsFree(ports);
+  if (options.reset) await rm(DATA_DIRECTORY, { recursive: true, force: true });
+
+  console.log('Starting the Auth, Firestore and Functions emulators…');
+  const host = options.lan ? '0.0.0.0' : LOOPBACK_HOST;
+  await startEmulators({ ports, host, dataDirectory: DATA_DIRECTORY });
+  registerCleanup(() => console.log('Saving the data to dev/.data…'));
+  watchDomainSources();
+
+  const hostOption = options.lan ? '--lan' : '--localhost';
+  const expoExit = runExpo('dev', ['start', '--port', ports.app, hostOption]).then(exitCommand);
+  await seedDemoData(ports);
+  await waitUntil('Expo', () => isPortListening(ports.app));
+  printSummary(ports, options.lan);
+  await expoExit;
+});
