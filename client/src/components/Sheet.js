@@ -1,0 +1,123 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../styles/theme';
+import { durationsMs, spacing } from '../styles/tokens';
+import { IconButton } from './Button';
+import { confirmDiscard, DialogHost } from './Dialog';
+import { InputComponentContext } from './form/TextInput';
+import { NoticeHost } from './Notice';
+import { SheetTextInput } from './SheetTextInput';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: durationsMs.normal };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+/**
+ * A bottom sheet as tall as its scrollable `children`, which are mounted only while it is open and
+ * keep the React context of the caller. With `isDirty`, dismissing it asks for confirmation.
+ */
+export function Sheet({ isOpen = true, ...sheetProps }) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  async function requestClose() {
+    if (!isDirty) sheetRef.current.close();
+    else if (await confirmDiscard()) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.scrim} />
+        </Animated.View>
+        <View style={styles.column}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animatedIndex={animatedIndex}
+            animationConfigs={ANIMATION_CONFIG}
+            topInset={insets.top + spacing.xxl}
+            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            enableDynamicSizing={!isFullHeight}
+            enablePanDownToClose={!isDirty}
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Row align="flex-start" style={styles.header}>
+                <View style={styles.titles}>
+                  <Text role="heading" aria-level={2} variant="section">
+                    {title}
+                  </Text>
+                  {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+                </View>
+                <IconButton icon="close" label="Close" onPress={requestClose} />
+              </Row>
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+                <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+        <NoticeHost />
+        <DialogHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  root: { flex: 1, alignItems: 'center' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  header: { paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  titles: { flex: 1, paddingTop: spacing.sm },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, gap: spacing.lg },
+}));

@@ -1,0 +1,62 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { convertFromDeviceDate, convertToDeviceDate, formatDate } from '@roamfold/domain/time';
+import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { useTheme } from '../../styles/theme';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { PickerButton } from './Field';
+
+/** `value`, `minDate` and `maxDate` are `YYYY-MM-DD` strings. */
+export function DateInput({ label, value, onChange, minDate, maxDate, hasError }) {
+  const { colors } = useTheme();
+  const [draftDate, setDraftDate] = useState(null);
+  const closePicker = () => setDraftDate(null);
+  const pickerProps = {
+    value: draftDate,
+    minimumDate: minDate ? convertToDeviceDate(minDate) : undefined,
+    maximumDate: maxDate ? convertToDeviceDate(maxDate) : undefined,
+  };
+
+  function openPicker() {
+    Keyboard.dismiss();
+    const initialDate = value || minDate;
+    setDraftDate(initialDate ? convertToDeviceDate(initialDate) : new Date());
+  }
+
+  function commitDate(date) {
+    closePicker();
+    onChange(convertFromDeviceDate(date));
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        icon="calendar-outline"
+        text={value && formatDate(value, 'd MMM yyyy')}
+        placeholder="Choose"
+        hasError={hasError}
+        onPress={openPicker}
+      />
+      {draftDate && Platform.OS === 'android' && (
+        <DateTimePicker
+          {...pickerProps}
+          onValueChange={(_event, date) => commitDate(date)}
+          onDismiss={closePicker}
+        />
+      )}
+      {draftDate && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={closePicker}>
+          <DateTimePicker
+            {...pickerProps}
+            display="inline"
+            accentColor={colors.teal}
+            onValueChange={(_event, date) => setDraftDate(date)}
+          />
+          <Button label="Done" onPress={() => commitDate(draftDate)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { getErrorMessage } from '../../services/errorMessages';
+
+/**
+ * react-hook-form with a zod `schema`. `submit()` validates and calls `onSubmit(parsedValues)`,
+ * ignoring calls while one is running. If `onSubmit` throws, the input is kept and the message
+ * appears in `submitError`, or under the field that `errorFields[error.reason]` names.
+ */
+export function useSchemaForm({ schema, defaultValues, onSubmit, errorFields = {} }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const isSubmittingRef = useRef(false);
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError(errorFields[error.reason] ?? 'root.submit', {
+        message: getErrorMessage(error),
+      });
+    }
+  }
+
+  async function submit() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return {
+    ...form,
+    submit,
+    isDirty,
+    isSubmitting,
+    getIsSubmitting: () => isSubmittingRef.current,
+    submitError: errors.root?.submit?.message,
+  };
+}
