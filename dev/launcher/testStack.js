@@ -1,7 +1,26 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
 import { startEmulators } from './emulators.js';
-import { getTestPorts, shouldReuseDevStack } from './environment.js';
+import { getTestPorts, LOOPBACK_HOST, resolvePath, shouldReuseDevStack } from './environment.js';
+import { exportApp } from './expo.js';
+import { APP_SOURCE_PATHS, buildIfChanged } from './files.js';
 import { assertPortsFree, isPortListening } from './prerequisites.js';
 import { LaunchError } from './processes.js';
+
+const EXPORT_DIRECTORY = resolvePath('.cache/dev-export');
+const DEV_ENTRY_PATHS = ['dev/index.js', 'dev/app.config.js', 'dev/stackConfig.js', 'dev/app'];
+
+function exportDevEntry() {
+  const outputDirectory = EXPORT_DIRECTORY;
+  return buildIfChanged({
+    sourcePaths: [...APP_SOURCE_PATHS, ...DEV_ENTRY_PATHS],
+    outputDirectory,
+    build: () => exportApp({ workspaceName: 'dev', platform: 'web', outputDirectory }),
+  });
+}
 
 /** Starts empty emulators beside the dev stack, or reuses the dev stack, and returns the ports. */
 export async function startTestEmulators(options) {
@@ -14,5 +33,14 @@ export async function startTestEmulators(options) {
       `ROAMFOLD_REUSE_DEV=1 needs \`npm run dev\`, but nothing listens on port ${ports.firestore}.`,
     );
   }
+  return ports;
+}
+
+/** As `startTestEmulators`, and also serves a production-mode export of the dev entry. */
+export async function startTestStack() {
+  if (shouldReuseDevStack) return startTestEmulators();
+  const [ports] = await Promise.all([startTestEmulators(), exportDevEntry()]);
+  const serveFile = sirv(EXPORT_DIRECTORY, { single: true, etag: true });
+  await once(createServer(serveFile).listen(ports.app, LOOPBACK_HOST), 'listening');
   return ports;
 }

@@ -1,0 +1,48 @@
+import { copyFile, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { build } from 'esbuild';
+
+import { resolvePath, ROOT_DIRECTORY } from '../../dev/launcher/environment.js';
+import { LaunchError } from '../../dev/launcher/processes.js';
+
+const NODE_VERSION = '22';
+const PARAMETER_FILE_PATTERN = /^\.env(?!\.local$)/;
+
+/** A deployment uploads one directory, so domain/ is bundled and the rest is installed there. */
+export async function buildFunctions(outputDirectory) {
+  const manifest = JSON.parse(await readFile(resolvePath('functions/package.json'), 'utf8'));
+  const { '@roamfold/domain': bundledDependency, ...dependencies } = manifest.dependencies;
+
+  await rm(outputDirectory, { recursive: true, force: true });
+  const { metafile } = await build({
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: ['functions/index.js'],
+    outdir: outputDirectory,
+    external: Object.keys(dependencies),
+    target: `node${NODE_VERSION}`,
+    platform: 'node',
+    format: 'esm',
+    bundle: true,
+    splitting: true,
+    sourcemap: true,
+    metafile: true,
+  });
+  const devSources = Object.keys(metafile.inputs).filter((source) => source.startsWith('dev/'));
+  if (devSources.length > 0) {
+    throw new LaunchError(`${outputDirectory} contains dev/ files: ${devSources.join(', ')}.`);
+  }
+
+  await writeFile(
+    path.join(outputDirectory, 'package.json'),
+    JSON.stringify({ ...manifest, engines: { node: NODE_VERSION }, dependencies }, null, 2),
+  );
+  for (const fileName of await readdir(resolvePath('functions'))) {
+    if (!PARAMETER_FILE_PATTERN.test(fileName)) continue;
+    await copyFile(resolvePath('functions', fileName), path.join(outputDirectory, fileName));
+  }
+
+  const loadedFunctions = await import(pathToFileURL(path.join(outputDirectory, manifest.main)));
+  console.log(`${outputDirectory} loads and exports ${Object.keys(loadedFunctions).join(', ')}.`);
+}
