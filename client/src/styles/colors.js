@@ -4,6 +4,7 @@ const fixedColors = {
   onHeader: '#FFFFFF',
   onHeaderMuted: '#D3DFEC',
   headerControl: 'rgba(255, 255, 255, 0.14)',
+  logoFold: '#B4C8E0',
   onMember: '#FFFFFF',
   onImage: '#FFFFFF',
   imageScrim: 'rgba(13, 23, 36, 0.68)',

@@ -1,8 +1,10 @@
+import { accountMessages } from './accounts';
 import { commonMessages } from './common';
 
 /** Reason code to text, or to a function of the error's details. */
 const MESSAGES = {
   ...commonMessages,
+  ...accountMessages,
 };
 
 /** Returns the text that users see for `error`, never its technical message. */

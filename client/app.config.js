@@ -1,0 +1,33 @@
+const APP_ID = 'app.roamfold';
+const BRAND_NAVY = '#28486D';
+
+/** `assetDirectory` is relative to the Expo project that uses the configuration. */
+export function createExpoConfig(assetDirectory) {
+  return {
+    name: 'Roamfold',
+    slug: 'roamfold',
+    scheme: 'roamfold',
+    version: '1.0.0',
+    description: 'Plan a trip together, pack, keep bookings and share the journey.',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: { foregroundImage: `${assetDirectory}/mark.png`, backgroundColor: BRAND_NAVY },
+    },
+    web: { output: 'single', favicon: `${assetDirectory}/favicon.png`, themeColor: BRAND_NAVY },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: `${assetDirectory}/mark.png`, imageWidth: 220, backgroundColor: BRAND_NAVY },
+      ],
+      'expo-font',
+      'expo-web-browser',
+      '@react-native-community/datetimepicker',
+    ],
+  };
+}
+
+export default createExpoConfig('./assets');

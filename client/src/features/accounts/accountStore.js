@@ -1,0 +1,62 @@
+const STORAGE_KEY = 'roamfold/v1/account';
+
+/**
+ * Follows the signed-in user and their profile. `status` is `restoring`, `signedOut`,
+ * `loadingProfile`, `needsProfile` or `ready`.
+ *
+ * Firebase Auth reports a restored user only after a request that can hang on a weak connection,
+ * so the last ready account is kept on the device and used until Auth answers.
+ */
+export function createAccountStore({ auth, database, storage }) {
+  let account = { status: 'restoring' };
+
+  function subscribe(onChange) {
+    let stopProfileListener;
+
+    function setAccount(nextAccount) {
+      account = nextAccount;
+      onChange();
+    }
+
+    function saveAccount(nextAccount) {
+      setAccount(nextAccount);
+      const write =
+        nextAccount.status === 'ready'
+          ? storage.setItem(STORAGE_KEY, JSON.stringify(nextAccount))
+          : storage.removeItem(STORAGE_KEY);
+      write.catch((error) => console.warn(`writing ${STORAGE_KEY} failed`, error));
+    }
+
+    async function restoreAccount() {
+      const storedAccount = JSON.parse(await storage.getItem(STORAGE_KEY));
+      if (!storedAccount) return;
+      const isAwaitingProfile =
+        account.status === 'loadingProfile' && account.userId === storedAccount.userId;
+      if (account.status === 'restoring' || isAwaitingProfile) setAccount(storedAccount);
+    }
+
+    function handleUserChange(user) {
+      stopProfileListener?.();
+      if (!user) {
+        saveAccount({ status: 'signedOut' });
+        return;
+      }
+      if (user.userId !== account.userId) setAccount({ ...user, status: 'loadingProfile' });
+      stopProfileListener = database.listenToDocument(`users/${user.userId}`, {
+        onData(profile) {
+          if (profile?.isDeleted) auth.signOut();
+          else saveAccount({ ...user, profile, status: profile ? 'ready' : 'needsProfile' });
+        },
+      });
+    }
+
+    restoreAccount().catch((error) => console.warn(`reading ${STORAGE_KEY} failed`, error));
+    const stopAuthListener = auth.subscribe(handleUserChange);
+    return () => {
+      stopAuthListener();
+      stopProfileListener?.();
+    };
+  }
+
+  return { subscribe, getAccount: () => account };
+}

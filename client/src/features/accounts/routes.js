@@ -1,0 +1,28 @@
+export const signedOutRoutes = [
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    loadScreen: async () => (await import('./screens/SignInScreen')).SignInScreen,
+  },
+  {
+    name: 'SignUp',
+    path: 'sign-up',
+    loadScreen: async () => (await import('./screens/SignUpScreen')).SignUpScreen,
+  },
+  {
+    name: 'PasswordReset',
+    path: 'reset-password',
+    loadScreen: async () => (await import('./screens/PasswordResetScreen')).PasswordResetScreen,
+  },
+];
+
+export async function loadProfileSetupScreen() {
+  return (await import('./screens/ProfileSetupScreen')).ProfileSetupScreen;
+}
+
+export const profileTab = {
+  name: 'Profile',
+  path: 'profile',
+  icon: 'person',
+  loadScreen: async () => (await import('./screens/OwnProfileScreen')).OwnProfileScreen,
+};

@@ -1,0 +1,38 @@
+import { getLinkingURL } from 'expo-linking';
+import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+import { createLazyComponent } from '../components/createLazyComponent';
+import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
+import { ProfileLoadingScreen } from '../features/accounts/screens/ProfileLoadingScreen';
+import { useAccount } from '../hooks/useAccount';
+import { createSignedOutLinking } from './linking';
+import { SignedInNavigator } from './SignedInNavigator';
+import { StackContainer } from './StackContainer';
+
+const LAZY_OPTIONS = { fallback: null };
+const ProfileSetupScreen = createLazyComponent(loadProfileSetupScreen, LAZY_OPTIONS);
+const signedOutLinking = createSignedOutLinking(signedOutRoutes);
+const signedOutScreens = signedOutRoutes.map(({ name, loadScreen }) => ({
+  name,
+  component: createLazyComponent(loadScreen, LAZY_OPTIONS),
+}));
+
+export function RootNavigator() {
+  const { status, userId } = useAccount();
+  // The latest link that arrived before the account was ready. It opens after sign-in.
+  const [pendingUrl, setPendingUrl] = useState(getLinkingURL);
+
+  useEffect(() => {
+    if (status === 'ready') return undefined;
+    const subscription = Linking.addEventListener('url', ({ url }) => setPendingUrl(url));
+    return () => subscription.remove();
+  }, [status]);
+
+  if (status === 'restoring') return null;
+  if (status === 'signedOut') {
+    return <StackContainer screens={signedOutScreens} linkingConfig={signedOutLinking.config} />;
+  }
+  if (status === 'loadingProfile') return <ProfileLoadingScreen />;
+  if (status === 'needsProfile') return <ProfileSetupScreen />;
+  return <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />;
+}

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { createLazyComponent, usePreload } from '../components/createLazyComponent';
+import { createSignedInLinking, TABS_ROUTE_NAME } from './linking';
+import { STACK_ROUTES } from './routes';
+import { renderScreenLayout, StackContainer } from './StackContainer';
+import { TabBar } from './TabBar';
+import { TAB_ROUTES } from './tabs';
+
+const PRELOAD_DELAY_MS = 2000;
+
+function createScreen(route) {
+  return { ...route, component: createLazyComponent(route.loadScreen) };
+}
+
+const Tab = createBottomTabNavigator();
+const tabScreens = TAB_ROUTES.map(createScreen);
+const stackScreens = STACK_ROUTES.map(createScreen);
+const lazyComponents = [...tabScreens, ...stackScreens].map(({ component }) => component);
+const rootScreens = [{ name: TABS_ROUTE_NAME, component: TabNavigator }, ...stackScreens];
+const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+    >
+      {tabScreens.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function SignedInNavigator({ initialUrl, onReady }) {
+  const [initialState] = useState(() =>
+    initialUrl ? linking.getStateFromUrl(initialUrl) : undefined,
+  );
+  usePreload(lazyComponents, PRELOAD_DELAY_MS);
+  return (
+    <StackContainer
+      screens={rootScreens}
+      linkingConfig={linking.config}
+      initialState={initialState}
+      onReady={onReady}
+    />
+  );
+}

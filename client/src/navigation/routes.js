@@ -1,0 +1,5 @@
+/**
+ * Signed-in stack screens, as `{ name, path, loadScreen, options? }`. After a deep link, Back leads
+ * through the routes whose `path` is a prefix of the linked one.
+ */
+export const STACK_ROUTES = [];

@@ -1,0 +1,4 @@
+import { profileTab } from '../features/accounts/routes';
+
+/** The tabs in order, as `{ name, path, icon, loadScreen }`. `name` is also the label. */
+export const TAB_ROUTES = [profileTab];

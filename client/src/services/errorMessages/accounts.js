@@ -1,0 +1,10 @@
+export const accountMessages = {
+  'wrong-credentials': 'Wrong e-mail address or password.',
+  'invalid-email': 'Enter a valid e-mail address.',
+  'email-taken': 'This e-mail address already has an account. Sign in instead.',
+  'weak-password': 'Choose a stronger password.',
+  'account-disabled': 'This account has been disabled.',
+  'auth-rate-limited': 'Too many tries. Wait a few minutes, or reset your password.',
+  'auth-unreachable': 'Sign-in needs a connection. Check yours and try again.',
+  'handle-taken': 'That handle is taken. Try another.',
+};

@@ -1,0 +1,7 @@
+import { Share } from 'react-native';
+
+/** Opens the share sheet. Resolves to `shared` or `dismissed`, and on the web also to `copied`. */
+export async function shareText(message) {
+  const { action } = await Share.share({ message });
+  return action === Share.dismissedAction ? 'dismissed' : 'shared';
+}
