@@ -34,5 +34,7 @@ export function RootNavigator() {
   }
   if (status === 'loadingProfile') return <ProfileLoadingScreen />;
   if (status === 'needsProfile') return <ProfileSetupScreen />;
-  return <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />;
+  return (
+    <SignedInNavigator key={userId} initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+  );
 }
