@@ -1,4 +1,18 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { defineInt } from 'firebase-functions/params';
 import { routeAction } from './src/actions.js';
+import { runJob } from './src/jobs/runJob.js';
+import { getDependencies } from './src/platform/dependencies.js';
 import { serveCallable } from './src/platform/serveCallable.js';
+import { pushMutations as runPushMutations } from './src/sync/pushMutations.js';
 
 export const callAction = serveCallable(routeAction);
+
+export const pushMutations = serveCallable(runPushMutations, {
+  minInstances: defineInt('PUSH_MUTATIONS_MIN_INSTANCES', { default: 1 }),
+});
+
+export const processJob = onDocumentCreated(
+  { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540 },
+  (event) => runJob(getDependencies(), event.data),
+);

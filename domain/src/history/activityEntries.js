@@ -1,0 +1,66 @@
+import {
+  DOCUMENT_FORMAT_VERSION,
+  getExpiryTime,
+  listChangedFields,
+  pickFields,
+} from '../records/index.js';
+
+/** A change is under 40 KB, so a chunk fits a document and an entry stays cheap to list. */
+const MAX_INLINE_CHANGE_COUNT = 3;
+const CHANGE_CHUNK_SIZE = 24;
+
+function serializeChange({ kind, id, before, after }) {
+  if (!before || !after) return { kindName: kind.name, id, before, after };
+  const fieldNames = listChangedFields(before, after);
+  return {
+    kindName: kind.name,
+    id,
+    dayId: after.dayId ?? null,
+    before: pickFields(before, fieldNames),
+    after: pickFields(after, fieldNames),
+  };
+}
+
+function writeChangeChunks({ documents, mutationId, now }, changes) {
+  const chunkCount = Math.ceil(changes.length / CHANGE_CHUNK_SIZE);
+  for (let index = 0; index < chunkCount; index += 1) {
+    documents.set('changeChunks', `${mutationId}-${index}`, {
+      changes: changes.slice(index * CHANGE_CHUNK_SIZE, (index + 1) * CHANGE_CHUNK_SIZE),
+      expiresAt: getExpiryTime(now),
+    });
+  }
+  return chunkCount;
+}
+
+/** Logs the transaction's shared changes under the mutation's id, with what undo needs. */
+export function writeActivityEntry(transaction, { summary, isUndoable }) {
+  const allChanges = transaction.listChanges();
+  const sharedChanges = allChanges.filter(({ kind }) => !kind.isPrivate);
+  if (sharedChanges.length === 0) return;
+  const canUndo = isUndoable && allChanges.every(({ kind }) => kind.isUndoable);
+  const changes = canUndo ? sharedChanges.map(serializeChange) : [];
+  const isInline = changes.length <= MAX_INLINE_CHANGE_COUNT;
+
+  transaction.documents.set('activityEntries', transaction.mutationId, {
+    id: transaction.mutationId,
+    formatVersion: DOCUMENT_FORMAT_VERSION,
+    actorId: transaction.userId,
+    summary,
+    kindName: sharedChanges[0].kind.name,
+    isUndoable: canUndo,
+    hasDeletion: sharedChanges.some(({ after }) => !after),
+    undoneBy: null,
+    changes: isInline ? changes : [],
+    changeChunkCount: isInline ? 0 : writeChangeChunks(transaction, changes),
+    createdAt: transaction.now,
+    expiresAt: getExpiryTime(transaction.now),
+  });
+}
+
+/** Returns the entry's changes, or null when a chunk has expired or is not on this device. */
+export function readActivityChanges({ documents }, entry) {
+  const chunks = Array.from({ length: entry.changeChunkCount }, (_, index) =>
+    documents.get('changeChunks', `${entry.id}-${index}`),
+  );
+  return chunks.includes(null) ? null : [entry, ...chunks].flatMap(({ changes }) => changes);
+}

@@ -1,0 +1,2 @@
+export { writeActivityEntry } from './activityEntries.js';
+export { canUndoActivity, createHistoryMutations } from './historyMutations.js';

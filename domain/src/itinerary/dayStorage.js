@@ -1,0 +1,33 @@
+import { DOCUMENT_FORMAT_VERSION } from '../records/index.js';
+import { IDEAS_DAY_ID, listDayItems } from './days.js';
+
+function setDayItems({ documents }, dayId, items) {
+  documents.set('days', dayId, { id: dayId, formatVersion: DOCUMENT_FORMAT_VERSION, items });
+}
+
+/** Stores itinerary items inside their day's document, sorted by `position`. */
+export const dayStorage = {
+  /** Reads only the hinted day, unless the item has moved or is gone. */
+  read(transaction, { id, dayId }) {
+    const findInDay = (candidateDayId) =>
+      listDayItems(transaction, candidateDayId).find((item) => item.id === id);
+    const hintedItem = dayId && findInDay(dayId);
+    if (hintedItem) return hintedItem;
+    return [...transaction.getTrip().dayIds, IDEAS_DAY_ID].map(findInDay).find(Boolean) ?? null;
+  },
+
+  write(transaction, before, after) {
+    if (before) {
+      const items = listDayItems(transaction, before.dayId).filter(({ id }) => id !== before.id);
+      setDayItems(transaction, before.dayId, items);
+    }
+    if (after) {
+      const items = listDayItems(transaction, after.dayId);
+      setDayItems(transaction, after.dayId, [
+        ...items.filter(({ position }) => position <= after.position),
+        after,
+        ...items.filter(({ position }) => position > after.position),
+      ]);
+    }
+  },
+};

@@ -1,0 +1,12 @@
+export {
+  getDayLabel,
+  IDEAS_DAY_ID,
+  listDayItems,
+  MAX_DAY_ITEM_COUNT,
+  MAX_IDEA_COUNT,
+  resolveDayId,
+} from './days.js';
+export { itineraryItemKind, itineraryItemSchema } from './itineraryItemKind.js';
+export { itineraryMutations } from './itineraryMutations.js';
+export { listItineraryDays } from './listItineraryDays.js';
+export { mergeRemovedDays } from './mergeRemovedDays.js';

@@ -1,0 +1,32 @@
+import { createHistoryMutations } from '../history/index.js';
+import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
+import { defineCollection, systemCollections } from '../records/index.js';
+import { tripKind, tripMutations } from '../trips/index.js';
+
+const recordKinds = [itineraryItemKind];
+
+/** Mutations beyond each kind's create, update and delete. An equal name replaces the default. */
+const customMutations = {
+  ...tripMutations,
+  ...itineraryMutations,
+};
+
+function indexByName(entries) {
+  return Object.fromEntries(entries.map((entry) => [entry.name, entry]));
+}
+
+export const kindsByName = indexByName([tripKind, ...recordKinds]);
+
+export const collectionsByName = indexByName([
+  defineCollection('trips', { getPath: () => 'trips', isListened: false }),
+  ...systemCollections,
+  ...recordKinds.map(({ collection }) => collection),
+]);
+
+export const mutationsByName = new Map(
+  [
+    ...recordKinds.map(({ mutations }) => mutations),
+    createHistoryMutations(kindsByName),
+    customMutations,
+  ].flatMap(Object.entries),
+);

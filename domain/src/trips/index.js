@@ -1,0 +1,11 @@
+export { createMemberDocument, MAX_MEMBER_COUNT } from './members.js';
+export { createScheduleFields, planDateChange } from './schedule.js';
+export { tripKind } from './tripKind.js';
+export { tripMutations } from './tripMutations.js';
+export {
+  getDateRangeProblem,
+  legSchema,
+  MAX_TRIP_DAY_COUNT,
+  MAX_TRIP_TITLE_LENGTH,
+  tripFieldsSchema,
+} from './tripSchemas.js';

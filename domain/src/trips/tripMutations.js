@@ -1,0 +1,81 @@
+import { z } from 'zod/v3';
+import { assertCondition } from '../errors/index.js';
+import { resolveFieldChanges } from '../records/index.js';
+import { formatDateRange } from '../time/index.js';
+import { createMemberDocument } from './members.js';
+import { createScheduleFields, planDateChange } from './schedule.js';
+import { tripKind } from './tripKind.js';
+import {
+  getDateRangeProblem,
+  legSchema,
+  MAX_TRIP_DAY_COUNT,
+  tripFieldsSchema,
+} from './tripSchemas.js';
+
+function assertDateRange({ startDate, endDate }) {
+  const message = getDateRangeProblem(startDate, endDate);
+  assertCondition(!message, 'invalid-input', `invalid date range ${startDate} to ${endDate}`, {
+    field: 'endDate',
+    message,
+  });
+}
+
+const createTrip = {
+  isUndoable: false,
+  schema: tripFieldsSchema.omit({ endDate: true }).extend({
+    type: z.enum(['solo', 'group']),
+    legs: z.array(legSchema).min(1).max(MAX_TRIP_DAY_COUNT),
+  }),
+  apply(transaction, { startDate, legs, ...fields }) {
+    const { tripId, userId, now } = transaction;
+    assertCondition(!transaction.getTrip(), 'record-exists', `trip ${tripId} already exists`);
+    const dayCount = legs.reduce((sum, leg) => sum + leg.dayCount, 0);
+    const schedule = createScheduleFields({
+      startDate,
+      legs: legs.map((leg, index) => ({ ...leg, id: `leg-${index + 1}` })),
+      dayIds: Array.from({ length: dayCount }, (_, index) => `day-${index + 1}`),
+    });
+    assertDateRange(schedule);
+    transaction.insertRecord(tripKind, {
+      ...fields,
+      ...schedule,
+      id: tripId,
+      ownerId: userId,
+      memberIds: [userId],
+      memberColorIndexes: { [userId]: 0 },
+      inviteCode: null,
+    });
+    const member = createMemberDocument({ tripId, userId, role: 'owner', joinedAt: now });
+    transaction.documents.set('members', userId, member);
+    return 'created the trip';
+  },
+};
+
+const updateTrip = {
+  schema: z.object({
+    changes: tripFieldsSchema.partial(),
+    base: z.record(z.unknown()),
+    shouldKeepItemDates: z.boolean().default(false),
+  }),
+  apply(transaction, { changes, base, shouldKeepItemDates }) {
+    const trip = transaction.getTrip();
+    const fields = resolveFieldChanges(transaction, {
+      kind: tripKind,
+      record: trip,
+      changes,
+      base,
+    });
+    const { startDate, endDate } = { ...trip, ...fields };
+    if (startDate === trip.startDate && endDate === trip.endDate) {
+      transaction.updateRecord(tripKind, trip, fields);
+      return fields.title ? `renamed the trip to “${fields.title}”` : 'edited the trip details';
+    }
+    assertDateRange({ startDate, endDate });
+    const dateChange = { startDate, endDate, shouldKeepItemDates };
+    const schedule = planDateChange(trip, dateChange, transaction.createId);
+    transaction.updateRecord(tripKind, trip, { ...fields, ...schedule });
+    return `changed the dates to ${formatDateRange(startDate, endDate)}`;
+  },
+};
+
+export const tripMutations = { createTrip, updateTrip };

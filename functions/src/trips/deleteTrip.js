@@ -1,0 +1,35 @@
+import { idSchema } from '@roamfold/domain/validation';
+import { FieldValue } from 'firebase-admin/firestore';
+import { z } from 'zod/v3';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { defineCallable } from '../platform/defineCallable.js';
+import { HOUR_MS } from '../platform/rateLimit.js';
+import { changeTrip, setTripAccess } from './membership.js';
+
+/** Ends every member's access and leaves a tombstone, so a late replay recreates nothing. */
+export function markTripDeleted(dependencies, tripId) {
+  const { firestore } = dependencies;
+  return changeTrip(dependencies, tripId, (batch, { id, formatVersion, ...trip }) => {
+    for (const userId of trip.memberIds) {
+      setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: 'deleted' });
+    }
+    if (trip.inviteCode) batch.delete(firestore.doc(`inviteCodes/${trip.inviteCode}`));
+    enqueueJob(firestore, batch, 'deleteTripContent', { tripId });
+    const deletions = Object.keys(trip).map((field) => [field, FieldValue.delete()]);
+    return { ...Object.fromEntries(deletions), isDeleted: true, memberIds: [] };
+  });
+}
+
+/** Sync states stay: they tell each device what became of its edits. */
+export async function deleteTripContent({ firestore }, { tripId }) {
+  for (const collection of await firestore.doc(`trips/${tripId}`).listCollections()) {
+    if (collection.id !== 'syncStates') await firestore.recursiveDelete(collection);
+  }
+}
+
+export const deleteTrip = defineCallable({
+  access: 'tripOwner',
+  schema: z.object({ tripId: idSchema }),
+  rateLimit: { name: 'deleteTrip', maxCallCount: 300, windowMs: HOUR_MS },
+  handle: (dependencies, { input }) => markTripDeleted(dependencies, input.tripId),
+});

@@ -1,0 +1,79 @@
+import { assertCondition } from '@roamfold/domain/errors';
+import { DOCUMENT_FORMAT_VERSION, getExpiryTime } from '@roamfold/domain/records';
+import { createMemberDocument, MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
+import { Timestamp } from 'firebase-admin/firestore';
+import { retryOnContention } from '../platform/contention.js';
+import { getSyncStatePath } from '../sync/syncState.js';
+
+/**
+ * Commits a server-side change to a live trip atomically. `buildChange(batch, trip)` adds its other
+ * writes to `batch` and returns the trip fields to update, or null to commit nothing. It runs again
+ * when the trip changed in the meantime.
+ */
+export function changeTrip({ firestore }, tripId, buildChange) {
+  return retryOnContention(async () => {
+    const snapshot = await firestore.doc(`trips/${tripId}`).get();
+    const trip = snapshot.data();
+    assertCondition(trip && !trip.isDeleted, 'trip-deleted', `trip ${tripId} does not exist`);
+    const batch = firestore.batch();
+    const fields = await buildChange(batch, trip);
+    if (!fields) return;
+    await batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime }).commit();
+  });
+}
+
+/**
+ * Grants access with a null `accessEndReason`, or ends it with "removed", "left" or "deleted".
+ * Sequence numbers stay, so a replayed mutation is never applied twice.
+ */
+export function setTripAccess({ firestore }, batch, { tripId, userId, accessEndReason }) {
+  batch.set(
+    firestore.doc(getSyncStatePath(tripId, userId)),
+    { isMember: accessEndReason === null, accessEndReason },
+    { merge: true },
+  );
+}
+
+/** Logs a server-side change, which cannot be undone, in the trip's Activity. */
+export function addActivityEntry({ firestore, getNow }, batch, { tripId, actorId, summary }) {
+  const reference = firestore.collection(`trips/${tripId}/activityEntries`).doc();
+  batch.create(reference, {
+    id: reference.id,
+    formatVersion: DOCUMENT_FORMAT_VERSION,
+    actorId,
+    summary,
+    kindName: 'Member',
+    isUndoable: false,
+    changes: [],
+    changeChunkCount: 0,
+    createdAt: getNow(),
+    expiresAt: Timestamp.fromMillis(getExpiryTime(getNow())),
+  });
+}
+
+function getFreeColorIndex({ memberIds, memberColorIndexes }) {
+  const usedIndexes = memberIds.map((memberId) => memberColorIndexes[memberId]);
+  return [...Array(MAX_MEMBER_COUNT).keys()].find((index) => !usedIndexes.includes(index));
+}
+
+/** For `changeTrip`: adds `userId` as an editor, unless they are a member already. */
+export function addMember(dependencies, batch, trip, userId) {
+  if (trip.memberIds.includes(userId)) return null;
+  assertCondition(
+    trip.memberIds.length < MAX_MEMBER_COUNT,
+    'trip-full',
+    `memberCount must be <= ${MAX_MEMBER_COUNT}`,
+  );
+  const tripId = trip.id;
+  batch.set(
+    dependencies.firestore.doc(`trips/${tripId}/members/${userId}`),
+    createMemberDocument({ tripId, userId, role: 'editor', joinedAt: dependencies.getNow() }),
+  );
+  setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: null });
+  addActivityEntry(dependencies, batch, { tripId, actorId: userId, summary: 'joined the trip' });
+  return {
+    type: 'group',
+    memberIds: [...trip.memberIds, userId],
+    memberColorIndexes: { ...trip.memberColorIndexes, [userId]: getFreeColorIndex(trip) },
+  };
+}
