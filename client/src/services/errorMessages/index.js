@@ -1,9 +1,11 @@
 import { accountMessages } from './accounts';
 import { commonMessages } from './common';
+import { tripMessages } from './trips';
 
 /** Reason code to text, or to a function of the error's details. */
 const MESSAGES = {
   ...commonMessages,
+  ...tripMessages,
   ...accountMessages,
 };
 

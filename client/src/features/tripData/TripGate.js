@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { Screen } from '../../components/Screen';
+import { EmptyState, OfflineState, SkeletonList } from '../../components/States';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenTrip } from './useTrip';
+
+function MissingTripState({ availability }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  if (availability === 'unavailable') {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="neutral"
+        title="This trip isn’t available"
+        message="It was deleted, or you’re not one of its members."
+        action={{ label: 'Back to trips', onPress: () => navigation.popToTop() }}
+      />
+    );
+  }
+  if (isOnline) return <SkeletonList />;
+  return (
+    <OfflineState message="This trip isn’t on your device yet. It opens once you reconnect." />
+  );
+}
+
+/** Keeps a trip live, and renders `children` only while its content is available. */
+export function TripGate({ tripId, title = 'Trip', children }) {
+  const availability = useOpenTrip(tripId);
+  if (availability === 'ready') return children;
+  return (
+    <Screen title={title}>
+      <MissingTripState availability={availability} />
+    </Screen>
+  );
+}
+
+/** Makes a screen that renders `Content` with its route's params once the trip is available. */
+export function createTripScreen(title, Content) {
+  return function TripScreen({ route: { params }, navigation }) {
+    return (
+      <TripGate tripId={params.tripId} title={title}>
+        <Content key={params.tripId} {...params} navigation={navigation} />
+      </TripGate>
+    );
+  };
+}
