@@ -1,0 +1,117 @@
+import { getDistanceKm } from '../src/geo/index.js';
+import { encodeKeyList } from '../src/places/keyLists.js';
+import { encodeArea, encodeRecord } from '../src/places/records.js';
+import { createSearchKey, splitSearchWords } from '../src/places/searchKeys.js';
+import { groupBy } from './collections.js';
+import { readAirports } from './sources/airports.js';
+import { buildCountries, buildCountryWords } from './sources/countries.js';
+import { promoteDestinations } from './sources/destinations.js';
+import { buildRegions } from './sources/regions.js';
+import { readSupplement } from './sources/supplement.js';
+import { isSearchableTown, readTowns } from './sources/towns.js';
+
+const MIN_PROMINENT_RANK = 51;
+const MIN_COMMON_RANK = 41;
+const MAX_DUPLICATE_DISTANCE_KM = 25;
+const LATIN_KEY_PATTERN = /^[a-z0-9]+$/;
+
+/**
+ * Every source yields `{ kind, name, regionName, countryCode, lat, lng, timezone, rank }`, and
+ * optionally `synonyms` (as good as the name), `aliases` (weaker), `regionCode` and `iataCode`.
+ */
+function collectPlaces() {
+  const towns = readTowns();
+  const townsByCountry = groupBy(towns, (town) => town.countryCode);
+  promoteDestinations(townsByCountry);
+
+  const supplement = readSupplement(townsByCountry);
+  const supplementByName = groupBy(supplement, (place) => place.name);
+  const isInSupplement = (place) =>
+    supplementByName
+      .get(place.name)
+      ?.some((row) =>
+        place.kind === 'region'
+          ? row.countryCode === place.countryCode
+          : getDistanceKm(row, place) < MAX_DUPLICATE_DISTANCE_KM,
+      );
+  const countries = buildCountries(townsByCountry);
+  const countryNames = new Map(countries.map(({ countryCode, name }) => [countryCode, name]));
+  const isDuplicate = (town) =>
+    isInSupplement(town) || town.name === countryNames.get(town.countryCode);
+
+  return [
+    // A duplicate town (Capri, Singapore) still names positions, but is not a second search result.
+    ...towns
+      .filter(isSearchableTown)
+      .map((town) => (isDuplicate(town) ? { ...town, isUnlisted: true } : town)),
+    ...buildRegions(towns).filter((region) => !isInSupplement(region)),
+    ...countries,
+    ...readAirports(),
+    ...supplement,
+  ];
+}
+
+function getNameListName({ kind, rank }) {
+  if (kind === 'airport') return 'airports';
+  if (rank >= MIN_PROMINENT_RANK) return 'prominent';
+  return rank >= MIN_COMMON_RANK ? 'common' : 'rare';
+}
+
+function buildKeyLists(places) {
+  const entriesByListName = {};
+  places.forEach((place, rowIndex) => {
+    if (place.isUnlisted) return;
+    const addedKeys = new Set(['']);
+    function addEntry(text, latinListName) {
+      const key = createSearchKey(text);
+      if (addedKeys.has(key)) return;
+      addedKeys.add(key);
+      // Keeping other scripts apart lets engines store the remaining lists at one byte a character.
+      const listName = LATIN_KEY_PATTERN.test(key) ? latinListName : 'otherAliases';
+      (entriesByListName[listName] ??= []).push([key, rowIndex]);
+    }
+    if (place.iataCode) addEntry(place.iataCode, 'airportCodes');
+    for (const name of [place.name, ...(place.synonyms ?? [])]) {
+      addEntry(name, getNameListName(place));
+    }
+    for (const alias of place.aliases ?? []) addEntry(alias, 'latinAliases');
+  });
+  return Object.fromEntries(
+    Object.entries(entriesByListName).map(([name, entries]) => [name, encodeKeyList(entries)]),
+  );
+}
+
+/** Returns the data that `loadPlaceIndex` loads. */
+export function buildPlaceData() {
+  const areas = [];
+  const areaIndexesById = new Map();
+  function getAreaIndex({ regionName, regionCode = '', countryCode, timezone }) {
+    const areaId = [regionName, regionCode, countryCode, timezone].join();
+    if (!areaIndexesById.has(areaId)) {
+      const regionWords = [...splitSearchWords(regionName), regionCode.toLowerCase()].join(' ');
+      areaIndexesById.set(areaId, areas.length);
+      areas.push(encodeArea({ regionName, countryCode, timezone, regionWords }));
+    }
+    return areaIndexesById.get(areaId);
+  }
+
+  const rows = collectPlaces()
+    .map((place) => {
+      const { kind, lat, lng, rank } = place;
+      const layer = kind === 'town' && rank >= MIN_PROMINENT_RANK ? 'city' : kind;
+      const record = encodeRecord({ layer, lat, lng, rank, areaIndex: getAreaIndex(place) });
+      return { place, record };
+    })
+    .sort((a, b) => (a.record < b.record ? -1 : Number(a.record > b.record)));
+  const places = rows.map(({ place }) => place);
+
+  return {
+    records: rows.map(({ record }) => record).join(''),
+    names: places
+      .map(({ name, iataCode }) => (iataCode ? `${name}\t${iataCode}` : name))
+      .join('\n'),
+    areas: areas.join('\n'),
+    keyLists: buildKeyLists(places),
+    countryWords: buildCountryWords(),
+  };
+}

@@ -1,0 +1,72 @@
+import { countries } from 'countries-list';
+
+import { splitSearchWords } from '../../src/places/searchKeys.js';
+import { findMinimum } from '../collections.js';
+import { findCentralTown } from './regions.js';
+
+const BASE_RANK = 66;
+const ALIAS_LOCALES = [
+  'es',
+  'fr',
+  'de',
+  'it',
+  'pt',
+  'nl',
+  'ru',
+  'ar',
+  'he',
+  'hi',
+  'zh',
+  'ja',
+  'ko',
+];
+
+function getLocalizedName(countryCode, locale) {
+  return new Intl.DisplayNames(locale, { type: 'region' }).of(countryCode);
+}
+
+function listSynonyms(countryCode) {
+  const { native, alias = [] } = countries[countryCode];
+  return [native, ...alias, getLocalizedName(countryCode, 'en')];
+}
+
+/** Returns the rows of generated/countries.js. */
+export function buildCountryTable() {
+  return Object.entries(countries).map(([countryCode, { name, currency, continent }]) => [
+    countryCode,
+    name,
+    currency[0] ?? null,
+    continent,
+  ]);
+}
+
+/** Returns, per country code, the words that may follow a place's name in a query. */
+export function buildCountryWords() {
+  return Object.fromEntries(
+    Object.entries(countries).map(([countryCode, { name }]) => {
+      const words = [countryCode, name, ...listSynonyms(countryCode)].flatMap(splitSearchWords);
+      return [countryCode, [...new Set(words)].join(' ')];
+    }),
+  );
+}
+
+/** Returns the inhabited countries, each at its central town and in its capital's time zone. */
+export function buildCountries(townsByCountry) {
+  return [...townsByCountry].map(([countryCode, towns]) => {
+    const { lat, lng } = findCentralTown(towns);
+    const capital = towns.find((town) => town.isCapital) ?? findMinimum(towns, ({ rank }) => -rank);
+    const population = towns.reduce((total, town) => total + town.population, 1);
+    return {
+      kind: 'country',
+      name: countries[countryCode].name,
+      synonyms: listSynonyms(countryCode),
+      aliases: ALIAS_LOCALES.map((locale) => getLocalizedName(countryCode, locale)),
+      regionName: '',
+      countryCode,
+      lat,
+      lng,
+      timezone: capital.timezone,
+      rank: BASE_RANK + Math.log10(population),
+    };
+  });
+}

@@ -1,0 +1,1 @@
+export { getRingPoints, loadOutlines } from './loadOutlines.js';

@@ -1,0 +1,90 @@
+import { getDistanceKm, hasPosition } from '../geo/index.js';
+import { readKind, readPlace, readPosition, readRank } from './records.js';
+import { scoreMatches } from './scoreMatches.js';
+import { splitSearchWords } from './searchKeys.js';
+import { listNearbyRows } from './spatialSearch.js';
+
+const MAX_QUERY_LENGTH = 120;
+const IATA_CODE_PATTERN = /^[A-Z]{3}$/;
+
+const PLACE_SOURCES = [
+  { listName: 'prominent', penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
+  { listName: 'common', penalty: 0, maxPrefixMatchCount: 150, typoPolicy: 'eager' },
+  { listName: 'rare', penalty: 0, maxPrefixMatchCount: 100, typoPolicy: 'fallback' },
+  { listName: 'latinAliases', penalty: 12, maxPrefixMatchCount: 100 },
+  { listName: 'otherAliases', penalty: 12, maxPrefixMatchCount: 300 },
+];
+const AIRPORT_SOURCE = { listName: 'airports', penalty: 8, maxPrefixMatchCount: 100 };
+const AIRPORT_CODE_SOURCE = { listName: 'airportCodes', penalty: 0, maxPrefixMatchCount: 0 };
+
+/** `SAN` is probably a code, and `san` the start of a name, except in an airport search. */
+const UPPER_CASE_CODE_BONUS = 12;
+const LOWER_CASE_CODE_PENALTY = 7;
+const AIRPORT_SEARCH_CODE_BONUS = 30;
+
+const MAX_PROXIMITY_BONUS = 36;
+const HALF_BONUS_DISTANCE_KM = 120;
+
+const AIRPORT_CATCHMENT_KM = 100;
+const CATCHMENT_PENALTY_PER_KM = 0.2;
+const TOP_PLACE_SCORE = 70;
+
+function sortMatches(scores) {
+  return [...scores].sort((a, b) => b[1] - a[1]);
+}
+
+function scorePlaces(placeIndex, words, query) {
+  const isCode = IATA_CODE_PATTERN.test(query.trim());
+  return scoreMatches(placeIndex, words, [
+    ...PLACE_SOURCES,
+    AIRPORT_SOURCE,
+    { ...AIRPORT_CODE_SOURCE, penalty: isCode ? -UPPER_CASE_CODE_BONUS : LOWER_CASE_CODE_PENALTY },
+  ]);
+}
+
+/** Scores airports by code and name, and those that serve the best place for `words` (Kyoto). */
+function scoreAirports(placeIndex, words) {
+  const scores = scoreMatches(placeIndex, words, [
+    { ...AIRPORT_SOURCE, penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
+    { ...AIRPORT_CODE_SOURCE, penalty: -AIRPORT_SEARCH_CODE_BONUS },
+  ]);
+  const [placeMatch] = sortMatches(scoreMatches(placeIndex, words, PLACE_SOURCES));
+  if (!placeMatch) return scores;
+
+  const [placeRowIndex, placeScore] = placeMatch;
+  const position = readPosition(placeIndex, placeRowIndex);
+  const isCountry = readKind(placeIndex, placeRowIndex) === 'country';
+  const airportRows = listNearbyRows(placeIndex, ['airport'], position, AIRPORT_CATCHMENT_KM);
+  for (const { rowIndex, distanceKm } of airportRows) {
+    const distancePenalty = isCountry ? 0 : distanceKm * CATCHMENT_PENALTY_PER_KM;
+    const placePenalty = Math.max(0, TOP_PLACE_SCORE - placeScore);
+    const score = readRank(placeIndex, rowIndex) - placePenalty - distancePenalty;
+    scores.set(rowIndex, Math.max(score, scores.get(rowIndex) ?? -Infinity));
+  }
+  return scores;
+}
+
+/**
+ * Returns the places that `query` most likely means, best first, as
+ * `{ name, regionName, countryCode, lat, lng, timezone, kind, iataCode? }`.
+ *
+ * @param {{ near?: { lat: number, lng: number }, isAirportOnly?: boolean }} [options] `near` prefers
+ *   that position's surroundings.
+ */
+export function findPlaces(placeIndex, query, maxResultCount, { near, isAirportOnly } = {}) {
+  const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH));
+  if (words.length === 0) return [];
+
+  const scores = isAirportOnly
+    ? scoreAirports(placeIndex, words)
+    : scorePlaces(placeIndex, words, query);
+  if (hasPosition(near)) {
+    scores.forEach((score, rowIndex) => {
+      const distanceKm = getDistanceKm(near, readPosition(placeIndex, rowIndex));
+      scores.set(rowIndex, score + MAX_PROXIMITY_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM));
+    });
+  }
+  return sortMatches(scores)
+    .slice(0, maxResultCount)
+    .map(([rowIndex]) => readPlace(placeIndex, rowIndex));
+}

@@ -1,0 +1,75 @@
+import { visitKeyMatches, visitTypoMatches } from './keyLists.js';
+import { createQualifierPredicate } from './qualifiers.js';
+import { readRank } from './records.js';
+
+/** Penalties are in rank points. Ten times the population is worth 6. */
+const PREFIX_PENALTY = 22;
+const TYPO_PENALTY = 30;
+const QUALIFIER_PENALTY = 6;
+
+const MIN_TYPO_KEY_LENGTH = 4;
+const MIN_RARE_TYPO_KEY_LENGTH = 7;
+const MAX_QUALIFIER_WORD_COUNT = 5;
+
+/** A match with this score makes a typo unlikely. */
+const CONFIDENT_SCORE = 38;
+
+/**
+ * Returns a Map from row index to score: the place's rank minus the penalties of its best match.
+ *
+ * @param sources The key lists to search: `{ listName, penalty, maxPrefixMatchCount, typoPolicy }`.
+ *   A `typoPolicy` of 'eager' searches for typos unless a match is confident; 'fallback' only when
+ *   nothing matches.
+ */
+export function scoreMatches(placeIndex, words, sources) {
+  const scores = new Map();
+  let bestScore = -Infinity;
+
+  function addMatch(rowIndex, penalty) {
+    const score = readRank(placeIndex, rowIndex) - penalty;
+    if (score > (scores.get(rowIndex) ?? -Infinity)) scores.set(rowIndex, score);
+    if (score > bestScore) bestScore = score;
+  }
+
+  const parses = listQueryParses(placeIndex, words);
+  for (const { key, isQualified, matchesQualifier, penalty } of parses) {
+    for (const source of sources) {
+      const keyList = placeIndex.keyLists[source.listName];
+      const maxPrefixMatchCount = isQualified ? 0 : source.maxPrefixMatchCount;
+      visitKeyMatches(keyList, key, maxPrefixMatchCount, (rowIndex, isExact) => {
+        if (!matchesQualifier(rowIndex)) return;
+        addMatch(rowIndex, penalty + source.penalty + (isExact ? 0 : PREFIX_PENALTY));
+      });
+    }
+  }
+  if (bestScore >= CONFIDENT_SCORE) return scores;
+
+  for (const source of sources.filter(({ typoPolicy }) => typoPolicy)) {
+    const isFallback = source.typoPolicy === 'fallback';
+    if (isFallback && scores.size > 0) continue;
+    for (const { key, matchesQualifier, penalty } of isFallback ? parses.slice(0, 1) : parses) {
+      if (key.length < (isFallback ? MIN_RARE_TYPO_KEY_LENGTH : MIN_TYPO_KEY_LENGTH)) continue;
+      visitTypoMatches(placeIndex.keyLists[source.listName], key, (rowIndex) => {
+        if (matchesQualifier(rowIndex)) addMatch(rowIndex, penalty + source.penalty + TYPO_PENALTY);
+      });
+    }
+  }
+  return scores;
+}
+
+/** Lists the readings of a query: all words as the name, then each split into name and qualifier. */
+function listQueryParses(placeIndex, words) {
+  const parses = [
+    { key: words.join(''), isQualified: false, matchesQualifier: () => true, penalty: 0 },
+  ];
+  const maxWordCount = Math.min(words.length - 1, MAX_QUALIFIER_WORD_COUNT);
+  for (let wordCount = 1; wordCount <= maxWordCount; wordCount += 1) {
+    parses.push({
+      key: words.slice(0, -wordCount).join(''),
+      isQualified: true,
+      matchesQualifier: createQualifierPredicate(placeIndex, words.slice(-wordCount)),
+      penalty: QUALIFIER_PENALTY,
+    });
+  }
+  return parses;
+}
