@@ -3,7 +3,11 @@ function injectLaunchOptions({ credentials, isPanelHidden }) {
   if (!location.protocol.startsWith('http')) return;
   const isFirstLoad = !sessionStorage.getItem('hasLoaded');
   sessionStorage.setItem('hasLoaded', 'true');
-  globalThis.roamfoldLaunchOptions = { isPanelHidden, credentials: isFirstLoad && credentials };
+  globalThis.roamfoldLaunchOptions = {
+    ...globalThis.roamfoldLaunchOptions,
+    isPanelHidden,
+    credentials: isFirstLoad && credentials,
+  };
 }
 
 /** Opens the dev entry in a new tab of `context`, signed in as `account` unless that is null. */

@@ -19,19 +19,15 @@ async function signInDemoAccounts(api) {
 export async function seedDemoData(ports) {
   const completedSeedsReference = getAdminFirestore(ports).doc('demoData/completedSeeds');
   const completedSeeds = (await completedSeedsReference.get()).data() ?? {};
-  const pendingSeeds = SEEDS.filter((seed) => !completedSeeds[seed.name]);
-  if (pendingSeeds.length === 0) return;
-
-  console.log('Creating demo data…');
   const api = createApiClient(ports);
-  let accounts;
-  for (const seed of pendingSeeds) {
-    try {
-      accounts ??= await signInDemoAccounts(api);
+  try {
+    const accounts = await signInDemoAccounts(api);
+    for (const seed of SEEDS.filter(({ name }) => !completedSeeds[name])) {
+      console.log(`Creating demo data: ${seed.name}`);
       await seed({ api, accounts });
       await completedSeedsReference.set({ [seed.name]: true }, { merge: true });
-    } catch (error) {
-      console.error(`${seed.name} failed; \`npm run dev -- --reset\` starts again.`, error);
     }
+  } catch (error) {
+    console.error('The demo data is incomplete; `npm run dev -- --reset` recreates it.', error);
   }
 }

@@ -1,6 +1,3 @@
-import { mkdir, rename, rm } from 'node:fs/promises';
-import path from 'node:path';
-
 import { resolvePath } from './environment.js';
 import { LaunchError, runProcess } from './processes.js';
 
@@ -19,14 +16,11 @@ export function runExpo(workspaceName, args, env) {
 
 /** Writes a production-mode export of one platform, with source maps, to `outputDirectory`. */
 export async function exportApp({ workspaceName, platform, outputDirectory, env }) {
-  const args = ['export', '--platform', platform, '--source-maps'];
+  const args = ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory];
   // The Hermes compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
   const exitCode = await runExpo(workspaceName, args, env);
   if (exitCode !== 0) {
     throw new LaunchError(`The ${platform} export of ${workspaceName}/ exited with ${exitCode}.`);
   }
-  await rm(outputDirectory, { recursive: true, force: true });
-  await mkdir(path.dirname(outputDirectory), { recursive: true });
-  await rename(resolvePath(workspaceName, 'dist'), outputDirectory);
 }

@@ -1,2 +1,5 @@
+import { seedItineraries } from './seedItineraries.js';
+import { seedTrips } from './seedTrips.js';
+
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
-export const SEEDS = [];
+export const SEEDS = [seedTrips, seedItineraries];

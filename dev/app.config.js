@@ -1,0 +1,3 @@
+import { createExpoConfig } from '../client/app.config.js';
+
+export default createExpoConfig('../client/assets');

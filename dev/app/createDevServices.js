@@ -1,0 +1,27 @@
+import { createConnectivity } from '@roamfold/client/src/services/connectivity';
+import { createServices } from '@roamfold/client/src/services/createServices';
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import { firebaseConfig, getPorts } from '../stackConfig';
+import { createSwitchableConnectivity } from './switchableConnectivity';
+
+/** The emulators run on the machine that served the bundle. */
+function connectEmulators({ auth, firestore, functions }) {
+  const serverAddress = Platform.OS === 'web' ? location.host : Constants.expoConfig.hostUri;
+  const [host, appPort] = serverAddress.split(':');
+  const ports = getPorts(Number(appPort));
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+}
+
+export function createDevServices() {
+  return createServices({
+    firebaseConfig,
+    onFirebaseInitialized: connectEmulators,
+    connectivity: createSwitchableConnectivity(createConnectivity()),
+  });
+}
