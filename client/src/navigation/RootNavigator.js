@@ -5,6 +5,8 @@ import { createLazyComponent } from '../components/createLazyComponent';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { ProfileLoadingScreen } from '../features/accounts/screens/ProfileLoadingScreen';
 import { useAccount } from '../hooks/useAccount';
+import { useServices } from '../hooks/useServices';
+import { SessionProvider } from '../store/SessionProvider';
 import { createSignedOutLinking } from './linking';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackContainer } from './StackContainer';
@@ -18,6 +20,7 @@ const signedOutScreens = signedOutRoutes.map(({ name, loadScreen }) => ({
 }));
 
 export function RootNavigator() {
+  const services = useServices();
   const { status, userId } = useAccount();
   // The latest link that arrived before the account was ready. It opens after sign-in.
   const [pendingUrl, setPendingUrl] = useState(getLinkingURL);
@@ -35,6 +38,8 @@ export function RootNavigator() {
   if (status === 'loadingProfile') return <ProfileLoadingScreen />;
   if (status === 'needsProfile') return <ProfileSetupScreen />;
   return (
-    <SignedInNavigator key={userId} initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+    <SessionProvider key={userId} services={services} userId={userId}>
+      <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+    </SessionProvider>
   );
 }

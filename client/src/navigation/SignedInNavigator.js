@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { createLazyComponent, usePreload } from '../components/createLazyComponent';
+import { HUB_TABS } from '../features/tripHub/hubTabs';
 import { createSignedInLinking, TABS_ROUTE_NAME } from './linking';
 import { STACK_ROUTES } from './routes';
 import { renderScreenLayout, StackContainer } from './StackContainer';
@@ -16,7 +17,9 @@ function createScreen(route) {
 const Tab = createBottomTabNavigator();
 const tabScreens = TAB_ROUTES.map(createScreen);
 const stackScreens = STACK_ROUTES.map(createScreen);
-const lazyComponents = [...tabScreens, ...stackScreens].map(({ component }) => component);
+const lazyComponents = [...tabScreens, ...stackScreens, ...HUB_TABS].map(
+  ({ component }) => component,
+);
 const rootScreens = [{ name: TABS_ROUTE_NAME, component: TabNavigator }, ...stackScreens];
 const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
 

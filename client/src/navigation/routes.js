@@ -1,5 +1,8 @@
+import { tripHubRoutes } from '../features/tripHub/routes';
+import { tripRoutes } from '../features/trips/routes';
+
 /**
  * Signed-in stack screens, as `{ name, path, loadScreen, options? }`. After a deep link, Back leads
  * through the routes whose `path` is a prefix of the linked one.
  */
-export const STACK_ROUTES = [];
+export const STACK_ROUTES = [...tripRoutes, ...tripHubRoutes];

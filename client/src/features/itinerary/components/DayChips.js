@@ -1,0 +1,82 @@
+import { formatDate } from '@roamfold/domain/time';
+import { memo, useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../styles/theme';
+import { spacing } from '../../../styles/tokens';
+import { formatDayName, formatDayWithDate } from '../dayNames';
+
+const CHIP_WIDTH = 68;
+const CHIP_STRIDE = CHIP_WIDTH + spacing.sm;
+const VISIBLE_PRECEDING_CHIP_COUNT = 1.5;
+
+function getChipLayout(_days, index) {
+  return { index, length: CHIP_STRIDE, offset: CHIP_STRIDE * index };
+}
+
+export function DayChips({ days, activeDayIndex, onSelect }) {
+  const styles = useStyles();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    const offset = Math.max(activeDayIndex - VISIBLE_PRECEDING_CHIP_COUNT, 0) * CHIP_STRIDE;
+    listRef.current.scrollToOffset({ offset });
+  }, [activeDayIndex]);
+
+  return (
+    <View>
+      <FlatList
+        ref={listRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={days}
+        getItemLayout={getChipLayout}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: day }) => (
+          <DayChip day={day} isActive={day.dayIndex === activeDayIndex} onSelect={onSelect} />
+        )}
+      />
+    </View>
+  );
+}
+
+const DayChip = memo(function DayChip({ day, isActive, onSelect }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={`Go to ${formatDayWithDate(day)}`}
+      aria-current={isActive}
+      onPress={() => onSelect(day.id)}
+      style={[styles.chip, isActive && styles.active]}
+    >
+      <Text variant="label" maxFontSizeMultiplier={1.3}>
+        {formatDayName(day)}
+      </Text>
+      <Text
+        variant="caption"
+        color={isActive ? 'accentText' : 'textMuted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatDate(day.date, 'EEE d')}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  list: { padding: spacing.sm, paddingLeft: spacing.lg, paddingTop: spacing.md },
+  chip: {
+    width: CHIP_WIDTH,
+    minHeight: 48,
+    marginRight: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,69 @@
+import { itineraryItemKind, itineraryItemSchema } from '@roamfold/domain/itinerary';
+import { z } from 'zod/v3';
+import { TextField, TimeField } from '../../../components/form/fields';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { PlaceField } from '../../../components/places/PlaceField';
+import { useTripEditor } from '../../tripData/useTripEditor';
+import { formatDayWithDate } from '../dayNames';
+
+const formSchema = itineraryItemSchema
+  .pick({ title: true, time: true, note: true })
+  .extend({ place: z.any() })
+  .transform(({ place, ...fields }) => ({
+    ...fields,
+    placeName: place?.name ?? null,
+    lat: place?.lat ?? null,
+    lng: place?.lng ?? null,
+  }));
+
+function getFormValues({ title, time, note, placeName, lat, lng } = {}) {
+  return {
+    title: title ?? '',
+    time: time ?? '',
+    note: note ?? '',
+    place: placeName ? { name: placeName, lat, lng } : null,
+  };
+}
+
+/** Edits `item`, which must not change while the form is open, or adds an item to `day`. */
+export function ItemFormSheet({ tripId, day, item, onClose }) {
+  const editor = useTripEditor(tripId);
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: getFormValues(item),
+    onSubmit(fields) {
+      if (item) editor.updateRecord(itineraryItemKind, item, fields);
+      else editor.createRecord(itineraryItemKind, { ...fields, dayId: day.id });
+      onClose();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      form={form}
+      title={item ? 'Edit item' : 'New item'}
+      subtitle={formatDayWithDate(day)}
+      submitLabel={item ? 'Save' : 'Add item'}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What’s the plan?"
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      <TimeField control={control} name="time" label="Time (optional)" placeholder="9:30 or 2 pm" />
+      <PlaceField
+        control={control}
+        name="place"
+        label="Place (optional)"
+        near={day.leg}
+        isClearable
+      />
+      <TextField control={control} name="note" label="Note (optional)" multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../styles/theme';
+
+export const ItemRow = memo(function ItemRow({ item, dayIndex, itemIndex, isSelected, onSelect }) {
+  const styles = useStyles();
+  const details = [item.placeName, item.note?.split('\n')[0]].filter(Boolean).join(' · ');
+  return (
+    <DraggableCard testID={`day-${dayIndex + 1}-item`} isSelected={isSelected}>
+      <Touchable
+        label={[item.title, item.time, item.placeName].filter(Boolean).join(', ')}
+        onPress={() => onSelect(item.id)}
+        style={styles.main}
+      >
+        <View style={styles.number}>
+          <Text variant="label" color="onPrimary" allowFontScaling={false}>
+            {itemIndex + 1}
+          </Text>
+        </View>
+        <View style={styles.texts}>
+          <Text testID="item-title" variant="strong" numberOfLines={item.time || details ? 1 : 2}>
+            {item.title}
+          </Text>
+          {item.time || details ? (
+            <Text variant="meta" color="textMuted" numberOfLines={1}>
+              {item.time ? (
+                <Text variant="label" color="teal">
+                  {item.time}
+                </Text>
+              ) : null}
+              {item.time && details ? ' · ' : null}
+              {details}
+            </Text>
+          ) : null}
+        </View>
+      </Touchable>
+    </DraggableCard>
+  );
+});
+
+/** The handle is hidden from assistive technology, which moves items with the item sheet. */
+function DraggableCard({ testID, isSelected, children }) {
+  const styles = useStyles();
+  const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
+  return (
+    <View testID={testID} style={[styles.card, (isSelected || isDragged) && styles.selected]}>
+      {children}
+      <Pressable
+        testID="drag-handle"
+        aria-hidden
+        tabIndex={-1}
+        delayPressIn={0}
+        onPressIn={startDrag}
+        style={styles.handle}
+      >
+        <Icon name="reorder-two" size={22} color="borderStrong" />
+      </Pressable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { ...shadows.floating, borderColor: colors.accent },
+  main: {
+    flex: 1,
+    paddingLeft: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  number: {
+    width: 30,
+    height: 30,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flex: 1 },
+  handle: {
+    width: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    touchAction: 'none',
+    userSelect: 'none',
+  },
+}));

@@ -1,0 +1,96 @@
+import { memo, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import { useContentBottomPadding } from '../../../components/Screen';
+import { spacing } from '../../../styles/tokens';
+import { useDayScroll } from '../hooks/useDayScroll';
+import { useMoveItem } from '../hooks/useMoveItem';
+import { useRowDrag } from '../hooks/useRowDrag';
+import { buildItineraryRows } from '../itineraryRows';
+import { DayFooter, DayHeader } from './dayRows';
+import { ItemRow } from './ItemRow';
+
+const MAX_FONT_SCALE = 2;
+const CELL_ANIMATIONS = { opacity: 0.94 };
+const WINDOW_SIZE = 5;
+/** A dragged row must stay mounted while the list scrolls away from where it started. */
+const DRAG_WINDOW_SIZE = 21;
+
+/** Browsers report no layout for a row that only moved, so a new offset has to remount it. */
+function getRowKey(row) {
+  return `${row.key}@${row.offset}`;
+}
+
+function getRowLayout(rows, index) {
+  return { index, length: rows[index].height, offset: rows[index].offset };
+}
+
+/** Returns the height from the last day's header to the end of the list. */
+function getLastDayHeight(rows) {
+  const lastRow = rows.at(-1);
+  return lastRow.offset + lastRow.height - rows.findLast(({ type }) => type === 'header').offset;
+}
+
+export const ItineraryList = memo(function ItineraryList({
+  tripId,
+  days,
+  activeDayId,
+  selectedItemId,
+  onDayChange,
+  onSelectItem,
+  onAddItem,
+}) {
+  const window = useWindowDimensions();
+  const fontScale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
+  const liveRows = useMemo(() => buildItineraryRows(days, fontScale), [days, fontScale]);
+  const { rows, isDragging, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
+  const scrollProps = useDayScroll(rows, activeDayId, onDayChange);
+  const [listHeight, setListHeight] = useState(window.height);
+  // Leaves room for the last day to scroll to the top, so that its chip can become active.
+  const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));
+
+  const renderRow = useCallback(
+    ({ item: { type, day, item, itemIndex, height } }) => (
+      <View style={[styles.row, { height }]}>
+        {type === 'header' && <DayHeader day={day} />}
+        {type === 'footer' && <DayFooter day={day} onAddItem={onAddItem} />}
+        {type === 'item' && (
+          <ItemRow
+            tripId={tripId}
+            item={item}
+            dayIndex={day.dayIndex}
+            itemIndex={itemIndex}
+            isSelected={item.id === selectedItemId}
+            onSelect={onSelectItem}
+          />
+        )}
+      </View>
+    ),
+    [tripId, selectedItemId, onSelectItem, onAddItem],
+  );
+
+  return (
+    <ReorderableList
+      {...dragProps}
+      {...scrollProps}
+      testID="itinerary-list"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemLayout={getRowLayout}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      windowSize={isDragging ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
+      maxToRenderPerBatch={6}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
+      style={styles.list}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  // useDayScroll anchors the rows on every platform; a browser's own anchoring would add to it.
+  list: { overflowAnchor: 'none' },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
+import { formatCount } from '@roamfold/domain/text';
+import { formatWeekdayDate } from '@roamfold/domain/time';
+import { memo } from 'react';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { createStyles } from '../../../styles/theme';
+import { formatDayName } from '../dayNames';
+
+export const DayHeader = memo(function DayHeader({ day }) {
+  const styles = useStyles();
+  const itemCount = day.items.length;
+  return (
+    <Row style={styles.header}>
+      <Text role="heading" aria-level={2} variant="section">
+        {formatDayName(day)}
+      </Text>
+      <Text color="textMuted" numberOfLines={1} style={styles.date}>
+        {formatWeekdayDate(day.date)}
+      </Text>
+      {itemCount > MAX_DAY_ITEM_COUNT ? (
+        <Badge tone="accent" icon="warning" label="Over the limit" />
+      ) : (
+        <Text variant="meta" color="textMuted">
+          {itemCount === 0 ? 'No plans yet' : formatCount(itemCount, 'item')}
+        </Text>
+      )}
+    </Row>
+  );
+});
+
+export const DayFooter = memo(function DayFooter({ day, onAddItem }) {
+  const styles = useStyles();
+  const excessCount = day.items.length - MAX_DAY_ITEM_COUNT;
+  if (excessCount >= 0) {
+    return (
+      <Text variant="meta" color="textMuted" align="center" numberOfLines={2} style={styles.limit}>
+        A day holds {MAX_DAY_ITEM_COUNT} items.{' '}
+        {excessCount > 0 ? `This one has ${excessCount} too many.` : 'This one is full.'}
+      </Text>
+    );
+  }
+  return (
+    <Button
+      variant="plain"
+      isCompact
+      icon="add"
+      label={`Add to ${formatDayName(day)}`}
+      onPress={() => onAddItem(day)}
+      style={styles.addButton}
+    />
+  );
+});
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  header: { flex: 1, paddingTop: spacing.lg, paddingHorizontal: spacing.xs },
+  date: { flex: 1, paddingTop: 3 },
+  limit: { paddingTop: spacing.sm },
+  addButton: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+}));

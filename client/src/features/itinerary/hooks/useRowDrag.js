@@ -1,0 +1,61 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { durationsMs } from '../../../styles/tokens';
+import { getDropTarget } from '../itineraryRows';
+
+const DROP_ANIMATION_MS = durationsMs.fast;
+const DROP_TIMEOUT_MS = 4 * DROP_ANIMATION_MS;
+
+/**
+ * Connects ReorderableList to `onMove(item, target)`. The list identifies rows by index, so the
+ * returned `rows` stay frozen during a drag and other members' edits appear after the drop.
+ */
+export function useRowDrag(liveRows, onMove) {
+  const [drag, setDrag] = useState(null);
+  const rows = drag?.rows ?? liveRows;
+  const panGesture = useMemo(() => Gesture.Pan().minDistance(2), []);
+  const freezeRows = useCallback(() => setDrag({ rows, isDropped: false }), [rows]);
+  const releaseRows = useCallback(() => setDrag(null), []);
+
+  const dropRow = useCallback(
+    (sourceIndex, targetIndex) => {
+      const target = getDropTarget(rows, sourceIndex, targetIndex);
+      if (target) onMove(rows[sourceIndex].item, target);
+      setDrag(sourceIndex === targetIndex ? null : { rows, isDropped: true });
+    },
+    [rows, onMove],
+  );
+
+  // The list omits `onReorder` when a row is released exactly on its target.
+  useEffect(() => {
+    if (!drag?.isDropped) return undefined;
+    const timer = setTimeout(releaseRows, DROP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [drag, releaseRows]);
+
+  const onDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(freezeRows);
+  }, [freezeRows]);
+
+  const onDragEnd = useCallback(
+    ({ from, to }) => {
+      'worklet';
+      scheduleOnRN(dropRow, from, to);
+    },
+    [dropRow],
+  );
+
+  return {
+    rows,
+    isDragging: drag !== null,
+    dragProps: {
+      panGesture,
+      onDragStart,
+      onDragEnd,
+      onReorder: releaseRows,
+      animationDuration: DROP_ANIMATION_MS,
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import { ItemDetails } from './components/ItemDetails';
+
+/** The sections of the item sheet in order. Each receives `{ tripId, day, item, onClose }`. */
+export const ITEM_SHEET_SECTIONS = {
+  details: ItemDetails,
+};

@@ -1,0 +1,13 @@
+import { createLazyComponent } from '../../components/createLazyComponent';
+
+/**
+ * The hub's tabs in order. `value` is the `tab` route parameter. A tab's component fills the screen
+ * below the header and receives `{ tripId, dayId, onDayChange }`; the trip is already loaded.
+ */
+export const HUB_TABS = [
+  {
+    value: 'itinerary',
+    label: 'Itinerary',
+    loadTab: async () => (await import('../itinerary/ItineraryTab')).ItineraryTab,
+  },
+].map((tab) => ({ ...tab, component: createLazyComponent(tab.loadTab) }));

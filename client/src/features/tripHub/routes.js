@@ -1,0 +1,7 @@
+export const tripHubRoutes = [
+  {
+    name: 'TripHub',
+    path: 'trips/:tripId',
+    loadScreen: async () => (await import('./TripHubScreen')).TripHubScreen,
+  },
+];

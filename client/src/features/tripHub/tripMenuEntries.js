@@ -1,0 +1,7 @@
+/**
+ * The trip menu in order. An entry opens the route `routeName` with `{ tripId }`, and may limit
+ * itself with `isVisible({ trip, userId })`.
+ */
+export const TRIP_MENU_ENTRIES = [
+  { label: 'Trip settings', icon: 'settings-outline', routeName: 'TripSettings' },
+];

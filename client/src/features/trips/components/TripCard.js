@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@roamfold/domain/text';
+import { formatDateRange } from '@roamfold/domain/time';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AvatarStack } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { createStyles } from '../../../styles/theme';
+import { useTripMembers } from '../../tripData/useTripMembers';
+
+export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, style }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const members = useTripMembers(trip);
+  const dateRange = formatDateRange(trip.startDate, trip.endDate);
+  return (
+    <Card
+      isPadded={false}
+      label={`${trip.title}, ${dateRange}`}
+      onPress={() => navigation.navigate('TripHub', { tripId: trip.id })}
+      style={style}
+    >
+      <View style={styles.cover}>
+        <Row style={styles.badges}>
+          <Badge
+            tone="teal"
+            icon="location"
+            label={trip.destinationName}
+            style={styles.destination}
+          />
+          {progressText && (
+            <Badge
+              tone={isOngoing ? 'accent' : 'neutral'}
+              label={progressText}
+              style={!isOngoing && styles.countdown}
+            />
+          )}
+        </Row>
+      </View>
+      <Row gap="md" style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="card" numberOfLines={2}>
+            {trip.title}
+          </Text>
+          <Text variant="meta" color="textMuted">
+            {dateRange} · {formatCount(trip.dayIds.length, 'day')}
+          </Text>
+        </View>
+        <AvatarStack people={members} maxCount={3} />
+      </Row>
+    </Card>
+  );
+});
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  cover: { height: 148, backgroundColor: colors.tealTint },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    justifyContent: 'space-between',
+  },
+  destination: { flexShrink: 1, backgroundColor: colors.surface },
+  countdown: { backgroundColor: colors.surface },
+  body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+}));

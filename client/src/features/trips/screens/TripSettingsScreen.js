@@ -1,0 +1,53 @@
+import { getFieldChanges, pickFields } from '@roamfold/domain/records';
+import { tripSettingsFormSchema } from '@roamfold/domain/tripForms';
+import { tripKind } from '@roamfold/domain/trips';
+import { useState } from 'react';
+import { TextField } from '../../../components/form/fields';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useAccount } from '../../../hooks/useAccount';
+import { createTripScreen } from '../../tripData/TripGate';
+import { useItineraryDays, useTrip } from '../../tripData/useTrip';
+import { useTripEditor } from '../../tripData/useTripEditor';
+import { DeleteTripButton } from '../components/DeleteTripButton';
+import { DateRangeFields, StyleTagsField } from '../components/tripFields';
+import { confirmDateChange } from '../confirmDateChange';
+
+function TripSettings({ tripId, navigation }) {
+  const { userId } = useAccount();
+  const trip = useTrip(tripId);
+  const days = useItineraryDays(tripId);
+  const editor = useTripEditor(tripId);
+  const [baseValues] = useState(() =>
+    pickFields(trip, ['title', 'startDate', 'endDate', 'styleTags']),
+  );
+
+  async function saveSettings(values) {
+    const fieldChanges = getFieldChanges(tripKind, baseValues, values);
+    if (fieldChanges?.changes.startDate) {
+      const dateOptions = await confirmDateChange(trip, days, values);
+      if (!dateOptions) return;
+      const mutationId = editor.runMutation('updateTrip', { ...fieldChanges, ...dateOptions });
+      editor.offerUndo(mutationId, 'Dates changed');
+    } else if (fieldChanges) {
+      editor.runMutation('updateTrip', fieldChanges);
+    }
+    navigation.goBack();
+  }
+
+  const form = useSchemaForm({
+    schema: tripSettingsFormSchema,
+    defaultValues: baseValues,
+    onSubmit: saveSettings,
+  });
+  return (
+    <FormScreen form={form} title="Trip settings">
+      <TextField control={form.control} name="title" label="Title" />
+      <DateRangeFields form={form} />
+      <StyleTagsField control={form.control} extraTags={baseValues.styleTags} />
+      {trip.ownerId === userId && <DeleteTripButton trip={trip} onConfirm={() => form.reset()} />}
+    </FormScreen>
+  );
+}
+
+export const TripSettingsScreen = createTripScreen('Trip settings', TripSettings);

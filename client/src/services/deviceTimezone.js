@@ -1,0 +1,3 @@
+export function getDeviceTimezone() {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
