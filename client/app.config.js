@@ -3,6 +3,7 @@ const BRAND_NAVY = '#28486D';
 
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createExpoConfig(assetDirectory) {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   return {
     name: 'Roamfold',
     slug: 'roamfold',
@@ -18,6 +19,7 @@ export function createExpoConfig(assetDirectory) {
       adaptiveIcon: { foregroundImage: `${assetDirectory}/mark.png`, backgroundColor: BRAND_NAVY },
     },
     web: { output: 'single', favicon: `${assetDirectory}/favicon.png`, themeColor: BRAND_NAVY },
+    extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
     plugins: [
       [
         'expo-splash-screen',
@@ -26,6 +28,7 @@ export function createExpoConfig(assetDirectory) {
       'expo-font',
       'expo-web-browser',
       '@react-native-community/datetimepicker',
+      ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
   };
 }
