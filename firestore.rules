@@ -52,6 +52,10 @@ service cloud.firestore {
         allow read: if isUser(userId) && isTripMember(tripId);
       }
 
+      match /conflictNotices/{noticeId} {
+        allow read: if isUser(resource.data.recipientId) && isTripMember(tripId);
+      }
+
       // Readable before joining and after leaving: it tells a device what became of its edits.
       match /syncStates/{userId} {
         allow get: if isUser(userId);

@@ -41,7 +41,7 @@ export function createMutationQueue(context, { queueStorage, sender }) {
   }
 
   /** Returns the mutation's id, or throws a ReasonError when the current view refuses it. */
-  function enqueueMutation(tripId, { name, args }) {
+  function enqueueMutation(tripId, { name, args }, replacedMutationId = null) {
     const state = store.getState();
     assertCondition(
       selectUnsavedCount(state) < MAX_QUEUE_LENGTH,
@@ -58,6 +58,7 @@ export function createMutationQueue(context, { queueStorage, sender }) {
       // The callable protocol would turn an undefined value into null.
       args: JSON.parse(JSON.stringify(args)),
       updatedAt: clock.getNow(),
+      replacedMutationId,
     };
     assertCondition(takeBatch([mutation]).length, 'mutation-too-large', `${name} exceeds a batch`);
     const entry = Object.freeze({ ...mutation, ...previewEntry(state, mutation) });
@@ -89,10 +90,10 @@ export function createMutationQueue(context, { queueStorage, sender }) {
       if (!isQueued(entry)) return null;
       let mutationId;
       try {
-        mutationId = enqueueMutation(entry.tripId, entry);
+        mutationId = enqueueMutation(entry.tripId, entry, getMutationId(entry));
       } catch (error) {
         if (error.reason !== 'record-deleted' || !entry.restoreMutation) throw error;
-        mutationId = enqueueMutation(entry.tripId, entry.restoreMutation);
+        mutationId = enqueueMutation(entry.tripId, entry.restoreMutation, getMutationId(entry));
       }
       removeFromQueue(entry);
       return mutationId;

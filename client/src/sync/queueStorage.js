@@ -66,7 +66,9 @@ export function createQueueStorage(context, writerOptions) {
     );
     if (entries.length === 0 || scope.isClosed) return;
     entries.forEach((entry) => getStoredEntries(entry.tripId).set(getMutationId(entry), entry));
-    store.dispatch(syncEvents.storedMutationsAdopted(entries));
+    const replacedIds = new Set(entries.map(({ replacedMutationId }) => replacedMutationId));
+    const currentEntries = entries.filter((entry) => !replacedIds.has(getMutationId(entry)));
+    store.dispatch(syncEvents.storedMutationsAdopted(currentEntries));
     new Set(entries.map(({ tripId }) => tripId)).forEach(writerOptions.onAdopted);
   });
 
@@ -89,6 +91,7 @@ export function createQueueStorage(context, writerOptions) {
         const mutationId = getMutationId(entry);
         if (entry.rejection && !settledEntries.get(mutationId)?.rejection) saveEntry(entry);
         settledEntries.delete(mutationId);
+        if (!writer.isStored(getKey(mutationId))) settledEntries.delete(entry.replacedMutationId);
       }
       return [...settledEntries.values()];
     },

@@ -16,7 +16,7 @@ const initialState = {
   storageFailures: {},
 };
 
-function getCache(state, tripId) {
+function ensureCache(state, tripId) {
   state.caches[tripId] ??= { documents: {}, syncState: null, isRestored: false };
   return state.caches[tripId];
 }
@@ -62,7 +62,7 @@ export const syncSlice = createSlice({
       state.listedTrips = listedTrips;
     },
     tripCacheRestored(state, { payload: { tripId, storedCache } }) {
-      const cache = getCache(state, tripId);
+      const cache = ensureCache(state, tripId);
       if (!cache.isRestored) Object.assign(cache, storedCache, { isRestored: true });
     },
     tripCacheReleased(state, { payload: tripId }) {
@@ -86,12 +86,13 @@ export const syncSlice = createSlice({
       delete state.departures[tripId];
     },
     mutationEnqueued(state, { payload: entry }) {
-      getCache(state, entry.tripId);
+      ensureCache(state, entry.tripId);
       setQueue(state, entry.tripId, [...getQueue(state, entry.tripId), entry]);
     },
     storedMutationsAdopted(state, { payload: adoptedEntries }) {
       for (const tripId of new Set(adoptedEntries.map((entry) => entry.tripId))) {
-        const { syncState, isConfirmed } = getCache(state, tripId);
+        ensureCache(state, tripId);
+        const { syncState, isConfirmed } = original(state).caches[tripId] ?? {};
         const entries = getQueue(state, tripId)
           .concat(adoptedEntries.filter((entry) => entry.tripId === tripId))
           .sort((a, b) => a.clientOrder - b.clientOrder || a.sequence - b.sequence);

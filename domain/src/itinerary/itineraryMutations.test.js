@@ -1,0 +1,62 @@
+import { createTestTrip, getThrownReason } from '../testing/index.js';
+
+let trip;
+beforeEach(() => (trip = createTestTrip({ dayCount: 3 })));
+
+const addItem = (id, fields, dayId = 'day-1') =>
+  trip.runMutation('createItineraryItem', { id, dayId, fields: { title: id, ...fields } });
+const moveItem = (id, targetDayId, afterItemId, options) =>
+  trip.runMutation('moveItineraryItem', { id, dayId: 'day-1', targetDayId, afterItemId }, options);
+const listIds = () => trip.listDays().map(({ items }) => items.map(({ id }) => id));
+
+test('an item without a time goes last, and a timed one between its neighbours', () => {
+  Object.entries({ a: '9', b: '11:00', c: '2 pm', untimed: '', brunch: '10.30' }).forEach(
+    ([id, time]) => addItem(id, { time }),
+  );
+  expect(listIds()[0]).toEqual(['a', 'brunch', 'b', 'c', 'untimed']);
+  expect(trip.listDays()[0].items[3].time).toBe('14:00');
+});
+
+test('items move within and between days', () => {
+  ['a', 'b', 'c'].forEach((id) => addItem(id));
+  moveItem('c', 'day-1', null);
+  moveItem('a', 'day-2', null);
+  moveItem('b', 'day-2', 'a');
+  expect(listIds()).toEqual([['c'], ['a', 'b'], []]);
+});
+
+test('a full day refuses a thirteenth item but can be reordered', () => {
+  [...'abcdefghijkl'].forEach((id) => addItem(id));
+  addItem('extra', {}, 'day-2');
+  expect(getThrownReason(() => addItem('m'))).toBe('day-full');
+  expect(getThrownReason(() => moveItem('extra', 'day-1', null))).toBe('day-full');
+  moveItem('l', 'day-1', null);
+  expect(listIds().slice(0, 2)).toEqual([[...'labcdefghijk'], ['extra']]);
+});
+
+test('an edit finds its item after another member moved it', () => {
+  addItem('a');
+  moveItem('a', 'day-3', null, { userId: 'ben' });
+  const args = { id: 'a', dayId: 'day-1', changes: { note: 'Book ahead' }, base: {} };
+  trip.runMutation('updateItineraryItem', args);
+  expect(trip.listDays()[2].items).toMatchObject([{ id: 'a', note: 'Book ahead' }]);
+});
+
+test('the later of two moves wins, and the other member can restore theirs', () => {
+  addItem('a');
+  moveItem('a', 'day-2', null, { updatedAt: 2900 });
+  moveItem('a', 'day-3', null, { userId: 'ben', updatedAt: 2500 });
+  expect(listIds()).toEqual([[], ['a'], []]);
+  const [{ recipientId, restoreMutation }] = trip.listDocuments('conflictNotices');
+  trip.runMutation(restoreMutation.name, restoreMutation.args, { userId: recipientId });
+  expect([recipientId, listIds()]).toEqual(['ben', [[], [], ['a']]]);
+});
+
+test('a bulk addition that overfills one day adds nothing', () => {
+  const days = [1, 13].map((count, index) => ({
+    dayId: `day-${index + 1}`,
+    items: Array(count).fill({ title: 'Walk' }),
+  }));
+  expect(getThrownReason(() => trip.runMutation('addItineraryItems', { days }))).toBe('day-full');
+  expect(listIds().flat()).toEqual([]);
+});
