@@ -24,6 +24,14 @@ function watchDomainSources() {
   registerCleanup(() => watcher.close());
 }
 
+/** Metro builds on request, which would otherwise leave the first page blank for a minute. */
+async function buildWebBundle(ports) {
+  await waitUntil('Expo', () => isPortListening(ports.app));
+  const html = await (await fetch(getAppUrl(ports))).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundlePath, getAppUrl(ports)))).arrayBuffer();
+}
+
 function printSummary(ports, isLan) {
   const phoneUrls = Object.values(networkInterfaces())
     .flat()
@@ -59,9 +67,11 @@ await runCommand(async () => {
   watchDomainSources();
 
   const hostOption = options.lan ? '--lan' : '--localhost';
-  const expoExit = runExpo('dev', ['start', '--port', ports.app, hostOption]).then(exitCommand);
-  await seedDemoData(ports);
-  await waitUntil('Expo', () => isPortListening(ports.app));
+  const expoExit = runExpo('dev', ['start', '--port', ports.app, hostOption], {
+    // One bundle, as on a phone: a lazy one cannot be fetched while the browser is offline.
+    EXPO_NO_METRO_LAZY: '1',
+  }).then(exitCommand);
+  await Promise.all([seedDemoData(ports), buildWebBundle(ports)]);
   printSummary(ports, options.lan);
   await expoExit;
 });
