@@ -46,3 +46,17 @@ export function formatDuration(durationMinutes) {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** "GMT", "GMT+9" or "GMT−3:30" */
+export function formatUtcOffset(offsetMinutes) {
+  if (offsetMinutes === 0) return 'GMT';
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  const minuteText = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;
+  return `GMT${offsetMinutes < 0 ? '−' : '+'}${hours}${minuteText}`;
+}
+
+/** "New York time" for America/New_York */
+export function formatTimezoneName(timezone) {
+  return `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`;
+}

@@ -14,6 +14,8 @@ export {
   formatLocalDateTime,
   formatMonth,
   formatShortDate,
+  formatTimezoneName,
+  formatUtcOffset,
   formatWeekdayDate,
 } from './formatting.js';
 export { isLocalDateTime, isTimeOfDay, parseTimeOfDay } from './timesOfDay.js';

@@ -1,0 +1,21 @@
+import { showNotice } from '../../components/Notice';
+import { openInAppBrowser } from '../../services/browser';
+import { copyText } from '../../services/clipboard';
+import { openInMapsApp } from '../../services/maps';
+
+function showFailure(message) {
+  showNotice({ message, tone: 'danger' });
+}
+
+export function openBookingLink(url) {
+  return openInAppBrowser(url).catch(() => showFailure('This link couldn’t be opened.'));
+}
+
+export function openBookingPlace(place) {
+  return openInMapsApp(place).catch(() => showFailure('No maps app could open this place.'));
+}
+
+export async function copyConfirmationCode(code) {
+  if (await copyText(code)) showNotice({ message: `Copied ${code}` });
+  else showFailure('The code couldn’t be copied.');
+}

@@ -1,0 +1,42 @@
+import {
+  bookingKind,
+  createBookingFormSchema,
+  getBookingFormValues,
+} from '@roamfold/domain/bookings';
+import { TextField } from '../../../components/form/fields';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useTrip } from '../../tripData/useTrip';
+import { useTripEditor } from '../../tripData/useTripEditor';
+import { TYPE_TEXTS } from '../bookingTexts';
+import { FIELDS_BY_TYPE } from './typeFields';
+
+/** Edits `booking`, which must not change while the form is open, or adds a booking of `type`. */
+export function BookingFormSheet({ tripId, type, booking, onClose }) {
+  const trip = useTrip(tripId);
+  const editor = useTripEditor(tripId);
+  const form = useSchemaForm({
+    schema: createBookingFormSchema(type, trip),
+    defaultValues: getBookingFormValues(type, booking),
+    onSubmit(fields) {
+      if (booking) editor.updateRecord(bookingKind, booking, fields);
+      else editor.createRecord(bookingKind, fields);
+      onClose();
+    },
+  });
+  const TypeFields = FIELDS_BY_TYPE[type];
+  // These forms are taller than the screen, so the invalid field may be out of view.
+  const [fieldError] = Object.values(form.formState.errors).filter(({ message }) => message);
+
+  return (
+    <FormSheet
+      form={fieldError ? { ...form, submitError: 'Check the marked fields above.' } : form}
+      title={`${booking ? 'Edit' : 'New'} ${TYPE_TEXTS[type].name.toLowerCase()}`}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TypeFields form={form} trip={trip} type={type} />
+      <TextField control={form.control} name="note" label="Note" multiline />
+    </FormSheet>
+  );
+}
