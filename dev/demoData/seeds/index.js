@@ -1,5 +1,6 @@
+import { seedBookings } from './seedBookings.js';
 import { seedItineraries } from './seedItineraries.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
-export const SEEDS = [seedTrips, seedItineraries];
+export const SEEDS = [seedTrips, seedItineraries, seedBookings];

@@ -1,9 +1,10 @@
+import { bookingKind } from '../bookings/index.js';
 import { createHistoryMutations } from '../history/index.js';
 import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
 import { defineCollection, systemCollections } from '../records/index.js';
 import { tripKind, tripMutations } from '../trips/index.js';
 
-const recordKinds = [itineraryItemKind];
+const recordKinds = [itineraryItemKind, bookingKind];
 
 /** Mutations beyond each kind's create, update and delete. An equal name replaces the default. */
 const customMutations = {

@@ -7,8 +7,17 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { PickerButton } from './Field';
 
-/** `value`, `minDate` and `maxDate` are `YYYY-MM-DD` strings. */
-export function DateInput({ label, value, onChange, minDate, maxDate, hasError }) {
+/** Dates are `YYYY-MM-DD` strings. Without a `value`, the picker opens on `initialDate`. */
+export function DateInput({
+  label,
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  initialDate = minDate,
+  isClearable = false,
+  hasError,
+}) {
   const { colors } = useTheme();
   const [draftDate, setDraftDate] = useState(null);
   const closePicker = () => setDraftDate(null);
@@ -20,8 +29,13 @@ export function DateInput({ label, value, onChange, minDate, maxDate, hasError }
 
   function openPicker() {
     Keyboard.dismiss();
-    const initialDate = value || minDate;
-    setDraftDate(initialDate ? convertToDeviceDate(initialDate) : new Date());
+    const date = value || initialDate;
+    setDraftDate(date ? convertToDeviceDate(date) : new Date());
+  }
+
+  function clearDate() {
+    closePicker();
+    onChange('');
   }
 
   function commitDate(date) {
@@ -44,6 +58,8 @@ export function DateInput({ label, value, onChange, minDate, maxDate, hasError }
           {...pickerProps}
           onValueChange={(_event, date) => commitDate(date)}
           onDismiss={closePicker}
+          neutralButton={isClearable ? { label: 'Clear' } : undefined}
+          onNeutralButtonPress={clearDate}
         />
       )}
       {draftDate && Platform.OS === 'ios' && (
@@ -55,6 +71,7 @@ export function DateInput({ label, value, onChange, minDate, maxDate, hasError }
             onValueChange={(_event, date) => setDraftDate(date)}
           />
           <Button label="Done" onPress={() => commitDate(draftDate)} />
+          {isClearable && <Button label="Clear" variant="plain" onPress={clearDate} />}
         </Sheet>
       )}
     </>

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { LazyBookingSheet } from '../bookings/LazyBookingSheet';
 import { useItineraryDays } from '../tripData/useTrip';
 import { DayChips } from './components/DayChips';
 import { ItemFormSheet } from './components/ItemFormSheet';
@@ -9,6 +10,7 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
   const days = useItineraryDays(tripId);
   const activeDay = days.find(({ id }) => id === dayId) ?? days.at(-1);
   const [selectedItemId, setSelectedItemId] = useState(null);
+  const [selectedBookingId, setSelectedBookingId] = useState(null);
   // `{ day, item? }`. The item is kept as it was when the form opened: it is the base of the edit.
   const [formTarget, setFormTarget] = useState(null);
   const openNewItemForm = useCallback((day) => setFormTarget({ day }), []);
@@ -30,6 +32,7 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
         selectedItemId={selectedItemId ?? formTarget?.item?.id}
         onDayChange={onDayChange}
         onSelectItem={setSelectedItemId}
+        onSelectBooking={setSelectedBookingId}
         onAddItem={openNewItemForm}
       />
       {selectedItemId && (
@@ -39,6 +42,13 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
           itemId={selectedItemId}
           onEdit={openEditForm}
           onClose={() => setSelectedItemId(null)}
+        />
+      )}
+      {selectedBookingId && (
+        <LazyBookingSheet
+          tripId={tripId}
+          bookingId={selectedBookingId}
+          onClose={() => setSelectedBookingId(null)}
         />
       )}
       {formTarget && (

@@ -2,10 +2,10 @@
  * Row heights by type at the default font scale. They are fixed so that every row's offset is known
  * without rendering it: day chips jump exactly, and remote edits cause no scroll jump.
  */
-const ROW_HEIGHTS = { header: 60, item: 76, footer: 52 };
+const ROW_HEIGHTS = { header: 60, booking: 58, item: 76, footer: 52 };
 
-/** Flattens `days` into `{ key, type, day, item?, itemIndex?, height, offset }` list rows. */
-export function buildItineraryRows(days, fontScale = 1) {
+/** Flattens `days` into `{ key, type, day, item?, itemIndex?, entry?, height, offset }` rows. */
+export function buildItineraryRows(days, fontScale = 1, bookingEntriesByDate = new Map()) {
   const rows = [];
   let offset = 0;
   function appendRow(row) {
@@ -15,6 +15,14 @@ export function buildItineraryRows(days, fontScale = 1) {
   }
   for (const day of days) {
     appendRow({ key: `header:${day.id}`, type: 'header', day });
+    for (const entry of bookingEntriesByDate.get(day.date) ?? []) {
+      appendRow({
+        key: `${entry.role}:${entry.booking.id}:${day.id}`,
+        type: 'booking',
+        day,
+        entry,
+      });
+    }
     day.items.forEach((item, itemIndex) =>
       appendRow({ key: item.id, type: 'item', day, item, itemIndex }),
     );

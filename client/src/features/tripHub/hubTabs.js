@@ -10,4 +10,9 @@ export const HUB_TABS = [
     label: 'Itinerary',
     loadTab: async () => (await import('../itinerary/ItineraryTab')).ItineraryTab,
   },
+  {
+    value: 'bookings',
+    label: 'Bookings',
+    loadTab: async () => (await import('../bookings/BookingsTab')).BookingsTab,
+  },
 ].map((tab) => ({ ...tab, component: createLazyComponent(tab.loadTab) }));

@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useContentBottomPadding } from '../../../components/Screen';
 import { spacing } from '../../../styles/tokens';
+import { BookingDayRow } from '../../bookings/components/BookingDayRow';
+import { useBookingEntries } from '../../bookings/useBookingEntries';
 import { useDayScroll } from '../hooks/useDayScroll';
 import { useMoveItem } from '../hooks/useMoveItem';
 import { useRowDrag } from '../hooks/useRowDrag';
@@ -38,11 +40,16 @@ export const ItineraryList = memo(function ItineraryList({
   selectedItemId,
   onDayChange,
   onSelectItem,
+  onSelectBooking,
   onAddItem,
 }) {
   const window = useWindowDimensions();
   const fontScale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
-  const liveRows = useMemo(() => buildItineraryRows(days, fontScale), [days, fontScale]);
+  const bookingEntries = useBookingEntries(tripId);
+  const liveRows = useMemo(
+    () => buildItineraryRows(days, fontScale, bookingEntries),
+    [days, fontScale, bookingEntries],
+  );
   const { rows, isDragging, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
   const scrollProps = useDayScroll(rows, activeDayId, onDayChange);
   const [listHeight, setListHeight] = useState(window.height);
@@ -50,9 +57,10 @@ export const ItineraryList = memo(function ItineraryList({
   const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));
 
   const renderRow = useCallback(
-    ({ item: { type, day, item, itemIndex, height } }) => (
+    ({ item: { type, day, item, itemIndex, entry, height } }) => (
       <View style={[styles.row, { height }]}>
         {type === 'header' && <DayHeader day={day} />}
+        {type === 'booking' && <BookingDayRow entry={entry} onSelect={onSelectBooking} />}
         {type === 'footer' && <DayFooter day={day} onAddItem={onAddItem} />}
         {type === 'item' && (
           <ItemRow
@@ -66,7 +74,7 @@ export const ItineraryList = memo(function ItineraryList({
         )}
       </View>
     ),
-    [tripId, selectedItemId, onSelectItem, onAddItem],
+    [tripId, selectedItemId, onSelectItem, onSelectBooking, onAddItem],
   );
 
   return (
