@@ -92,7 +92,7 @@ export function assertConvergence(world) {
     assert(verdict, `accepted mutation ${id} never reached the server`);
     if (!verdict.isRejected || heldIds.includes(id)) continue;
     const retryId = world.retryIdsByMutationId.get(id);
-    const isResolved = retryId ? server.verdicts.has(retryId) : world.resolvedRejectionIds.has(id);
+    const isResolved = server.verdicts.has(retryId) || world.discardedMutationIds.has(id);
     assert(isResolved, `refused mutation ${id} was dropped`);
   }
 }

@@ -79,7 +79,7 @@ function createWorld(seed) {
     /** A mutation counts as accepted once storage holds it, or while its run is alive. */
     acceptedMutationIds: new Set(),
     runsByMutationId: new Map(),
-    resolvedRejectionIds: new Set(),
+    discardedMutationIds: new Set(),
     retryIdsByMutationId: new Map(),
   };
 }

@@ -95,12 +95,13 @@ export function editTrip(world, run) {
 export function resolveRejection(world, run) {
   const entry = world.random.pickElement(selectRejectedEntries(run.store.getState()));
   if (!entry) return;
-  if (world.random.getBoolean(0.5)) run.engine.discardRejectedEntry(entry);
-  else {
-    const mutationId = attemptEdit(() => run.engine.retryRejectedEntry(entry));
-    if (!mutationId) return;
-    world.runsByMutationId.set(mutationId, run);
-    world.retryIdsByMutationId.set(getMutationId(entry), mutationId);
+  if (world.random.getBoolean(0.5)) {
+    run.engine.discardRejectedEntry(entry);
+    world.discardedMutationIds.add(getMutationId(entry));
+    return;
   }
-  world.resolvedRejectionIds.add(getMutationId(entry));
+  const mutationId = attemptEdit(() => run.engine.retryRejectedEntry(entry));
+  if (!mutationId) return;
+  world.runsByMutationId.set(mutationId, run);
+  world.retryIdsByMutationId.set(getMutationId(entry), mutationId);
 }
