@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AvatarStack } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { MapCover } from '../../../components/map/MapCover';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
@@ -23,7 +24,7 @@ export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, 
       onPress={() => navigation.navigate('TripHub', { tripId: trip.id })}
       style={style}
     >
-      <View style={styles.cover}>
+      <MapCover places={trip.legs} style={styles.cover}>
         <Row style={styles.badges}>
           <Badge
             tone="teal"
@@ -39,7 +40,7 @@ export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, 
             />
           )}
         </Row>
-      </View>
+      </MapCover>
       <Row gap="md" style={styles.body}>
         <View style={styles.texts}>
           <Text variant="card" numberOfLines={2}>
@@ -56,7 +57,7 @@ export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, 
 });
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  cover: { height: 148, backgroundColor: colors.tealTint },
+  cover: { height: 148 },
   badges: {
     position: 'absolute',
     top: spacing.md,
