@@ -1,6 +1,7 @@
 import { seedBookings } from './seedBookings.js';
 import { seedItineraries } from './seedItineraries.js';
+import { seedPacking } from './seedPacking.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
-export const SEEDS = [seedTrips, seedItineraries, seedBookings];
+export const SEEDS = [seedTrips, seedItineraries, seedPacking, seedBookings];

@@ -11,6 +11,11 @@ export const HUB_TABS = [
     loadTab: async () => (await import('../itinerary/ItineraryTab')).ItineraryTab,
   },
   {
+    value: 'packing',
+    label: 'Packing',
+    loadTab: async () => (await import('../packing/PackingTab')).PackingTab,
+  },
+  {
     value: 'bookings',
     label: 'Bookings',
     loadTab: async () => (await import('../bookings/BookingsTab')).BookingsTab,

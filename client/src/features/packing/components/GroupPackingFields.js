@@ -1,0 +1,44 @@
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '../../../components/form/fields';
+import { useAccount } from '../../../hooks/useAccount';
+import { useTripMembers } from '../../tripData/useTripMembers';
+
+const SCOPE_OPTIONS = [
+  { value: 'shared', label: 'One of us', hint: 'One is enough for the whole group.' },
+  { value: 'everyone', label: 'Everyone', hint: 'Each of you ticks off your own.' },
+  { value: 'private', label: 'Only me', hint: 'No one else can see this item.' },
+];
+
+/** Who packs `item`, which is undefined for a new one. Only its author can make it private. */
+export function GroupPackingFields({ control, trip, item }) {
+  const { userId } = useAccount();
+  const members = useTripMembers(trip);
+  const scope = useWatch({ control, name: 'scope' });
+  const canBePrivate = !item || item.authorId === userId;
+  const assigneeOptions = [
+    { value: null, label: 'Anyone' },
+    { value: userId, label: 'Me' },
+    ...members
+      .filter((member) => member.userId !== userId)
+      .map((member) => ({ value: member.userId, label: member.name })),
+  ];
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="scope"
+        label="Who packs it?"
+        options={SCOPE_OPTIONS.filter(({ value }) => canBePrivate || value !== 'private')}
+        hint={SCOPE_OPTIONS.find(({ value }) => value === scope).hint}
+      />
+      {scope === 'shared' && (
+        <ChoiceField
+          control={control}
+          name="assigneeId"
+          label="Assigned to"
+          options={assigneeOptions}
+        />
+      )}
+    </>
+  );
+}
