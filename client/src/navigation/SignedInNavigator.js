@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { createLazyComponent, usePreload } from '../components/createLazyComponent';
+import { SyncAlerts } from '../features/syncStatus/SyncAlerts';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
 import { createSignedInLinking, TABS_ROUTE_NAME } from './linking';
 import { STACK_ROUTES } from './routes';
@@ -23,17 +24,20 @@ const lazyComponents = [...tabScreens, ...stackScreens, ...HUB_TABS].map(
 const rootScreens = [{ name: TABS_ROUTE_NAME, component: TabNavigator }, ...stackScreens];
 const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
 
-function TabNavigator() {
+function TabNavigator({ navigation }) {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
-    >
-      {tabScreens.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <SyncAlerts navigation={navigation} />{' '}
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
+        {tabScreens.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }
 

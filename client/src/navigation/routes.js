@@ -1,3 +1,6 @@
+import { activityRoutes } from '../features/activity/routes';
+import { inviteRoutes } from '../features/invites/routes';
+import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { tripHubRoutes } from '../features/tripHub/routes';
 import { tripRoutes } from '../features/trips/routes';
 
@@ -5,4 +8,10 @@ import { tripRoutes } from '../features/trips/routes';
  * Signed-in stack screens, as `{ name, path, loadScreen, options? }`. After a deep link, Back leads
  * through the routes whose `path` is a prefix of the linked one.
  */
-export const STACK_ROUTES = [...tripRoutes, ...tripHubRoutes];
+export const STACK_ROUTES = [
+  ...tripRoutes,
+  ...tripHubRoutes,
+  ...activityRoutes,
+  ...inviteRoutes,
+  ...syncStatusRoutes,
+];

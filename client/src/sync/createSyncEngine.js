@@ -1,6 +1,6 @@
 import { createMutationQueue } from './mutationQueue.js';
 import { createMutationSender } from './mutationSender.js';
-import { joinPresence } from './presence.js';
+import { createPresence } from './presence.js';
 import { createQueueStorage } from './queueStorage.js';
 import { createScope, systemClock } from './scope.js';
 import { createStorageTask } from './storageWriter.js';
@@ -61,6 +61,6 @@ export function createSyncEngine(context) {
     ...createMutationQueue(context, { queueStorage, sender }),
     openTrip: subscriptions.openTrip,
     loadNextPage: subscriptions.loadNextPage,
-    joinPresence: (tripId) => joinPresence(context, tripId),
+    presence: createPresence(context),
   };
 }

@@ -25,11 +25,10 @@ export const presenceSlice = createSlice({
  * Publishes where the user is in a trip and tracks the other members, until `leave()`.
  * Presence is never queued: an old location is worse than none.
  */
-export function joinPresence(context, tripId) {
+function joinTrip(context, tripId, getLocation) {
   const { database, connectivity, appState, clock, store, userId, clientId } = context;
   const scope = createScope(clock);
   const path = `trips/${tripId}/presence`;
-  let location = NO_LOCATION;
   let documents = [];
   let serverClockOffsetMs = 0;
   let isThrottled = false;
@@ -38,7 +37,7 @@ export function joinPresence(context, tripId) {
   function writePresence(isActive) {
     if (!connectivity.getIsOnline()) return;
     const seenAt = database.createServerTimestamp();
-    const presence = { ...(isActive ? location : NO_LOCATION), clientId, isActive, seenAt };
+    const presence = { ...(isActive ? getLocation() : NO_LOCATION), clientId, isActive, seenAt };
     // Refused once the member is removed or signed out; the document then expires.
     database.setDocument(`${path}/${userId}`, presence).catch(() => {});
   }
@@ -102,14 +101,30 @@ export function joinPresence(context, tripId) {
     receiveDocuments([]);
   });
 
+  return { leave: context.scope.addCleanup(scope.close), publishLocation };
+}
+
+export function createPresence(context) {
+  const locations = new Map();
+  const joinedTrips = new Map();
+  const getLocation = (tripId) => locations.get(tripId) ?? NO_LOCATION;
+
   return {
-    leave: context.scope.addCleanup(scope.close),
+    /** Returns the function that leaves. */
+    joinTrip(tripId) {
+      const joinedTrip = joinTrip(context, tripId, () => getLocation(tripId));
+      joinedTrips.set(tripId, joinedTrip);
+      return () => {
+        if (joinedTrips.get(tripId) === joinedTrip) joinedTrips.delete(tripId);
+        joinedTrip.leave();
+      };
+    },
     /** Takes any of `tab`, `dayId` and `recordId`. */
-    updateLocation(fields) {
-      const nextLocation = { ...location, ...fields };
-      if (scope.isClosed || dequal(nextLocation, location)) return;
-      location = nextLocation;
-      publishLocation();
+    updateLocation(tripId, fields) {
+      const location = { ...getLocation(tripId), ...fields };
+      if (dequal(location, getLocation(tripId))) return;
+      locations.set(tripId, location);
+      joinedTrips.get(tripId)?.publishLocation();
     },
   };
 }

@@ -3,7 +3,7 @@ import { isEqualValue } from './fields.js';
 
 export const DOCUMENT_FORMAT_VERSION = 1;
 
-const VERSION_FIELD_NAMES = new Set(['updatedAt', 'updatedBy', 'fieldVersions']);
+const VERSION_FIELD_NAMES = new Set(['updatedAt', 'updatedBy', 'savedAt', 'fieldVersions']);
 
 export function listChangedFields(before, after) {
   return Object.keys({ ...before, ...after }).filter(
@@ -20,6 +20,8 @@ export function listChangedFields(before, after) {
  */
 export function createTransaction(documents, context) {
   const { userId, updatedAt, mutationId } = context;
+  // `updatedAt` is when the member made the edit, and `savedAt` when it reached the server.
+  const version = { updatedAt, updatedBy: userId, savedAt: context.now };
   const changes = new Map();
   let idCount = 0;
 
@@ -50,8 +52,7 @@ export function createTransaction(documents, context) {
         createdAt: updatedAt,
         authorId: userId,
         ...fields,
-        updatedAt,
-        updatedBy: userId,
+        ...version,
       }),
     /** `record` must be the current version. Returns the updated record. */
     updateRecord(kind, record, fields) {
@@ -59,7 +60,7 @@ export function createTransaction(documents, context) {
       if (changedFieldNames.length === 0) return record;
       const fieldVersions = { ...record.fieldVersions };
       changedFieldNames.forEach((name) => (fieldVersions[name] = { updatedAt, userId }));
-      const after = { ...record, ...fields, updatedAt, updatedBy: userId, fieldVersions };
+      const after = { ...record, ...fields, ...version, fieldVersions };
       return writeRecord(kind, record.id, record, after);
     },
     deleteRecord: (kind, record) => writeRecord(kind, record.id, record, null),

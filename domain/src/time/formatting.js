@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { formatCount } from '../text/index.js';
 import { convertToDeviceDate } from './calendarDates.js';
 
 /** Formats a `YYYY-MM-DD` date with a date-fns pattern; by default "1 Jun 2027". */
@@ -59,4 +60,15 @@ export function formatUtcOffset(offsetMinutes) {
 /** "New York time" for America/New_York */
 export function formatTimezoneName(timezone) {
   return `${timezone.split('/').at(-1).replaceAll('_', ' ')} time`;
+}
+
+/** "just now", "5 min ago", "3 h ago", "2 days ago", then the date. Takes Dates or milliseconds. */
+export function formatTimeAgo(instant, now) {
+  const minuteCount = Math.floor((now - instant) / 60_000);
+  const hourCount = Math.floor(minuteCount / 60);
+  const dayCount = Math.floor(hourCount / 24);
+  if (minuteCount < 1) return 'just now';
+  if (hourCount < 1) return `${minuteCount} min ago`;
+  if (dayCount < 1) return `${hourCount} h ago`;
+  return dayCount < 7 ? `${formatCount(dayCount, 'day')} ago` : format(instant, 'd MMM yyyy');
 }

@@ -14,6 +14,7 @@ export {
   formatLocalDateTime,
   formatMonth,
   formatShortDate,
+  formatTimeAgo,
   formatTimezoneName,
   formatUtcOffset,
   formatWeekdayDate,

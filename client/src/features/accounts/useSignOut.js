@@ -1,16 +1,32 @@
+import { formatCount } from '@roamfold/domain/text';
 import { confirmAction } from '../../components/Dialog';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../store/SessionProvider';
+import { selectUnsavedCount } from '../../sync/selectors';
 
-/** Returns a function that signs out after a confirmation. */
+function createDialog(unsavedCount) {
+  if (unsavedCount === 0) {
+    return {
+      title: 'Sign out?',
+      message: 'Your trips are removed from this device. Signing back in needs a connection.',
+      confirmLabel: 'Sign out',
+    };
+  }
+  return {
+    title: `${formatCount(unsavedCount, 'change')} not saved yet`,
+    message: 'Signing out now deletes what is only on this device. Reconnect first to keep it.',
+    confirmLabel: 'Delete and sign out',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
+  };
+}
+
+/** Returns a function that, after a confirmation, erases the user's device data and signs out. */
 export function useSignOut() {
   const { auth } = useServices();
+  const session = useSession();
   return async function confirmSignOut() {
-    const isConfirmed = await confirmAction({
-      title: 'Sign out?',
-      message:
-        'You’ll need a connection to sign back in. Changes that haven’t been sent wait on this device until you do.',
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) await auth.signOut();
+    if (!(await confirmAction(createDialog(selectUnsavedCount(session.store.getState()))))) return;
+    await session.eraseDeviceData().finally(auth.signOut);
   };
 }

@@ -23,7 +23,12 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
   return (
     <>
       {days.length > 1 && (
-        <DayChips days={days} activeDayIndex={activeDay.dayIndex} onSelect={onDayChange} />
+        <DayChips
+          tripId={tripId}
+          days={days}
+          activeDayIndex={activeDay.dayIndex}
+          onSelect={onDayChange}
+        />
       )}
       <ItineraryList
         tripId={tripId}

@@ -1,30 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '@roamfold/domain/text';
-import { StyleSheet } from 'react-native';
-import { AvatarStack } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useTripMembers } from '../tripData/useTripMembers';
+import { PresenceAvatars } from '../presence/PresenceAvatars';
+import { HUB_ACTIONS } from './hubActions';
+import { useTripActions } from './useTripActions';
 
-export function MemberBar({ trip }) {
-  const navigation = useNavigation();
-  const members = useTripMembers(trip);
+export function MemberBar({ trip, onJump }) {
+  const actions = useTripActions(trip, HUB_ACTIONS);
   return (
     <Row>
-      <AvatarStack people={members} size={30} />
-      <Text variant="meta" color="textMuted" numberOfLines={1} style={styles.summary}>
-        {members.length === 1 ? 'Just you' : formatCount(members.length, 'traveller')}
-      </Text>
-      <Button
-        variant="secondary"
-        isCompact
-        icon="person-add-outline"
-        label="Invite"
-        onPress={() => navigation.navigate('Invite', { tripId: trip.id })}
-      />
+      <PresenceAvatars trip={trip} onJump={onJump} />
+      {actions.map((action) => (
+        <IconButton key={action.label} variant="secondary" {...action} />
+      ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flex: 1 } });

@@ -1,8 +1,17 @@
 import { formatDateRange } from '@roamfold/domain/time';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useTripVisit } from '../activity/useTripVisit';
+import { PresenceDots } from '../presence/PresenceDots';
+import { useOwnPresence } from '../presence/usePresence';
+import { StorageBanner } from '../syncStatus/banners';
+import { ReviewButton } from '../syncStatus/ReviewButton';
+import { SaveStatus } from '../syncStatus/SaveStatus';
 import { createTripScreen } from '../tripData/TripGate';
 import { useTrip } from '../tripData/useTrip';
 import { HUB_TABS } from './hubTabs';
@@ -14,17 +23,44 @@ function TripHub({ tripId, tab, navigation }) {
   const activeTab = HUB_TABS.find(({ value }) => value === tab) ?? HUB_TABS[0];
   // The itinerary day in view. Setting it scrolls the itinerary, and it outlives a change of tab.
   const [dayId, setDayId] = useState(trip.dayIds[0]);
+  useTripVisit(tripId);
+  useOwnPresence(trip, { tab: activeTab.value, dayId: activeTab === HUB_TABS[0] ? dayId : null });
+
+  function jumpToLocation(location) {
+    navigation.setParams({ tab: location.tab });
+    if (location.dayId) setDayId(location.dayId);
+  }
+
+  const tabOptions = HUB_TABS.map(({ value, label }) => ({
+    value,
+    label,
+    accessory: <PresenceDots tripId={tripId} field="tab" value={value} />,
+  }));
+
   return (
     <Screen
       title={trip.title}
-      subtitle={`${formatDateRange(trip.startDate, trip.endDate)} · ${trip.destinationName}`}
-      actions={<TripMenuButton trip={trip} />}
+      subtitle={
+        <Row>
+          <Text variant="meta" color="textMuted" numberOfLines={1} style={styles.dates}>
+            {formatDateRange(trip.startDate, trip.endDate)}
+          </Text>
+          <SaveStatus tripId={tripId} />
+        </Row>
+      }
+      actions={
+        <>
+          <ReviewButton tripId={tripId} />
+          <TripMenuButton trip={trip} />
+        </>
+      }
       headerContent={
         <>
-          <MemberBar trip={trip} />
+          <StorageBanner />
+          <MemberBar trip={trip} onJump={jumpToLocation} />
           <SegmentedControl
             label="Trip sections"
-            options={HUB_TABS}
+            options={tabOptions}
             value={activeTab.value}
             onChange={(value) => navigation.setParams({ tab: value })}
           />
@@ -39,3 +75,5 @@ function TripHub({ tripId, tab, navigation }) {
 }
 
 export const TripHubScreen = createTripScreen('Trip', TripHub);
+
+const styles = StyleSheet.create({ dates: { flexShrink: 1 } });

@@ -3,5 +3,6 @@
  * itself with `isVisible({ trip, userId })`.
  */
 export const TRIP_MENU_ENTRIES = [
+  { label: 'Activity', icon: 'time-outline', routeName: 'Activity' },
   { label: 'Trip settings', icon: 'settings-outline', routeName: 'TripSettings' },
 ];

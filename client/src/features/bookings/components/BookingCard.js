@@ -8,6 +8,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
+import { RecordMarks } from '../../syncStatus/RecordMarks';
 import { openBookingLink, openBookingPlace } from '../bookingActions';
 import { formatBookingSummary, getBookingAppearance } from '../bookingTexts';
 import { BookingSchedule } from './BookingSchedule';
@@ -19,7 +20,7 @@ function openTarget(booking) {
 }
 
 /** Tapping a map or link opens it; tapping any other booking selects it. */
-export const BookingCard = memo(function BookingCard({ booking, onSelect }) {
+export const BookingCard = memo(function BookingCard({ tripId, booking, onSelect }) {
   const styles = useStyles();
   const isShortcut = ['map', 'link'].includes(getBookingType(booking));
   const selectBooking = () => onSelect(booking.id);
@@ -56,12 +57,13 @@ export const BookingCard = memo(function BookingCard({ booking, onSelect }) {
       {booking.confirmationCode ? (
         <ConfirmationCode code={booking.confirmationCode} style={styles.code} />
       ) : null}
+      <RecordMarks tripId={tripId} record={booking} />
     </Card>
   );
 });
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { marginBottom: spacing.md },
+  card: { marginBottom: spacing.md, overflow: 'visible' },
   body: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, padding: spacing.lg, gap: spacing.md },
   titles: { flex: 1 },

@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
+import { PresenceDots } from '../../presence/PresenceDots';
 import { formatDayName, formatDayWithDate } from '../dayNames';
 
 const CHIP_WIDTH = 68;
@@ -15,7 +16,7 @@ function getChipLayout(_days, index) {
   return { index, length: CHIP_STRIDE, offset: CHIP_STRIDE * index };
 }
 
-export function DayChips({ days, activeDayIndex, onSelect }) {
+export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
   const styles = useStyles();
   const listRef = useRef(null);
 
@@ -35,14 +36,19 @@ export function DayChips({ days, activeDayIndex, onSelect }) {
         windowSize={3}
         contentContainerStyle={styles.list}
         renderItem={({ item: day }) => (
-          <DayChip day={day} isActive={day.dayIndex === activeDayIndex} onSelect={onSelect} />
+          <DayChip
+            tripId={tripId}
+            day={day}
+            isActive={day.dayIndex === activeDayIndex}
+            onSelect={onSelect}
+          />
         )}
       />
     </View>
   );
 }
 
-const DayChip = memo(function DayChip({ day, isActive, onSelect }) {
+const DayChip = memo(function DayChip({ tripId, day, isActive, onSelect }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -61,6 +67,7 @@ const DayChip = memo(function DayChip({ day, isActive, onSelect }) {
       >
         {formatDate(day.date, 'EEE d')}
       </Text>
+      <PresenceDots tripId={tripId} field="dayId" value={day.id} style={styles.presence} />
     </Touchable>
   );
 });
@@ -78,5 +85,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  presence: { position: 'absolute', top: -5, right: spacing.xs },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

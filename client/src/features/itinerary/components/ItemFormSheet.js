@@ -4,6 +4,7 @@ import { TextField, TimeField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { PlaceField } from '../../../components/places/PlaceField';
+import { EditingPresence } from '../../presence/EditingPresence';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
 
@@ -47,6 +48,7 @@ export function ItemFormSheet({ tripId, day, item, onClose }) {
       submitLabel={item ? 'Save' : 'Add item'}
       onClose={onClose}
     >
+      {item && <EditingPresence tripId={tripId} recordId={item.id} />}
       <TextField
         control={control}
         name="title"

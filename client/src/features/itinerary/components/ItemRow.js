@@ -5,8 +5,16 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
+import { RecordMarks } from '../../syncStatus/RecordMarks';
 
-export const ItemRow = memo(function ItemRow({ item, dayIndex, itemIndex, isSelected, onSelect }) {
+export const ItemRow = memo(function ItemRow({
+  tripId,
+  item,
+  dayIndex,
+  itemIndex,
+  isSelected,
+  onSelect,
+}) {
   const styles = useStyles();
   const details = [item.placeName, item.note?.split('\n')[0]].filter(Boolean).join(' · ');
   return (
@@ -38,6 +46,7 @@ export const ItemRow = memo(function ItemRow({ item, dayIndex, itemIndex, isSele
           ) : null}
         </View>
       </Touchable>
+      <RecordMarks tripId={tripId} record={item} />
     </DraggableCard>
   );
 });

@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { ControlledField, StepperField, TextField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { EditingPresence } from '../../presence/EditingPresence';
 import { useTrip } from '../../tripData/useTrip';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 import { usePackingItems } from '../hooks/usePackingItems';
@@ -58,6 +59,7 @@ export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose
         item && <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteItem} />
       }
     >
+      {item && item.scope !== 'private' && <EditingPresence tripId={tripId} recordId={item.id} />}
       <TextField
         control={control}
         name="name"

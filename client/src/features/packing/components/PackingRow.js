@@ -10,6 +10,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { createStyles } from '../../../styles/theme';
+import { RecordMarks } from '../../syncStatus/RecordMarks';
 import { useTrip } from '../../tripData/useTrip';
 import { useTripMember } from '../../tripData/useTripMembers';
 import { usePackingEditor } from '../hooks/usePackingEditor';
@@ -73,6 +74,7 @@ export const PackingRow = memo(function PackingRow({ tripId, id, scope, isFirst,
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <ItemControls tripId={tripId} item={item} onEdit={onEdit} />
+      <RecordMarks tripId={tripId} record={item} borderRadius={0} />
     </View>
   );
 });

@@ -10,6 +10,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../styles/tokens';
+import { RejectedEditsBanner, StorageBanner } from '../../syncStatus/banners';
 import { useTrips } from '../../tripData/useTrips';
 import { TripCard } from '../components/TripCard';
 import { describeTripProgress, groupTripsByStatus } from '../tripSections';
@@ -70,13 +71,18 @@ export function TripsScreen({ navigation }) {
 
 function TripsListHeader({ hasTrips }) {
   const isOnline = useIsOnline();
-  if (isOnline || !hasTrips) return null;
   return (
-    <Banner
-      icon="cloud-offline-outline"
-      message="You’re offline. Changes are sent when you reconnect."
-      style={styles.card}
-    />
+    <>
+      <StorageBanner style={styles.card} />
+      <RejectedEditsBanner style={styles.card} />
+      {!isOnline && hasTrips && (
+        <Banner
+          icon="cloud-offline-outline"
+          message="You’re offline. Changes are sent when you reconnect."
+          style={styles.card}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,0 +1,7 @@
+export const activityRoutes = [
+  {
+    name: 'Activity',
+    path: 'trips/:tripId/activity',
+    loadScreen: async () => (await import('./ActivityScreen')).ActivityScreen,
+  },
+];

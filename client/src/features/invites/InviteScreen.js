@@ -1,0 +1,84 @@
+import { MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { confirmAction } from '../../components/Dialog';
+import { Screen } from '../../components/Screen';
+import { EmptyState, OfflineState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/errorMessages';
+import { createTripScreen } from '../tripData/TripGate';
+import { useTrip } from '../tripData/useTrip';
+import { InviteCodeCard } from './InviteCodeCard';
+import { useReplaceInviteCodeMutation } from './invitesApi';
+
+function Invite({ tripId }) {
+  const trip = useTrip(tripId);
+  const isOwner = trip.ownerId === useAccount().userId;
+  const isOnline = useIsOnline();
+  const [replaceCode, { error, isLoading, isSuccess }] = useReplaceInviteCodeMutation();
+  const isOnServer = useSelector(({ sync }) => Boolean(sync.listedTrips?.[tripId]));
+  const memberCount = trip.memberIds.length;
+
+  // A solo trip becomes a group trip with its first code, so there the owner asks for it.
+  const shouldCreateCode =
+    isOwner && isOnline && isOnServer && trip.type === 'group' && !trip.inviteCode;
+  useEffect(() => {
+    if (shouldCreateCode) replaceCode(tripId);
+  }, [shouldCreateCode, replaceCode, tripId]);
+
+  async function confirmReplacement() {
+    const isConfirmed = await confirmAction({
+      title: 'Make a new code?',
+      message: 'The current code stops working. Everyone who has joined stays on the trip.',
+      confirmLabel: 'Replace code',
+    });
+    if (isConfirmed) replaceCode(tripId);
+  }
+
+  return (
+    <Screen title="Invite" subtitle={trip.title} isScrollable>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {memberCount >= MAX_MEMBER_COUNT && (
+        <Banner tone="accent" message={getErrorMessage({ reason: 'trip-full' })} />
+      )}
+      {!trip.inviteCode && !isOnline && (
+        <OfflineState message="Making an invite code needs a connection." />
+      )}
+      {!trip.inviteCode && isOnline && (
+        <EmptyState
+          icon="people-outline"
+          title="Plan it together"
+          message="Friends join with a code, and you see each other’s changes live."
+          action={{
+            label: 'Create invite code',
+            isLoading: isLoading || isSuccess,
+            onPress: () => replaceCode(tripId),
+          }}
+        />
+      )}
+      {trip.inviteCode && (
+        <>
+          <InviteCodeCard trip={trip} />
+          <Text color="textMuted" align="center">
+            {memberCount} of {MAX_MEMBER_COUNT} members
+          </Text>
+          {isOwner && (
+            <Button
+              variant="plain"
+              icon="refresh"
+              label="Make a new code"
+              isLoading={isLoading}
+              onPress={confirmReplacement}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export const InviteScreen = createTripScreen('Invite', Invite);

@@ -1,0 +1,12 @@
+export const inviteRoutes = [
+  {
+    name: 'Invite',
+    path: 'trips/:tripId/invite',
+    loadScreen: async () => (await import('./InviteScreen')).InviteScreen,
+  },
+  {
+    name: 'JoinTrip',
+    path: 'join/:code?',
+    loadScreen: async () => (await import('./JoinTripScreen')).JoinTripScreen,
+  },
+];

@@ -1,0 +1,62 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { showDialog } from '../../components/Dialog';
+import { showNotice } from '../../components/Notice';
+import { useSession } from '../../store/SessionProvider';
+import { selectRejectedEntries } from '../../sync/selectors';
+import { syncEvents } from '../../sync/syncSlice';
+
+const UNSENT_EDITS_TEXT = ' You can still copy the text of your unsent changes from Trips.';
+
+/** Returns null when the user ended their own access. */
+function describeDeparture({ title, ownerId, reason }, userId) {
+  if (reason === 'removed') {
+    return { title: 'You’re no longer on this trip', message: `You were removed from “${title}”.` };
+  }
+  if (reason !== 'deleted' || ownerId === userId) return null;
+  return { title: 'This trip was deleted', message: `Its owner deleted “${title}”.` };
+}
+
+function useDepartureAlert(navigation) {
+  const { store, userId } = useSession();
+  const dispatch = useDispatch();
+  const tripId = useSelector(({ sync: { departures } }) =>
+    Object.keys(departures).find((id) => departures[id].reason),
+  );
+
+  useEffect(() => {
+    if (!tripId) return;
+    const { departures, queues } = store.getState().sync;
+    const alert = describeDeparture(departures[tripId], userId);
+    const dismissDeparture = () => dispatch(syncEvents.departureDismissed(tripId));
+    if (navigation.getState().routes.some(({ params }) => params?.tripId === tripId)) {
+      navigation.dispatch(StackActions.popToTop());
+    }
+    if (!alert) {
+      dismissDeparture();
+      return;
+    }
+    const message = alert.message + (queues[tripId] ? UNSENT_EDITS_TEXT : '');
+    showDialog({ ...alert, message, cancelLabel: 'OK' }).then(dismissDeparture);
+  }, [tripId, store, userId, dispatch, navigation]);
+}
+
+function useRejectionAlert(navigation) {
+  const rejectedCount = useSelector((state) => selectRejectedEntries(state).length);
+  const previousCountRef = useRef(rejectedCount);
+  useEffect(() => {
+    if (rejectedCount > previousCountRef.current) {
+      const action = { label: 'See why', onPress: () => navigation.navigate('ReviewChanges') };
+      showNotice({ message: 'A change couldn’t be saved.', tone: 'danger', action });
+    }
+    previousCountRef.current = rejectedCount;
+  }, [rejectedCount, navigation]);
+}
+
+/** Tells the user, on any screen, of a refused edit or a lost trip. Takes the stack's navigation. */
+export function SyncAlerts({ navigation }) {
+  useDepartureAlert(navigation);
+  useRejectionAlert(navigation);
+  return null;
+}

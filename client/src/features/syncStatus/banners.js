@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@roamfold/domain/text';
+import { useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { selectHasStorageFailure, selectRejectedEntries } from '../../sync/selectors';
+
+export function StorageBanner({ style }) {
+  if (!useSelector(selectHasStorageFailure)) return null;
+  return (
+    <Banner
+      tone="danger"
+      message="This device’s storage is full or failing. Keep Roamfold open until your changes are saved."
+      style={style}
+    />
+  );
+}
+
+export function RejectedEditsBanner({ style }) {
+  const navigation = useNavigation();
+  const rejectedCount = useSelector((state) => selectRejectedEntries(state).length);
+  if (rejectedCount === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      message={`${formatCount(rejectedCount, 'change')} couldn’t be saved.`}
+      action={{ label: 'Review', onPress: () => navigation.navigate('ReviewChanges') }}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { confirmAction } from '../../components/Dialog';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { copyWithNotice } from '../../components/transferText';
+import { getErrorMessage } from '../../services/errorMessages';
+import { useSession } from '../../store/SessionProvider';
+import { createStyles } from '../../styles/theme';
+import { attemptEdit } from '../tripData/useTripEditor';
+import { extractTypedText } from './extractTypedText';
+import { useConflict } from './useConflict';
+
+function ReviewCard({ caption, title, problem, args, primaryAction, dismissAction }) {
+  const styles = useStyles();
+  const typedText = extractTypedText(args);
+  return (
+    <Card style={styles.card}>
+      <Stack gap="md">
+        <View>
+          <Text variant="meta" color="textMuted" numberOfLines={1}>
+            {caption}
+          </Text>
+          <Text variant="strong">{title}</Text>
+          {problem && <Text color="danger">{problem}</Text>}
+        </View>
+        {typedText !== '' && (
+          <View style={styles.typedText}>
+            <Text selectable numberOfLines={8}>
+              {typedText}
+            </Text>
+          </View>
+        )}
+        <Row style={styles.actions}>
+          {primaryAction && <Button variant="primary" isCompact {...primaryAction} />}
+          {typedText !== '' && (
+            <Button
+              variant="secondary"
+              isCompact
+              label="Copy text"
+              onPress={() => copyWithNotice(typedText, 'Text')}
+            />
+          )}
+          <Button variant="plain" isCompact {...dismissAction} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+export function RejectedEditCard({ entry }) {
+  const { engine } = useSession();
+  const { reason } = entry.rejection;
+  const retryAction = {
+    label: reason === 'record-deleted' && entry.restoreMutation ? 'Restore with my edit' : 'Retry',
+    onPress: () => attemptEdit(() => engine.retryRejectedEntry(entry)),
+  };
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this change?',
+      message: 'It exists only on this device, so it can’t be brought back.',
+      confirmLabel: 'Discard change',
+      isDestructive: true,
+    });
+    if (isConfirmed) engine.discardRejectedEntry(entry);
+  }
+
+  return (
+    <ReviewCard
+      caption={`Not saved · ${entry.tripTitle}`}
+      title={`You ${entry.summary}`}
+      problem={getErrorMessage(entry.rejection)}
+      args={entry.args}
+      primaryAction={reason === 'trip-deleted' ? null : retryAction}
+      dismissAction={{ label: 'Discard', onPress: confirmDiscard }}
+    />
+  );
+}
+
+export function ConflictCard({ tripId, notice }) {
+  const { message, restoreOwnValue, keepCurrentValue } = useConflict(tripId, notice);
+  return (
+    <ReviewCard
+      caption="Edited at the same time"
+      title={message}
+      args={notice.restoreMutation.args}
+      primaryAction={{ label: 'Restore mine', onPress: restoreOwnValue }}
+      dismissAction={{ label: 'Leave as is', onPress: keepCurrentValue }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  card: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  typedText: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.background },
+  actions: { flexWrap: 'wrap' },
+}));

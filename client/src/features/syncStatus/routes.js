@@ -1,0 +1,7 @@
+export const syncStatusRoutes = [
+  {
+    name: 'ReviewChanges',
+    path: 'changes',
+    loadScreen: async () => (await import('./ReviewChangesScreen')).ReviewChangesScreen,
+  },
+];

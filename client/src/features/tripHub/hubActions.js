@@ -1,0 +1,2 @@
+/** The header's buttons in order, in the shape of `TRIP_MENU_ENTRIES`. */
+export const HUB_ACTIONS = [{ label: 'Invite', icon: 'person-add-outline', routeName: 'Invite' }];
