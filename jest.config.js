@@ -44,6 +44,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.phone.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/client/src/testing/setUpNativeMocks.js'],
     transform: Object.fromEntries(
       ['\\.[jt]sx?$', '\\.mjs$'].map((pattern) => [
         pattern,
