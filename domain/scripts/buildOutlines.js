@@ -4,7 +4,7 @@ import { getCountryCode } from 'countries-list';
 import { feature } from 'topojson-client';
 
 import { projectPosition, unwrapLongitude } from '../src/geo/index.js';
-import { encodeRing, GRID_SIZE } from '../src/outlines/ringFormat.js';
+import { formatRing } from '../src/outlines/ringFormat.js';
 
 const require = createRequire(import.meta.url);
 
@@ -28,16 +28,7 @@ function projectRing(coordinates) {
   if (enclosesSouthPole) {
     positions.push({ lat: -90, lng: previousLng }, { lat: -90, lng: positions[0].lng });
   }
-  return positions
-    .map(projectPosition)
-    .map(({ x, y }) => [Math.round(x * GRID_SIZE), Math.round(y * GRID_SIZE)]);
-}
-
-function formatRing(countryCode, points) {
-  const xs = points.map(([x]) => x);
-  const ys = points.map(([, y]) => y);
-  const box = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
-  return [countryCode, ...box, encodeRing(points)].join(' ');
+  return positions.map(projectPosition);
 }
 
 /** Converts world-atlas's countries at `scale` to the text that `loadOutlines` parses. */

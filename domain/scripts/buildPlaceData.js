@@ -1,30 +1,33 @@
+import path from 'node:path';
+
 import { getDistanceKm } from '../src/geo/index.js';
 import { encodeKeyList } from '../src/places/keyLists.js';
-import { encodeArea, encodeRecord } from '../src/places/records.js';
+import { encodeArea, encodeNameBlocks, encodeRecord } from '../src/places/records.js';
 import { createSearchKey, splitSearchWords } from '../src/places/searchKeys.js';
 import { groupBy } from './collections.js';
 import { readAirports } from './sources/airports.js';
 import { buildCountries, buildCountryWords } from './sources/countries.js';
+import { readDataDirectory, readDataFile } from './sources/dataFiles.js';
 import { promoteDestinations } from './sources/destinations.js';
 import { buildRegions } from './sources/regions.js';
-import { readSupplement } from './sources/supplement.js';
-import { isSearchableTown, readTowns } from './sources/towns.js';
+import { buildSupplement } from './sources/supplement.js';
+import { readTowns, selectIndexedTowns } from './sources/towns.js';
 
 const MIN_PROMINENT_RANK = 51;
 const MIN_COMMON_RANK = 41;
 const MAX_DUPLICATE_DISTANCE_KM = 25;
-const LATIN_KEY_PATTERN = /^[a-z0-9]+$/;
 
 /**
  * Every source yields `{ kind, name, regionName, countryCode, lat, lng, timezone, rank }`, and
  * optionally `synonyms` (as good as the name), `aliases` (weaker), `regionCode` and `iataCode`.
  */
-function collectPlaces() {
+function collectPlaces(dataDirectory) {
   const towns = readTowns();
   const townsByCountry = groupBy(towns, (town) => town.countryCode);
-  promoteDestinations(townsByCountry);
+  promoteDestinations(readDataFile(path.join(dataDirectory, 'destinations.csv')), townsByCountry);
 
-  const supplement = readSupplement(townsByCountry);
+  const supplementRows = readDataDirectory(path.join(dataDirectory, 'supplement'));
+  const supplement = buildSupplement(supplementRows, townsByCountry);
   const supplementByName = groupBy(supplement, (place) => place.name);
   const isInSupplement = (place) =>
     supplementByName
@@ -41,9 +44,9 @@ function collectPlaces() {
 
   return [
     // A duplicate town (Capri, Singapore) still names positions, but is not a second search result.
-    ...towns
-      .filter(isSearchableTown)
-      .map((town) => (isDuplicate(town) ? { ...town, isUnlisted: true } : town)),
+    ...selectIndexedTowns(towns).map((town) =>
+      isDuplicate(town) ? { ...town, isUnlisted: true } : town,
+    ),
     ...buildRegions(towns).filter((region) => !isInSupplement(region)),
     ...countries,
     ...readAirports(),
@@ -62,19 +65,17 @@ function buildKeyLists(places) {
   places.forEach((place, rowIndex) => {
     if (place.isUnlisted) return;
     const addedKeys = new Set(['']);
-    function addEntry(text, latinListName) {
+    function addEntry(text, listName) {
       const key = createSearchKey(text);
       if (addedKeys.has(key)) return;
       addedKeys.add(key);
-      // Keeping other scripts apart lets engines store the remaining lists at one byte a character.
-      const listName = LATIN_KEY_PATTERN.test(key) ? latinListName : 'otherAliases';
       (entriesByListName[listName] ??= []).push([key, rowIndex]);
     }
     if (place.iataCode) addEntry(place.iataCode, 'airportCodes');
     for (const name of [place.name, ...(place.synonyms ?? [])]) {
       addEntry(name, getNameListName(place));
     }
-    for (const alias of place.aliases ?? []) addEntry(alias, 'latinAliases');
+    for (const alias of place.aliases ?? []) addEntry(alias, 'aliases');
   });
   return Object.fromEntries(
     Object.entries(entriesByListName).map(([name, entries]) => [name, encodeKeyList(entries)]),
@@ -82,7 +83,7 @@ function buildKeyLists(places) {
 }
 
 /** Returns the data that `loadPlaceIndex` loads. */
-export function buildPlaceData() {
+export function buildPlaceData(dataDirectory) {
   const areas = [];
   const areaIndexesById = new Map();
   function getAreaIndex({ regionName, regionCode = '', countryCode, timezone }) {
@@ -95,7 +96,7 @@ export function buildPlaceData() {
     return areaIndexesById.get(areaId);
   }
 
-  const rows = collectPlaces()
+  const rows = collectPlaces(dataDirectory)
     .map((place) => {
       const { kind, lat, lng, rank } = place;
       const layer = kind === 'town' && rank >= MIN_PROMINENT_RANK ? 'city' : kind;
@@ -107,9 +108,7 @@ export function buildPlaceData() {
 
   return {
     records: rows.map(({ record }) => record).join(''),
-    names: places
-      .map(({ name, iataCode }) => (iataCode ? `${name}\t${iataCode}` : name))
-      .join('\n'),
+    nameBlocks: encodeNameBlocks(places),
     areas: areas.join('\n'),
     keyLists: buildKeyLists(places),
     countryWords: buildCountryWords(),

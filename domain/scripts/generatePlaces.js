@@ -10,7 +10,14 @@ import { buildCountryTable } from './sources/countries.js';
 const DOMAIN_DIRECTORY = path.dirname(import.meta.dirname);
 const OUTPUT_DIRECTORY = path.join(DOMAIN_DIRECTORY, 'generated');
 const HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
-const INPUT_DIRECTORIES = ['data', 'scripts', 'src/geo', 'src/outlines', 'src/places'];
+const INPUT_DIRECTORIES = [
+  'data',
+  'scripts',
+  'src/encoding',
+  'src/geo',
+  'src/outlines',
+  'src/places',
+];
 
 /** package.json stands for the data packages, whose versions it pins. */
 function hashInputs() {
@@ -49,7 +56,7 @@ if (!existsSync(HASH_PATH) || readFileSync(HASH_PATH, 'utf8') !== inputHash) {
     path.join(OUTPUT_DIRECTORY, 'countries.js'),
     `export const COUNTRIES = ${JSON.stringify(buildCountryTable())};\n`,
   );
-  writeDataModule('placeData', buildPlaceData());
+  writeDataModule('placeData', buildPlaceData(path.join(DOMAIN_DIRECTORY, 'data')));
   writeDataModule('coarseOutlines', buildOutlines('110m'));
   writeDataModule('mediumOutlines', buildOutlines('50m'));
   writeDataModule('fineOutlines', buildOutlines('10m'));

@@ -20,11 +20,11 @@ const GENERIC_WORDS = new Set(
 const NON_PASSENGER_PATTERN = /\b(air ?base|air force|afb|army|naval|raf|heliport)\b/i;
 
 /** "London Heathrow Airport" is also found as "Heathrow" and "London". */
-function listSynonyms({ name, city }, municipality) {
+function listSynonyms(name, city) {
   const words = splitSearchWords(name).filter((word) => !GENERIC_WORDS.has(word));
   const suffixes = words.map((_, index) => words.slice(index).join(' '));
   const cityPrefixedName = name.includes(city) ? [] : [`${city} ${suffixes[0]}`];
-  return [city, municipality, ...cityPrefixedName, ...suffixes.filter((text) => text.length > 3)];
+  return [name, city, ...cityPrefixedName, ...suffixes.filter((text) => text.length > 3)];
 }
 
 function getRank({ iata, name }, details) {
@@ -47,9 +47,12 @@ export function readAirports() {
       const details = detailsByCode.get(airport.iata);
       return {
         kind: 'airport',
-        name: airport.name,
+        name: details?.type === 'large_airport' ? details.name : airport.name,
         iataCode: airport.iata,
-        synonyms: listSynonyms(airport, details?.municipality ?? ''),
+        synonyms: [
+          ...listSynonyms(airport.name, airport.city),
+          ...(details ? listSynonyms(details.name, details.municipality) : []),
+        ],
         regionName: airport.city,
         countryCode: airport.country,
         lat: airport.latitude,

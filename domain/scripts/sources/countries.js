@@ -20,6 +20,7 @@ const ALIAS_LOCALES = [
   'ja',
   'ko',
 ];
+const INFORMAL_NAMES = { KR: ['Korea'], BA: ['Bosnia'], TT: ['Trinidad'], MK: ['Macedonia'] };
 
 function getLocalizedName(countryCode, locale) {
   return new Intl.DisplayNames(locale, { type: 'region' }).of(countryCode);
@@ -27,7 +28,12 @@ function getLocalizedName(countryCode, locale) {
 
 function listSynonyms(countryCode) {
   const { native, alias = [] } = countries[countryCode];
-  return [native, ...alias, getLocalizedName(countryCode, 'en')];
+  return [
+    native,
+    ...alias,
+    ...(INFORMAL_NAMES[countryCode] ?? []),
+    getLocalizedName(countryCode, 'en'),
+  ];
 }
 
 /** Returns the rows of generated/countries.js. */

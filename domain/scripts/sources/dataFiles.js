@@ -3,21 +3,19 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
-const DATA_DIRECTORY = path.join(import.meta.dirname, '../../data');
-
 /** Returns the rows of a CSV file in domain/data, with `synonyms` split at semicolons. */
-export function readDataFile(relativePath) {
-  const text = readFileSync(path.join(DATA_DIRECTORY, relativePath), 'utf8');
+export function readDataFile(filePath) {
+  const text = readFileSync(filePath, 'utf8');
   const { data, errors } = Papa.parse(text, { header: true, skipEmptyLines: true, delimiter: ',' });
   if (errors.length > 0) {
-    throw new Error(`${relativePath} line ${errors[0].row + 2}: ${errors[0].message}`);
+    throw new Error(`${filePath} line ${errors[0].row + 2}: ${errors[0].message}`);
   }
   return data.map((row) => ({ ...row, synonyms: row.synonyms.split(';').filter(Boolean) }));
 }
 
-export function readDataDirectory(relativePath) {
-  return readdirSync(path.join(DATA_DIRECTORY, relativePath))
+export function readDataDirectory(directoryPath) {
+  return readdirSync(directoryPath)
     .filter((fileName) => fileName.endsWith('.csv'))
     .sort()
-    .flatMap((fileName) => readDataFile(path.join(relativePath, fileName)));
+    .flatMap((fileName) => readDataFile(path.join(directoryPath, fileName)));
 }

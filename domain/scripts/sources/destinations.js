@@ -1,6 +1,5 @@
 import { createSearchKey } from '../../src/places/searchKeys.js';
 import { findMinimum, groupBy } from '../collections.js';
-import { readDataFile } from './dataFiles.js';
 import { filterAliases } from './towns.js';
 
 /** A destination's rank moves most of the way to this, which keeps destinations in size order. */
@@ -8,9 +7,9 @@ const TARGET_RANK = 70;
 const PROMOTION_RATIO = 0.75;
 
 /** Raises the rank of the towns in destinations.csv above that of their larger namesakes. */
-export function promoteDestinations(townsByCountry) {
+export function promoteDestinations(destinationRows, townsByCountry) {
   const unmatchedNames = [];
-  const rowsByCountry = groupBy(readDataFile('destinations.csv'), (row) => row.countryCode);
+  const rowsByCountry = groupBy(destinationRows, (row) => row.countryCode);
   for (const [countryCode, rows] of rowsByCountry) {
     const townsByKey = groupBy(townsByCountry.get(countryCode), ({ name }) =>
       createSearchKey(name),

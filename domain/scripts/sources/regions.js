@@ -41,7 +41,7 @@ function buildRegion(towns) {
   return {
     kind: 'region',
     name,
-    synonyms: [shortName],
+    synonyms: regionCode ? [shortName, `${shortName} State`] : [shortName],
     regionName: '',
     countryCode,
     lat,

@@ -2,9 +2,8 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 
 import { getDistanceKm } from '../../src/geo/index.js';
 import { findMinimum } from '../collections.js';
-import { readDataDirectory } from './dataFiles.js';
 
-const RANKS_BY_KIND = { region: 64, island: 64, nature: 63, landmark: 61 };
+const RANKS_BY_KIND = { region: 64, island: 64, nature: 63, landmark: 61, town: 56 };
 
 /** Within this distance a town's zone is more reliable than tz-lookup's simplified borders. */
 const MAX_TOWN_TIMEZONE_DISTANCE_KM = 20;
@@ -22,8 +21,8 @@ function getTimezone(position, nearestTown, countryTowns) {
 }
 
 /** Returns the parks, islands, landmarks and informal regions of domain/data/supplement. */
-export function readSupplement(townsByCountry) {
-  return readDataDirectory('supplement').map((row) => {
+export function buildSupplement(rows, townsByCountry) {
+  return rows.map((row) => {
     const { kind, name, regionName, countryCode, synonyms } = row;
     const position = { lat: Number(row.lat), lng: Number(row.lng) };
     const countryTowns = townsByCountry.get(countryCode);

@@ -2,11 +2,14 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { findMinimum, groupBy } from '../collections.js';
+
 const require = createRequire(import.meta.url);
 
 /** Tourist villages are small, but have names in many languages. */
 const MIN_POPULATION = 5000;
 const MIN_ALIAS_COUNT = 5;
+const CELL_DEGREES = 0.5;
 
 /** Aliases of lower-ranked towns would double the index, and are mostly transliterations. */
 const MIN_RANK_WITH_ALIASES = 43;
@@ -105,11 +108,23 @@ export function readTowns() {
   return towns;
 }
 
-export function isSearchableTown({ population, sourceAliases, isCapital, isDestination }) {
+function isNotableTown({ population, sourceAliases, isCapital, isDestination }) {
   return (
     population >= MIN_POPULATION ||
     sourceAliases.length >= MIN_ALIAS_COUNT ||
     isCapital ||
     isDestination
   );
+}
+
+/** Returns the notable towns, and the main village of each grid cell that has none. */
+export function selectIndexedTowns(towns) {
+  const townsByCell = groupBy(
+    towns,
+    ({ lat, lng }) => `${Math.floor(lat / CELL_DEGREES)},${Math.floor(lng / CELL_DEGREES)}`,
+  );
+  return [...townsByCell.values()].flatMap((cellTowns) => {
+    const notableTowns = cellTowns.filter(isNotableTown);
+    return notableTowns.length > 0 ? notableTowns : [findMinimum(cellTowns, ({ rank }) => -rank)];
+  });
 }

@@ -1,1 +1,2 @@
-export { getRingPoints, loadOutlines } from './loadOutlines.js';
+export { loadOutlines } from './loadOutlines.js';
+export { getRingPoints } from './ringFormat.js';

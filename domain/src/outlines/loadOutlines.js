@@ -1,4 +1,4 @@
-import { decodeRing, GRID_SIZE } from './ringFormat.js';
+import { parseRing } from './ringFormat.js';
 
 const IMPORTERS = {
   coarse: () => import('../../generated/coarseOutlines.cjs'),
@@ -7,19 +7,6 @@ const IMPORTERS = {
 };
 
 const ringsByResolution = {};
-
-function parseRing(line) {
-  const [countryCode, minX, minY, maxX, maxY, encodedPoints] = line.split(' ');
-  return {
-    countryCode,
-    minX: minX / GRID_SIZE,
-    minY: minY / GRID_SIZE,
-    maxX: maxX / GRID_SIZE,
-    maxY: maxY / GRID_SIZE,
-    encodedPoints,
-    points: null,
-  };
-}
 
 /**
  * Loads the closed rings of every country's outline, each with its bounding box in the units of
@@ -31,10 +18,4 @@ export async function loadOutlines(resolution) {
   const { default: outlineData } = await IMPORTERS[resolution]();
   ringsByResolution[resolution] ??= outlineData.rings.split('\n').map(parseRing);
   return ringsByResolution[resolution];
-}
-
-/** Returns the ring's projected points as x0, y0, x1, y1, …, decoding them on first use. */
-export function getRingPoints(ring) {
-  ring.points ??= decodeRing(ring.encodedPoints).map((coordinate) => coordinate / GRID_SIZE);
-  return ring.points;
 }

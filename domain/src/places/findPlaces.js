@@ -11,8 +11,7 @@ const PLACE_SOURCES = [
   { listName: 'prominent', penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
   { listName: 'common', penalty: 0, maxPrefixMatchCount: 150, typoPolicy: 'eager' },
   { listName: 'rare', penalty: 0, maxPrefixMatchCount: 100, typoPolicy: 'fallback' },
-  { listName: 'latinAliases', penalty: 12, maxPrefixMatchCount: 100 },
-  { listName: 'otherAliases', penalty: 12, maxPrefixMatchCount: 300 },
+  { listName: 'aliases', penalty: 15, maxPrefixMatchCount: 150, typoPolicy: 'fallback' },
 ];
 const AIRPORT_SOURCE = { listName: 'airports', penalty: 8, maxPrefixMatchCount: 100 };
 const AIRPORT_CODE_SOURCE = { listName: 'airportCodes', penalty: 0, maxPrefixMatchCount: 0 };

@@ -1,26 +1,30 @@
 import { decodeInteger, encodeInteger } from './records.js';
 
 const ROW_INDEX_WIDTH = 4;
+const ENTRY_SEPARATOR = '!';
+
+/** Sorts before every key character, so that exact matches precede longer keys. */
+const KEY_TERMINATOR = ' ';
 
 /**
- * Builds a key list from `[key, rowIndex]` entries: one string of sorted `key \t rowIndex` lines,
- * with a line break at both ends. It is searched without being split.
+ * Builds a key list from `[key, rowIndex]` entries: one string of sorted `key rowIndex` entries,
+ * with an entry separator at both ends. It is searched without being split.
  */
 export function encodeKeyList(entries) {
-  const lines = entries.map(
-    ([key, rowIndex]) => `${key}\t${encodeInteger(rowIndex, ROW_INDEX_WIDTH)}`,
+  const texts = entries.map(
+    ([key, rowIndex]) => key + KEY_TERMINATOR + encodeInteger(rowIndex, ROW_INDEX_WIDTH),
   );
-  return `\n${lines.sort().join('\n')}\n`;
+  return ['', ...texts.sort(), ''].join(ENTRY_SEPARATOR);
 }
 
-function findFirstLineOffset(keyList, key) {
+function findFirstEntryOffset(keyList, key) {
   let low = 1;
   let high = keyList.length;
   while (low < high) {
-    const lineOffset = keyList.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
-    const tabOffset = keyList.indexOf('\t', lineOffset);
-    if (keyList.slice(lineOffset, tabOffset) < key) low = tabOffset + ROW_INDEX_WIDTH + 2;
-    else high = lineOffset;
+    const entryOffset = keyList.lastIndexOf(ENTRY_SEPARATOR, ((low + high) >> 1) - 1) + 1;
+    const keyEndOffset = keyList.indexOf(KEY_TERMINATOR, entryOffset);
+    if (keyList.slice(entryOffset, keyEndOffset) < key) low = keyEndOffset + ROW_INDEX_WIDTH + 2;
+    else high = entryOffset;
   }
   return low;
 }
@@ -30,15 +34,15 @@ function findFirstLineOffset(keyList, key) {
  * `maxPrefixMatchCount` longer entries that start with it.
  */
 export function visitKeyMatches(keyList, key, maxPrefixMatchCount, onMatch) {
-  let lineOffset = findFirstLineOffset(keyList, key);
+  let entryOffset = findFirstEntryOffset(keyList, key);
   let prefixMatchCount = 0;
-  while (keyList.startsWith(key, lineOffset)) {
-    const tabOffset = keyList.indexOf('\t', lineOffset);
-    const isExact = tabOffset - lineOffset === key.length;
+  while (keyList.startsWith(key, entryOffset)) {
+    const keyEndOffset = keyList.indexOf(KEY_TERMINATOR, entryOffset);
+    const isExact = keyEndOffset - entryOffset === key.length;
     if (!isExact) prefixMatchCount += 1;
     if (prefixMatchCount > maxPrefixMatchCount) return;
-    onMatch(decodeInteger(keyList, tabOffset + 1, ROW_INDEX_WIDTH), isExact);
-    lineOffset = tabOffset + ROW_INDEX_WIDTH + 2;
+    onMatch(decodeInteger(keyList, keyEndOffset + 1, ROW_INDEX_WIDTH), isExact);
+    entryOffset = keyEndOffset + ROW_INDEX_WIDTH + 2;
   }
 }
 
@@ -58,26 +62,29 @@ function isWithinOneEdit(left, right) {
  * text before the middle character or the text after it, so only such entries are compared.
  */
 export function visitTypoMatches(keyList, key, onMatch) {
-  function compareEntry(lineOffset, tabOffset) {
-    if (Math.abs(tabOffset - lineOffset - key.length) > 1) return;
-    if (isWithinOneEdit(key, keyList.slice(lineOffset, tabOffset))) {
-      onMatch(decodeInteger(keyList, tabOffset + 1, ROW_INDEX_WIDTH));
+  function compareEntry(entryOffset, keyEndOffset) {
+    if (Math.abs(keyEndOffset - entryOffset - key.length) > 1) return;
+    if (isWithinOneEdit(key, keyList.slice(entryOffset, keyEndOffset))) {
+      onMatch(decodeInteger(keyList, keyEndOffset + 1, ROW_INDEX_WIDTH));
     }
   }
 
   const middleIndex = key.length >> 1;
   const prefix = key.slice(0, middleIndex);
-  let lineOffset = findFirstLineOffset(keyList, prefix);
-  while (keyList.startsWith(prefix, lineOffset)) {
-    const tabOffset = keyList.indexOf('\t', lineOffset);
-    compareEntry(lineOffset, tabOffset);
-    lineOffset = tabOffset + ROW_INDEX_WIDTH + 2;
+  let entryOffset = findFirstEntryOffset(keyList, prefix);
+  while (keyList.startsWith(prefix, entryOffset)) {
+    const keyEndOffset = keyList.indexOf(KEY_TERMINATOR, entryOffset);
+    compareEntry(entryOffset, keyEndOffset);
+    entryOffset = keyEndOffset + ROW_INDEX_WIDTH + 2;
   }
 
-  const suffix = `${key.slice(middleIndex + 1)}\t`;
+  const suffix = key.slice(middleIndex + 1) + KEY_TERMINATOR;
   let suffixOffset = keyList.indexOf(suffix);
   while (suffixOffset !== -1) {
-    compareEntry(keyList.lastIndexOf('\n', suffixOffset) + 1, suffixOffset + suffix.length - 1);
+    compareEntry(
+      keyList.lastIndexOf(ENTRY_SEPARATOR, suffixOffset) + 1,
+      suffixOffset + suffix.length - 1,
+    );
     suffixOffset = keyList.indexOf(suffix, suffixOffset + 1);
   }
 }

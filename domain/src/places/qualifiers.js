@@ -1,6 +1,7 @@
 import { getDistanceKm } from '../geo/index.js';
 import { visitKeyMatches } from './keyLists.js';
 import { readArea, readKind, readPosition } from './records.js';
+import { joinSearchWords } from './searchKeys.js';
 
 const MAX_REFERENCE_DISTANCE_KM = 80;
 
@@ -15,14 +16,14 @@ const WORDS_BY_KIND = {
 };
 
 /**
- * Returns a predicate on row indexes for the words that follow a name. They may give the place's
+ * Returns a predicate on row indexes for the words beside a name. They may give the place's
  * region, country or kind ("Paris TX", "Lisbon airport"), or a well-known place nearby
  * ("Oia Santorini").
  */
 export function createQualifierPredicate(placeIndex, qualifierWords) {
   const referencePositions = [];
-  visitKeyMatches(placeIndex.keyLists.prominent, qualifierWords.join(''), 0, (rowIndex) => {
-    if (readKind(placeIndex, rowIndex) === 'country') return;
+  visitKeyMatches(placeIndex.keyLists.prominent, joinSearchWords(qualifierWords), 0, (rowIndex) => {
+    if (['country', 'landmark'].includes(readKind(placeIndex, rowIndex))) return;
     referencePositions.push(readPosition(placeIndex, rowIndex));
   });
   // Two letters are a complete code: "CA" must not match "North Carolina".

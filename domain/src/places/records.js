@@ -7,6 +7,7 @@
 const RECORD_LENGTH = 14;
 const RADIX = 36;
 const UNITS_PER_DEGREE = 1000;
+const NAMES_PER_BLOCK = 64;
 
 /** A layer is a place's kind, except that prominent towns have their own for small-scale maps. */
 const LAYERS = ['city', 'town', 'airport', 'country', 'region', 'island', 'nature', 'landmark'];
@@ -87,8 +88,17 @@ export function readArea({ records, areas }, rowIndex) {
   return { regionName, countryCode, timezone, regionWords };
 }
 
+/** Joins names in blocks, so that loading creates one string for each block and not each name. */
+export function encodeNameBlocks(places) {
+  const names = places.map(({ name, iataCode }) => (iataCode ? `${name}\t${iataCode}` : name));
+  return Array.from({ length: Math.ceil(names.length / NAMES_PER_BLOCK) }, (_, blockIndex) =>
+    names.slice(blockIndex * NAMES_PER_BLOCK, (blockIndex + 1) * NAMES_PER_BLOCK).join('\n'),
+  );
+}
+
 export function readPlace(placeIndex, rowIndex) {
-  const [name, iataCode] = placeIndex.names[rowIndex].split('\t');
+  const names = placeIndex.nameBlocks[Math.floor(rowIndex / NAMES_PER_BLOCK)].split('\n');
+  const [name, iataCode] = names[rowIndex % NAMES_PER_BLOCK].split('\t');
   const { regionName, countryCode, timezone } = readArea(placeIndex, rowIndex);
   return {
     name,

@@ -1,11 +1,13 @@
 import { visitKeyMatches, visitTypoMatches } from './keyLists.js';
 import { createQualifierPredicate } from './qualifiers.js';
 import { readRank } from './records.js';
+import { joinSearchWords } from './searchKeys.js';
 
 /** Penalties are in rank points. Ten times the population is worth 6. */
 const PREFIX_PENALTY = 22;
 const TYPO_PENALTY = 30;
-const QUALIFIER_PENALTY = 6;
+const TRAILING_QUALIFIER_PENALTY = 6;
+const LEADING_QUALIFIER_PENALTY = 24;
 
 const MIN_TYPO_KEY_LENGTH = 4;
 const MIN_RARE_TYPO_KEY_LENGTH = 7;
@@ -54,22 +56,34 @@ export function scoreMatches(placeIndex, words, sources) {
       });
     }
   }
+  if (scores.size > 0) return scores;
+
+  // "Patagonia Chile": the name is known, although the index puts it elsewhere.
+  for (const { key } of parses.filter(({ isNameFirst }) => isNameFirst)) {
+    visitKeyMatches(placeIndex.keyLists[sources[0].listName], key, 0, (rowIndex) =>
+      addMatch(rowIndex, TYPO_PENALTY),
+    );
+    if (scores.size > 0) break;
+  }
   return scores;
 }
 
 /** Lists the readings of a query: all words as the name, then each split into name and qualifier. */
 function listQueryParses(placeIndex, words) {
-  const parses = [
-    { key: words.join(''), isQualified: false, matchesQualifier: () => true, penalty: 0 },
-  ];
+  const createQualifiedParse = (nameWords, qualifierWords, isNameFirst) => ({
+    key: joinSearchWords(nameWords),
+    isQualified: true,
+    isNameFirst,
+    matchesQualifier: createQualifierPredicate(placeIndex, qualifierWords),
+    penalty: isNameFirst ? TRAILING_QUALIFIER_PENALTY : LEADING_QUALIFIER_PENALTY,
+  });
+  const parses = [{ key: joinSearchWords(words), matchesQualifier: () => true, penalty: 0 }];
   const maxWordCount = Math.min(words.length - 1, MAX_QUALIFIER_WORD_COUNT);
   for (let wordCount = 1; wordCount <= maxWordCount; wordCount += 1) {
-    parses.push({
-      key: words.slice(0, -wordCount).join(''),
-      isQualified: true,
-      matchesQualifier: createQualifierPredicate(placeIndex, words.slice(-wordCount)),
-      penalty: QUALIFIER_PENALTY,
-    });
+    parses.push(
+      createQualifiedParse(words.slice(0, -wordCount), words.slice(-wordCount), true),
+      createQualifiedParse(words.slice(wordCount), words.slice(0, wordCount), false),
+    );
   }
   return parses;
 }

@@ -1,3 +1,5 @@
+import { encodeDeltas } from '../encoding/index.js';
+
 /** Letters that Unicode normalization does not reduce to ASCII. */
 const LETTER_REPLACEMENTS = {
   ß: 'ss',
@@ -15,6 +17,7 @@ const LETTER_REPLACEMENTS = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'`\u02b9-\u02bf\u2018\u2019]/g;
 const SEPARATOR_PATTERN = /[^a-z0-9\u00c0-\u1fff\u3005-\ud7ff\uf900-\ufdff]+/;
+const LATIN_KEY_PATTERN = /^[a-z0-9]*$/;
 
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
@@ -46,7 +49,17 @@ export function splitSearchWords(text) {
     .concat(words.slice(-1));
 }
 
-/** A key has no spaces, so "Hoi An" and "Hoian" are equal. */
+/**
+ * A key has no spaces, so "Hoi An" and "Hoian" are equal. Other scripts are encoded as ASCII, in a
+ * way that preserves prefixes and takes a quarter of the bytes of JSON escapes.
+ */
+export function joinSearchWords(words) {
+  const text = words.join('');
+  if (LATIN_KEY_PATTERN.test(text)) return text;
+  const characterCodes = [...text].map((character) => character.charCodeAt(0));
+  return `~${encodeDeltas(characterCodes, 1)}`;
+}
+
 export function createSearchKey(text) {
-  return splitSearchWords(text).join('');
+  return joinSearchWords(splitSearchWords(text));
 }

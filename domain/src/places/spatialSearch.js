@@ -14,6 +14,9 @@ const NEAREST_SEARCH_RADII_KM = [20, 100, 500, 2000];
 /** A town that ranks this much higher than another names positions twice as far away. */
 const RANK_PER_DOUBLED_RADIUS = 14;
 
+/** Much of central Rome is nearer to the Vatican's centre than to Rome's. */
+const VATICAN_RADIUS_KM = 0.5;
+
 function listRowsInBounds(placeIndex, layers, bounds) {
   const west = normalizeLongitude(bounds.west);
   const east = west + Math.min(359.99, bounds.east - bounds.west);
@@ -53,7 +56,10 @@ export function listNearbyRows(placeIndex, layers, position, radiusKm) {
  */
 export function findNearestPlace(placeIndex, position) {
   for (const radiusKm of NEAREST_SEARCH_RADII_KM) {
-    const rows = listNearbyRows(placeIndex, ['city', 'town'], position, radiusKm);
+    const rows = listNearbyRows(placeIndex, ['city', 'town'], position, radiusKm).filter(
+      ({ rowIndex, distanceKm }) =>
+        distanceKm <= VATICAN_RADIUS_KM || readArea(placeIndex, rowIndex).countryCode !== 'VA',
+    );
     if (rows.length === 0) continue;
 
     const nearestArea = readArea(placeIndex, rows[0].rowIndex);

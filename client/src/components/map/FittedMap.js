@@ -1,14 +1,13 @@
 import { hasPosition } from '@roamfold/domain/geo';
 import { useMemo } from 'react';
 import { CONTROLS_SIZE } from './MapControls';
+import { isDotMarker, PIN_LAYOUT } from './MapPin';
 import { PlatformMap } from './PlatformMap';
 import { interpolateRoute } from './routeLines';
 import { useEqualValue } from './useEqualValue';
 import { fitPositions } from './viewport';
 
-/** Leaves room for a pin above its position, and for the scale bar below. */
-const PADDING = { top: 58, right: 32, bottom: 34, left: 32 };
-const INTERACTIVE_PADDING = { ...PADDING, right: CONTROLS_SIZE.width + 28 };
+const EDGE_PADDING = 28;
 
 function listPositions(records) {
   return records.filter(hasPosition).map(({ lat, lng }) => ({ lat, lng }));
@@ -25,18 +24,19 @@ export function FittedMap({
   hasLabels = true,
   ...mapProps
 }) {
-  const { isInteractive } = mapProps;
   const routeStops = useEqualValue(routes.map(listPositions).filter(({ length }) => length > 1));
   const routeLines = useMemo(() => routeStops.map(interpolateRoute), [routeStops]);
   const positions = useEqualValue(listPositions(focusPlaces ?? markers));
   const shouldFitRoutes = !focusPlaces;
+  const top = markers.every(isDotMarker) ? EDGE_PADDING : PIN_LAYOUT.height;
+  const right = EDGE_PADDING + (mapProps.isInteractive ? CONTROLS_SIZE.width : 0);
   const fittedViewport = useMemo(
     () =>
       fitPositions(shouldFitRoutes ? positions.concat(...routeLines) : positions, size, {
-        padding: isInteractive ? INTERACTIVE_PADDING : PADDING,
+        padding: { top, right, bottom: EDGE_PADDING, left: EDGE_PADDING },
         minSpanKm,
       }),
-    [positions, routeLines, shouldFitRoutes, size, isInteractive, minSpanKm],
+    [positions, routeLines, shouldFitRoutes, size, top, right, minSpanKm],
   );
   const countryCodes = useEqualValue(highlightedCountryCodes);
 

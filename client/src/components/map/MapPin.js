@@ -8,10 +8,15 @@ export const PIN_LAYOUT = { width: 48, height: 64, anchorX: 24, anchorY: 52 };
 const DOT_SIZE = 16;
 const TAIL_HEIGHT = 7;
 
+export function isDotMarker({ number, content }) {
+  return !content && number == null;
+}
+
 /** A pin with the marker's `content` or `number`, or a dot when it has neither. */
-export function MapPin({ marker: { number, content }, isSelected }) {
+export function MapPin({ marker, isSelected }) {
+  const { number, content } = marker;
   const styles = useStyles();
-  if (!content && number == null) {
+  if (isDotMarker(marker)) {
     return (
       <View style={styles.box}>
         <View style={[styles.dot, isSelected && styles.selected]} />

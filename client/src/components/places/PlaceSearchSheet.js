@@ -26,6 +26,11 @@ const AIRPORT_TEXTS = {
   hint: 'Type the airport’s name, the city it serves, or its three-letter code, such as LIS.',
 };
 
+/** `autoFocus` would make a browser scroll to the input while the sheet is still sliding in. */
+function focusInput(input) {
+  input?.focus({ preventScroll: true });
+}
+
 function createFreeTextPlace(name) {
   return { name, regionName: null, countryCode: null, lat: null, lng: null, timezone: null };
 }
@@ -73,7 +78,7 @@ export function PlaceSearchSheet({
         label={texts.label}
         placeholder={texts.placeholder}
         icon="search"
-        autoFocus
+        ref={focusInput}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"

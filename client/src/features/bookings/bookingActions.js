@@ -1,6 +1,5 @@
 import { showNotice } from '../../components/Notice';
 import { openInAppBrowser } from '../../services/browser';
-import { copyText } from '../../services/clipboard';
 import { openInMapsApp } from '../../services/maps';
 
 function showFailure(message) {
@@ -13,9 +12,4 @@ export function openBookingLink(url) {
 
 export function openBookingPlace(place) {
   return openInMapsApp(place).catch(() => showFailure('No maps app could open this place.'));
-}
-
-export async function copyConfirmationCode(code) {
-  if (await copyText(code)) showNotice({ message: `Copied ${code}` });
-  else showFailure('The code couldn’t be copied.');
 }

@@ -1,15 +1,15 @@
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { copyWithNotice } from '../../../components/transferText';
 import { createStyles } from '../../../styles/theme';
-import { copyConfirmationCode } from '../bookingActions';
 
 export function ConfirmationCode({ code, style }) {
   const styles = useStyles();
   return (
     <Touchable
       label={`Copy confirmation code ${code}`}
-      onPress={() => copyConfirmationCode(code)}
+      onPress={() => copyWithNotice(code, 'Confirmation code')}
       style={[styles.row, style]}
     >
       <Text variant="meta" color="textMuted">

@@ -1,0 +1,75 @@
+import { readDataDirectory } from '../../scripts/sources/dataFiles.js';
+import { getDistanceKm } from '../geo/index.js';
+import { findPlaces, loadPlaceIndex } from './index.js';
+import { readPlace } from './records.js';
+import { listNearbyRows } from './spatialSearch.js';
+
+const MAX_TOWN_DISTANCES_KM = { landmark: 50, town: 100, region: 150, island: 150, nature: 250 };
+const MAX_AIRPORT_DISTANCE_KM = 30;
+
+/** Places beside a border, with the country that their nearest town is in. */
+const NEIGHBOUR_COUNTRY_CODES = {
+  'Abisko National Park': 'NO',
+  Aconcagua: 'CL',
+  'Amboseli National Park': 'TZ',
+  'Big Bend National Park': 'MX',
+  'Bohemian Switzerland': 'DE',
+  'Isla del Sol': 'PE',
+  'Koh Lipe': 'MY',
+  'Lake Geneva': 'FR',
+  'Langtang Valley': 'CN',
+  'Maasai Mara': 'TZ',
+  Matterhorn: 'IT',
+  Pantheon: 'VA',
+  'Plitvice Lakes National Park': 'BA',
+  'Spanish Steps': 'VA',
+  'Torres del Paine National Park': 'AR',
+  Trastevere: 'VA',
+  'Trevi Fountain': 'VA',
+  'Western Wall': 'PS',
+  Zugspitze: 'AT',
+};
+
+const rows = readDataDirectory(`${__dirname}/../../data/supplement`).map((row) => ({
+  ...row,
+  lat: Number(row.lat),
+  lng: Number(row.lng),
+}));
+
+let placeIndex;
+beforeAll(async () => {
+  placeIndex = await loadPlaceIndex();
+});
+
+/** On a few islands GeoNames has no town, and the airport stands in for one. */
+function findNearestTown(row) {
+  const findNearestRow = (layers, radiusKm) => listNearbyRows(placeIndex, layers, row, radiusKm)[0];
+  const nearestRow =
+    findNearestRow(['city', 'town'], 10) ??
+    findNearestRow(['city', 'town'], MAX_TOWN_DISTANCES_KM[row.kind]) ??
+    findNearestRow(['airport'], MAX_AIRPORT_DISTANCE_KM);
+  return nearestRow && readPlace(placeIndex, nearestRow.rowIndex);
+}
+
+test('the supplement has at least 600 rows, with distinct names', () => {
+  expect(rows.length).toBeGreaterThanOrEqual(600);
+  expect(new Set(rows.map(({ name }) => name)).size).toBe(rows.length);
+});
+
+test('the nearest town of every row is close and in its country', () => {
+  const failures = rows
+    .map((row) => ({ row, town: findNearestTown(row) }))
+    .filter(
+      ({ row, town }) =>
+        town?.countryCode !== (NEIGHBOUR_COUNTRY_CODES[row.name] ?? row.countryCode),
+    )
+    .map(({ row, town }) => `${row.name}: ${town?.name}, ${town?.countryCode}`);
+  expect(failures).toEqual([]);
+});
+
+test('every row is among the first two results for its name', () => {
+  const failures = rows.filter(
+    (row) => !findPlaces(placeIndex, row.name, 2).some((place) => getDistanceKm(place, row) < 0.1),
+  );
+  expect(failures.map(({ name }) => name)).toEqual([]);
+});
