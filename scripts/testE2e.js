@@ -1,9 +1,10 @@
 import { getLaunchOptions } from '../dev/browser/browserOptions.js';
 import { runCommand, runProcess } from '../dev/launcher/processes.js';
-import { startTestStack } from '../dev/launcher/testStack.js';
+import { serveTestApp, startTestEmulators } from '../dev/launcher/testStack.js';
 
 await runCommand(async () => {
   const env = { CHROMIUM_PATH: getLaunchOptions().executablePath };
-  await startTestStack();
+  await startTestEmulators();
+  await serveTestApp();
   return runProcess('playwright', ['test', ...process.argv.slice(2)], { env });
 });

@@ -36,11 +36,10 @@ export async function startTestEmulators(options) {
   return ports;
 }
 
-/** As `startTestEmulators`, and also serves a production-mode export of the dev entry. */
-export async function startTestStack() {
-  if (shouldReuseDevStack) return startTestEmulators();
-  const [ports] = await Promise.all([startTestEmulators(), exportDevEntry()]);
+/** Serves a production-mode export of the dev entry, unless the dev stack is reused. */
+export async function serveTestApp() {
+  if (shouldReuseDevStack) return;
+  await exportDevEntry();
   const serveFile = sirv(EXPORT_DIRECTORY, { single: true, etag: true });
-  await once(createServer(serveFile).listen(ports.app, LOOPBACK_HOST), 'listening');
-  return ports;
+  await once(createServer(serveFile).listen(getTestPorts().app, LOOPBACK_HOST), 'listening');
 }
