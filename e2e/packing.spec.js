@@ -1,7 +1,7 @@
+import { clickButton } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 
 const getItem = (page, name) => page.getByRole('checkbox', { name });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
 const getPackingPath = (tripId) => `/trips/${tripId}?tab=packing`;
 
@@ -12,9 +12,9 @@ async function enterItem(page, text) {
 
 async function addItemWithOption(page, name, optionName) {
   await page.getByLabel('New packing item').fill(name);
-  await getButton(page, 'Add with details').click();
+  await clickButton(page, 'Add with details');
   await getOption(page, optionName).click();
-  await getButton(page, 'Add item').click();
+  await clickButton(page, 'Add item');
   await expect(getItem(page, name)).toBeVisible();
 }
 
@@ -44,10 +44,10 @@ test('acceptance 4: a tick reaches the other member, attributed, within 3 s', as
 
   await test.step('a deleted private item can be restored', async () => {
     await getItem(anaPage, 'Surprise gift').click();
-    await getButton(anaPage, 'Edit Surprise gift').click();
-    await getButton(anaPage, 'Delete').click();
+    await clickButton(anaPage, 'Edit Surprise gift');
+    await clickButton(anaPage, 'Delete');
     await expect(getItem(anaPage, 'Surprise gift')).toHaveCount(0);
-    await getButton(anaPage, 'Undo').click();
+    await clickButton(anaPage, 'Undo');
     await expect(getItem(anaPage, 'Surprise gift, Only you')).toBeChecked();
   });
 });
@@ -56,9 +56,9 @@ test('a solo traveller packs offline, with no group controls', async ({ api, ope
   const ana = await api.createAccount();
   const tripId = await api.createTrip(ana, { type: 'solo' });
   const page = await openApp(ana, { path: getPackingPath(tripId) });
-  await getButton(page, 'Add the essentials').click();
+  await clickButton(page, 'Add the essentials');
   await expect(getItem(page, 'Socks, ×5')).toBeVisible();
-  await getButton(page, 'Undo').click();
+  await clickButton(page, 'Undo');
   await expect(page.getByText('Nothing to pack yet')).toBeVisible();
   await setOffline(page, true);
 
@@ -70,18 +70,18 @@ test('a solo traveller packs offline, with no group controls', async ({ api, ope
   await expect(page.getByText('“Socks” is already on the list.')).toBeVisible();
   await getItem(page, 'Socks, ×3').click();
 
-  await getButton(page, 'Edit Socks').click();
-  await getButton(page, 'Increase Quantity').click();
+  await clickButton(page, 'Edit Socks');
+  await clickButton(page, 'Increase Quantity');
   await expect(page.getByText('Who packs it?')).toHaveCount(0);
   await getOption(page, 'New category').click();
   await page.getByLabel('Category name').fill('Hiking');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Hiking' })).toBeVisible();
 
-  await getButton(page, 'Edit Socks').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Edit Socks');
+  await clickButton(page, 'Delete');
   await expect(page.getByText('Nothing to pack yet')).toBeVisible();
-  await getButton(page, 'Undo').click();
+  await clickButton(page, 'Undo');
   await setOffline(page, false);
   await expect
     .poll(() => api.getDocuments(`trips/${tripId}/packingItems`))

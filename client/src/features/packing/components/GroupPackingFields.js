@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
+import { Field } from '../../../components/form/Field';
 import { ChoiceField } from '../../../components/form/fields';
+import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useTripMembers } from '../../tripData/useTripMembers';
 
@@ -22,6 +24,9 @@ export function GroupPackingFields({ control, trip, item }) {
       .filter((member) => member.userId !== userId)
       .map((member) => ({ value: member.userId, label: member.name })),
   ];
+  const remainingNames = members
+    .filter((member) => item && !item.packedUserIds.includes(member.userId))
+    .map(({ name }) => name);
   return (
     <>
       <ChoiceField
@@ -38,6 +43,11 @@ export function GroupPackingFields({ control, trip, item }) {
           label="Assigned to"
           options={assigneeOptions}
         />
+      )}
+      {scope === 'everyone' && remainingNames.length > 0 && (
+        <Field label="Still to pack it">
+          <Text>{remainingNames.join(', ')}</Text>
+        </Field>
       )}
     </>
   );

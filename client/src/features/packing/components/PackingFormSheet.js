@@ -6,11 +6,14 @@ import {
 } from '@roamfold/domain/packing';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ControlledField, StepperField, TextField } from '../../../components/form/fields';
-import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { EditingPresence } from '../../presence/EditingPresence';
+import { Sheet } from '../../../components/Sheet';
+import { Row } from '../../../components/Stack';
 import { useTrip } from '../../tripData/useTrip';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 import { usePackingItems } from '../hooks/usePackingItems';
@@ -50,16 +53,7 @@ export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose
   }
 
   return (
-    <FormSheet
-      form={form}
-      title={item ? 'Edit item' : 'New item'}
-      submitLabel={item ? 'Save' : 'Add item'}
-      onClose={onClose}
-      footer={
-        item && <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteItem} />
-      }
-    >
-      {item && item.scope !== 'private' && <EditingPresence tripId={tripId} recordId={item.id} />}
+    <Sheet title={item ? 'Edit item' : 'New item'} isDirty={form.isDirty} onClose={onClose}>
       <TextField
         control={control}
         name="name"
@@ -83,6 +77,15 @@ export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose
         onChange={() => setIsCategoryChosen(true)}
       />
       {trip.type === 'group' && <GroupPackingFields control={control} trip={trip} item={item} />}
-    </FormSheet>
+      {form.submitError && <Banner tone="danger" message={form.submitError} />}
+      <Row>
+        {item && (
+          <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteItem} />
+        )}
+        <Button label={item ? 'Save' : 'Add item'} onPress={form.submit} style={styles.submit} />
+      </Row>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ submit: { flex: 1 } });

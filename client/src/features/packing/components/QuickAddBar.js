@@ -50,7 +50,7 @@ export function QuickAddBar({ tripId, items, onOpenForm }) {
         <Row>
           <TextInput
             label="New packing item"
-            placeholder="Add, like 5 x socks"
+            placeholder="Try “5 x socks”"
             value={text}
             onChangeText={changeText}
             hasError={Boolean(errorMessage)}
