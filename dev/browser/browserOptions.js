@@ -4,11 +4,14 @@ import { LaunchError } from '../launcher/processes.js';
 
 export function getLaunchOptions() {
   const executablePath =
-    process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
+    process.env.CHROMIUM_PATH ??
+    findExecutable('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
   if (!executablePath) {
     throw new LaunchError('Chromium is missing: install it, or set CHROMIUM_PATH.');
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  const loopbackOnly =
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', loopbackOnly] };
 }
 
 export function getContextOptions(ports) {
@@ -16,6 +19,7 @@ export function getContextOptions(ports) {
     baseURL: getAppUrl(ports),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page that was reloaded offline has no address, and needs permission to reach loopback.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
   };
 }
