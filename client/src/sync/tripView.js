@@ -1,4 +1,4 @@
-import { assertCondition, ReasonError } from '@roamfold/domain/errors';
+import { assertCondition } from '@roamfold/domain/errors';
 import { applyMutation, isMutationProcessed } from '@roamfold/domain/mutations';
 import { createDocumentOverlay } from '@roamfold/domain/records';
 
@@ -27,9 +27,8 @@ function replayEntries(documents, entries, syncState) {
     if (entry.rejection || isMutationProcessed(syncState, entry)) continue;
     try {
       applyQueueEntry(overlay, entry);
-    } catch (error) {
+    } catch {
       // The entry stays queued: only the server decides that it is refused.
-      if (!(error instanceof ReasonError)) throw error;
     }
   }
 

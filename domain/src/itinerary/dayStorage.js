@@ -17,17 +17,15 @@ export const dayStorage = {
   },
 
   write(transaction, before, after) {
-    if (before) {
-      const items = listDayItems(transaction, before.dayId).filter(({ id }) => id !== before.id);
-      setDayItems(transaction, before.dayId, items);
-    }
-    if (after) {
-      const items = listDayItems(transaction, after.dayId);
-      setDayItems(transaction, after.dayId, [
-        ...items.filter(({ position }) => position <= after.position),
-        after,
-        ...items.filter(({ position }) => position > after.position),
-      ]);
-    }
+    const listOtherItems = ({ id, dayId }) =>
+      listDayItems(transaction, dayId).filter((item) => item.id !== id);
+    if (before) setDayItems(transaction, before.dayId, listOtherItems(before));
+    if (!after) return;
+    const items = listOtherItems(after);
+    setDayItems(transaction, after.dayId, [
+      ...items.filter(({ position }) => position <= after.position),
+      after,
+      ...items.filter(({ position }) => position > after.position),
+    ]);
   },
 };
