@@ -62,6 +62,9 @@ function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = f
             enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={!isDirty}
             enableContentPanningGesture={false}
+            // Over-drag adds hidden padding, which a browser scrolls into view on an early focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}

@@ -1,4 +1,4 @@
-import { formatDateRange } from '@roamfold/domain/time';
+import { formatDateRange, getDayDifference, getLocalDate } from '@roamfold/domain/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -18,11 +18,16 @@ import { HUB_TABS } from './hubTabs';
 import { MemberBar } from './MemberBar';
 import { TripMenuButton } from './TripMenuButton';
 
+/** An ongoing trip opens on today, and any other on its first day. */
+function getInitialDayId({ dayIds, startDate, timezone }) {
+  return dayIds[getDayDifference(startDate, getLocalDate(new Date(), timezone))] ?? dayIds[0];
+}
+
 function TripHub({ tripId, tab, navigation }) {
   const trip = useTrip(tripId);
   const activeTab = HUB_TABS.find(({ value }) => value === tab) ?? HUB_TABS[0];
   // The itinerary day in view. Setting it scrolls the itinerary, and it outlives a change of tab.
-  const [dayId, setDayId] = useState(trip.dayIds[0]);
+  const [dayId, setDayId] = useState(() => getInitialDayId(trip));
   useTripVisit(tripId);
   useOwnPresence(trip, { tab: activeTab.value, dayId: activeTab === HUB_TABS[0] ? dayId : null });
 

@@ -51,7 +51,7 @@ export const ItineraryList = memo(function ItineraryList({
     [days, fontScale, bookingEntries],
   );
   const { rows, isDragging, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
-  const scrollProps = useDayScroll(rows, activeDayId, onDayChange);
+  const scrollProps = useDayScroll({ rows, isDragging, activeDayId, onDayChange });
   const [listHeight, setListHeight] = useState(window.height);
   // Leaves room for the last day to scroll to the top, so that its chip can become active.
   const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));

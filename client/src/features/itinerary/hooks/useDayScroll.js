@@ -10,7 +10,7 @@ const ACTIVATION_DISTANCE = 56;
  * Keeps the scroll offset and `activeDayId` in step in both directions, and keeps the visible rows
  * still when rows above them change. Returns props for the list.
  */
-export function useDayScroll(rows, activeDayId, onDayChange) {
+export function useDayScroll({ rows, isDragging, activeDayId, onDayChange }) {
   const listRef = useRef(null);
   const [initialScrollIndex] = useState(() => rows.findIndex(({ day }) => day.id === activeDayId));
   const viewRef = useRef({ rows, dayId: activeDayId, offset: rows[initialScrollIndex].offset });
@@ -19,12 +19,14 @@ export function useDayScroll(rows, activeDayId, onDayChange) {
     const view = viewRef.current;
     const requestedRow =
       activeDayId !== view.dayId && rows.find(({ day }) => day.id === activeDayId);
-    const offset = requestedRow
-      ? requestedRow.offset
+    // After a drop, the list has already animated the rows to their new offsets.
+    const anchoredOffset = view.isDragging
+      ? view.offset
       : getAnchoredOffset(view.rows, rows, view.offset);
-    viewRef.current = { rows, dayId: activeDayId, offset };
+    const offset = requestedRow ? requestedRow.offset : anchoredOffset;
+    viewRef.current = { rows, isDragging, dayId: activeDayId, offset };
     if (offset !== view.offset) listRef.current.scrollToOffset({ offset, animated: false });
-  }, [rows, activeDayId]);
+  }, [rows, isDragging, activeDayId]);
 
   const handleScroll = useCallback(
     (offset) => {
