@@ -54,6 +54,7 @@ export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose
 
   return (
     <Sheet title={item ? 'Edit item' : 'New item'} isDirty={form.isDirty} onClose={onClose}>
+      {item && item.scope !== 'private' && <EditingPresence tripId={tripId} recordId={item.id} />}
       <TextField
         control={control}
         name="name"
