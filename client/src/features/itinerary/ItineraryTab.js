@@ -8,7 +8,7 @@ import { ItineraryList } from './components/ItineraryList';
 
 export function ItineraryTab({ tripId, dayId, onDayChange }) {
   const days = useItineraryDays(tripId);
-  const activeDay = days.find(({ id }) => id === dayId) ?? days.at(-1);
+  const activeDay = days.find(({ id }) => id === dayId) ?? days[0];
   const [selectedItemId, setSelectedItemId] = useState(null);
   const [selectedBookingId, setSelectedBookingId] = useState(null);
   // `{ day, item? }`. The item is kept as it was when the form opened: it is the base of the edit.
