@@ -1,5 +1,5 @@
 import { clickButton, getTextbox } from './harness/controls.js';
-import { expect, expectAccessible, setOffline, test } from './harness/index.js';
+import { expect, expectAccessible, test } from './harness/index.js';
 
 const getBookingsPath = (tripId) => `/trips/${tripId}?tab=bookings`;
 const getCards = (page) => page.getByTestId('booking-card');

@@ -25,7 +25,7 @@ export const darkMapColors = {
 const sharedCoverColors = {
   grid: 'rgba(255, 255, 255, 0.07)',
   route: '#FFFFFF',
-  routeCasing: 'rgba(13, 23, 36, 0.35)',
+  routeCasing: 'rgba(13, 23, 36, 0.6)',
 };
 
 /** Covers stand in for photos, so both themes share them. They vary with the climate zone. */

@@ -10,7 +10,7 @@ export function readDataFile(filePath) {
   if (errors.length > 0) {
     throw new Error(`${filePath} line ${errors[0].row + 2}: ${errors[0].message}`);
   }
-  return data.map((row) => ({ ...row, synonyms: row.synonyms.split(';').filter(Boolean) }));
+  return data.map((row) => ({ ...row, synonyms: row.synonyms ? row.synonyms.split(';') : [] }));
 }
 
 export function readDataDirectory(directoryPath) {

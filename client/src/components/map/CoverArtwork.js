@@ -10,8 +10,14 @@ import { buildDotPath } from './svgPaths';
 import { useOutlines } from './useOutlines';
 import { fitPositions, getScreenPoint } from './viewport';
 
-const MIN_SPAN_KM = 160;
-const MAX_SPAN_KM = 1500;
+const MIN_SPAN_KM = 260;
+const MIN_ROUTE_SPAN_KM = 500;
+const MAX_SPAN_KM = 3200;
+
+/** A smaller land mass would hide under its pin, so the cover shows the sea around it. */
+const MIN_LAND_DIAGONAL_KM = 70;
+const SMALL_ISLAND_SPAN_KM = 1400;
+
 const PADDING_RATIO = 0.2;
 const HALO_RADII = [12, 20];
 
@@ -23,11 +29,12 @@ function getLandSpanKm(rings, place) {
   const [ring] = rings
     .filter(({ countryCode }) => countryCode === place.countryCode)
     .sort((a, b) => getBoxDistance(a) - getBoxDistance(b));
-  if (!ring) return MAX_SPAN_KM;
+  if (!ring) return SMALL_ISLAND_SPAN_KM;
   const diagonalKm = getDistanceKm(
     unprojectPoint({ x: ring.minX, y: ring.minY }),
     unprojectPoint({ x: ring.maxX, y: ring.maxY }),
   );
+  if (diagonalKm < MIN_LAND_DIAGONAL_KM) return SMALL_ISLAND_SPAN_KM;
   return Math.min(MAX_SPAN_KM, Math.max(MIN_SPAN_KM, diagonalKm));
 }
 
@@ -39,7 +46,7 @@ export const CoverArtwork = memo(function CoverArtwork({ size, places }) {
   const inset = Math.min(size.width, size.height) * PADDING_RATIO;
   const viewport = fitPositions(routeLine, size, {
     padding: { top: inset, right: inset, bottom: inset, left: inset },
-    minSpanKm: stops.length === 1 ? getLandSpanKm(rings, stops[0]) : MIN_SPAN_KM,
+    minSpanKm: stops.length === 1 ? getLandSpanKm(rings, stops[0]) : MIN_ROUTE_SPAN_KM,
   });
   const points = stops.map((stop) => getScreenPoint(viewport, stop));
 

@@ -12,7 +12,7 @@ const QUERY_DELAY_MS = 150;
 const DOT_SIZE = 4;
 
 /** Names the best-known places in view, which is all that orients a reader at city scale. */
-export function MapLabels({ viewport, pins, reservedBoxes, colors }) {
+export function MapLabels({ viewport, colors, ...obstacles }) {
   const { placeIndex } = usePlaceIndex();
   const [settledViewport] = useDebounce(viewport, QUERY_DELAY_MS);
   const places = useMemo(
@@ -25,7 +25,7 @@ export function MapLabels({ viewport, pins, reservedBoxes, colors }) {
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-      {layOutLabels(places, viewport, pins, reservedBoxes).map(({ place, x, y, box }) => (
+      {layOutLabels(places, viewport, obstacles).map(({ place, x, y, box }) => (
         <Fragment key={place.name}>
           <View style={[styles.dot, { left: x, top: y, backgroundColor: colors.label }]} />
           <Text

@@ -100,7 +100,13 @@ export function OutlineMap({
         />
       </MapArtwork>
       {hasLabels && (
-        <MapLabels viewport={viewport} pins={pins} reservedBoxes={reservedBoxes} colors={colors} />
+        <MapLabels
+          viewport={viewport}
+          pins={pins}
+          routeLines={routeLines}
+          reservedBoxes={reservedBoxes}
+          colors={colors}
+        />
       )}
       <ScaleBar viewport={viewport} colors={colors} />
       {pins.map((pin) => (

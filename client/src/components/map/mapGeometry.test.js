@@ -63,8 +63,15 @@ test('overlapping markers become dots, except the selected one', () => {
 
 test('labels at one position take different sides until none is free', () => {
   const places = ['A', 'B', 'C', 'D'].map((name) => ({ name, ...LISBON }));
-  const labels = layOutLabels(places, fitPositions(places, SIZE, FIT_OPTIONS), [], []);
+  const labels = layOutLabels(places, fitPositions(places, SIZE, FIT_OPTIONS), {});
   expect(labels.map(({ box }) => box.textAlign)).toEqual(['left', 'right']);
+});
+
+test('a label avoids the route', () => {
+  const routeLines = [[LISBON, { ...LISBON, lng: -9 }]];
+  const viewport = fitPositions([LISBON], SIZE, FIT_OPTIONS);
+  const [label] = layOutLabels([{ name: 'Lisbon', ...LISBON }], viewport, { routeLines });
+  expect(label.box.textAlign).toBe('right');
 });
 
 test.each([

@@ -20,6 +20,26 @@ function isIntersecting(first, second) {
   );
 }
 
+/** A segment misses a box if their extents are apart, or all corners are on one side of it. */
+function isCrossing({ left, top, width, height }, [start, end]) {
+  if (Math.max(start.x, end.x) < left || Math.min(start.x, end.x) > left + width) return false;
+  if (Math.max(start.y, end.y) < top || Math.min(start.y, end.y) > top + height) return false;
+  const sides = [left, left + width].flatMap((x) =>
+    [top, top + height].map(
+      (y) => (end.x - start.x) * (y - start.y) > (end.y - start.y) * (x - start.x),
+    ),
+  );
+  return sides.includes(true) && sides.includes(false);
+}
+
+/** A segment that leaves one edge of the world and enters at the other is not drawn between them. */
+function listScreenSegments(routeLines, viewport) {
+  return routeLines
+    .map((positions) => positions.map((position) => getScreenPoint(viewport, position)))
+    .flatMap((points) => points.slice(1).map((end, index) => [points[index], end]))
+    .filter(([start, end]) => Math.abs(end.x - start.x) < viewport.scale / 2);
+}
+
 /**
  * Splits the visible markers into `pins` (`{ marker, x, y }`) and plain `dots` (`{ x, y }`), which
  * stand for the markers that another pin would cover. The selected marker is always a pin.
@@ -42,9 +62,10 @@ export function layOutMarkers(markers, viewport, selectedMarkerId) {
 
 /**
  * Returns `{ place, x, y, box }` for the first `places` whose names fit beside or below
- * their position without touching a pin, one of `reservedBoxes` or each other.
+ * their position without touching a pin, a route, one of `reservedBoxes` or each other.
  */
-export function layOutLabels(places, viewport, pins, reservedBoxes) {
+export function layOutLabels(places, viewport, { pins = [], routeLines = [], reservedBoxes = [] }) {
+  const segments = listScreenSegments(routeLines, viewport);
   const occupiedBoxes = [
     ...reservedBoxes,
     ...pins.map(({ x, y }) => ({
@@ -69,10 +90,11 @@ export function layOutLabels(places, viewport, pins, reservedBoxes) {
       (candidate) =>
         Math.min(candidate.left, viewport.width - candidate.left - size.width) >= LABEL_MARGIN &&
         Math.min(candidate.top, viewport.height - candidate.top - size.height) >= LABEL_MARGIN &&
-        !occupiedBoxes.some((occupiedBox) => isIntersecting(occupiedBox, candidate)),
+        !occupiedBoxes.some((occupiedBox) => isIntersecting(occupiedBox, candidate)) &&
+        !segments.some((segment) => isCrossing(candidate, segment)),
     );
     if (!box) continue;
-    occupiedBoxes.push(box);
+    occupiedBoxes.push(box, { left: x, top: y, width: 0, height: 0 });
     labels.push({ place, x, y, box });
   }
   return labels;

@@ -119,7 +119,13 @@ export function PlaceSearchSheet({
           )}
         </View>
       ) : (
-        <Text color="textMuted">{texts.hint}</Text>
+        <>
+          <Text color="textMuted">{texts.hint}</Text>
+          <Text variant="meta" color="textMuted">
+            Places from GeoNames and OpenTravelData (CC BY) and OurAirports. Maps from Natural
+            Earth.
+          </Text>
+        </>
       )}
     </Sheet>
   );

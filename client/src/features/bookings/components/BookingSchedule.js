@@ -5,17 +5,12 @@ import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
-import {
-  formatBookingDuration,
-  formatDayOffset,
-  formatNightCount,
-  joinDetails,
-} from '../bookingTexts';
+import { formatBookingDuration, formatDayOffset, formatNightCount } from '../bookingTexts';
 
 function RouteEnd({ end: { date, time, place }, align }) {
   const styles = useStyles();
   const headline = time ?? place?.iataCode;
-  const placeText = joinDetails(time && place?.iataCode, place?.name);
+  const placeText = [time && place?.iataCode, place?.name].filter(Boolean).join(' ');
   return (
     <View style={styles.end}>
       {headline ? (
