@@ -42,8 +42,8 @@ function proposeEndDate(startAt, startTimezone, endTime, endTimezone) {
 }
 
 /**
- * Returns `{ startAt, startTimezone, endAt, endTimezone }` from a form's values, ignoring those that
- * are incomplete. A zone that neither a place nor the user has set is the trip's on that date.
+ * Returns `{ startAt, startTimezone, endAt, endTimezone }` from a form's values, ignoring
+ * incomplete ones. A zone that neither a place nor the user has set is the trip's on that date.
  */
 export function resolveFormSchedule(type, trip, values) {
   const [startDate, typedEndDate] = [values.startDate, values.endDate].map((text) =>

@@ -11,7 +11,13 @@ const PLACE_SOURCES = [
   { listName: 'prominent', penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
   { listName: 'common', penalty: 0, maxPrefixMatchCount: 150, typoPolicy: 'eager' },
   { listName: 'rare', penalty: 0, maxPrefixMatchCount: 100, typoPolicy: 'fallback' },
-  { listName: 'aliases', penalty: 15, maxPrefixMatchCount: 150, typoPolicy: 'fallback' },
+  {
+    listName: 'aliases',
+    penalty: 15,
+    minPrefixLength: 4,
+    maxPrefixMatchCount: 150,
+    typoPolicy: 'fallback',
+  },
 ];
 const AIRPORT_SOURCE = { listName: 'airports', penalty: 8, maxPrefixMatchCount: 100 };
 const AIRPORT_CODE_SOURCE = { listName: 'airportCodes', penalty: 0, maxPrefixMatchCount: 0 };
@@ -67,8 +73,8 @@ function scoreAirports(placeIndex, words) {
  * Returns the places that `query` most likely means, best first, as
  * `{ name, regionName, countryCode, lat, lng, timezone, kind, iataCode? }`.
  *
- * @param {{ near?: { lat: number, lng: number }, isAirportOnly?: boolean }} [options] `near` prefers
- *   that position's surroundings.
+ * @param {{ near?: { lat: number, lng: number }, isAirportOnly?: boolean }} [options]
+ *   `near` prefers that position's surroundings.
  */
 export function findPlaces(placeIndex, query, maxResultCount, { near, isAirportOnly } = {}) {
   const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH));

@@ -19,7 +19,7 @@ const CONFIDENT_SCORE = 38;
 /**
  * Returns a Map from row index to score: the place's rank minus the penalties of its best match.
  *
- * @param sources The key lists to search: `{ listName, penalty, maxPrefixMatchCount, typoPolicy }`.
+ * @param sources `{ listName, penalty, minPrefixLength, maxPrefixMatchCount, typoPolicy }`.
  *   A `typoPolicy` of 'eager' searches for typos unless a match is confident; 'fallback' only when
  *   nothing matches.
  */
@@ -37,7 +37,8 @@ export function scoreMatches(placeIndex, words, sources) {
   for (const { key, isQualified, matchesQualifier, penalty } of parses) {
     for (const source of sources) {
       const keyList = placeIndex.keyLists[source.listName];
-      const maxPrefixMatchCount = isQualified ? 0 : source.maxPrefixMatchCount;
+      const isExactOnly = isQualified || key.length < (source.minPrefixLength ?? 1);
+      const maxPrefixMatchCount = isExactOnly ? 0 : source.maxPrefixMatchCount;
       visitKeyMatches(keyList, key, maxPrefixMatchCount, (rowIndex, isExact) => {
         if (!matchesQualifier(rowIndex)) return;
         addMatch(rowIndex, penalty + source.penalty + (isExact ? 0 : PREFIX_PENALTY));
@@ -68,7 +69,7 @@ export function scoreMatches(placeIndex, words, sources) {
   return scores;
 }
 
-/** Lists the readings of a query: all words as the name, then each split into name and qualifier. */
+/** Lists the readings of a query: a name alone, then each split into name and qualifier. */
 function listQueryParses(placeIndex, words) {
   const createQualifiedParse = (nameWords, qualifierWords, isNameFirst) => ({
     key: joinSearchWords(nameWords),

@@ -67,6 +67,14 @@ test('labels at one position take different sides until none is free', () => {
   expect(labels.map(({ box }) => box.textAlign)).toEqual(['left', 'right']);
 });
 
+test('the name of a place under a pin goes beside the head of the pin', () => {
+  const viewport = fitPositions([LISBON], SIZE, FIT_OPTIONS);
+  const { pins } = layOutMarkers([{ id: 'a', ...LISBON }], viewport);
+  const [{ box }] = layOutLabels([{ name: 'Lisbon', ...LISBON }], viewport, { pins });
+  expect(box.left - pins[0].x).toBeGreaterThan(23);
+  expect(box.top + box.height).toBeLessThan(pins[0].y);
+});
+
 test('a label avoids the route', () => {
   const routeLines = [[LISBON, { ...LISBON, lng: -9 }]];
   const viewport = fitPositions([LISBON], SIZE, FIT_OPTIONS);

@@ -2,10 +2,10 @@ import { getScreenPoint } from './viewport';
 
 const MIN_PIN_DISTANCE = 24;
 const MAX_PIN_COUNT = 60;
-const PIN_BOX = { width: 36, height: 44 };
+const PIN_BOX = { width: 38, height: 42 };
 const OFFSCREEN_MARGIN = 48;
 
-export const LABEL_HEIGHT = 16;
+const LABEL_HEIGHT = 16;
 const LABEL_CHARACTER_WIDTH = 6.2;
 const LABEL_OFFSET = 6;
 const LABEL_MARGIN = 5;
@@ -32,12 +32,25 @@ function isCrossing({ left, top, width, height }, [start, end]) {
   return sides.includes(true) && sides.includes(false);
 }
 
-/** A segment that leaves one edge of the world and enters at the other is not drawn between them. */
+/** Omits a segment whose ends are on opposite edges of the world. */
 function listScreenSegments(routeLines, viewport) {
   return routeLines
     .map((positions) => positions.map((position) => getScreenPoint(viewport, position)))
     .flatMap((points) => points.slice(1).map((end, index) => [points[index], end]))
     .filter(([start, end]) => Math.abs(end.x - start.x) < viewport.scale / 2);
+}
+
+/** Lists where a name can go: right or left of its point (or of the pin on it), then below. */
+function listLabelBoxes(name, point, pin) {
+  const size = { width: name.length * LABEL_CHARACTER_WIDTH + 8, height: LABEL_HEIGHT };
+  const { x, y } = pin ? { x: pin.x, y: pin.y - PIN_BOX.height / 2 } : point;
+  const offset = LABEL_OFFSET + (pin ? PIN_BOX.width / 2 : 0);
+  const top = y - LABEL_HEIGHT / 2;
+  return [
+    { ...size, left: x + offset, top, textAlign: 'left' },
+    { ...size, left: x - offset - size.width, top, textAlign: 'right' },
+    { ...size, left: point.x - size.width / 2, top: point.y + LABEL_OFFSET, textAlign: 'center' },
+  ];
 }
 
 /**
@@ -80,16 +93,13 @@ export function layOutLabels(places, viewport, { pins = [], routeLines = [], res
     if (labels.length >= maxLabelCount) break;
     if (labels.some((label) => label.place.name === place.name)) continue;
     const { x, y } = getScreenPoint(viewport, place);
-    const size = { width: place.name.length * LABEL_CHARACTER_WIDTH + 8, height: LABEL_HEIGHT };
-    const top = y - LABEL_HEIGHT / 2;
-    const box = [
-      { ...size, left: x + LABEL_OFFSET, top, textAlign: 'left' },
-      { ...size, left: x - LABEL_OFFSET - size.width, top, textAlign: 'right' },
-      { ...size, left: x - size.width / 2, top: y + LABEL_OFFSET, textAlign: 'center' },
-    ].find(
+    const pin = pins.find((point) => Math.hypot(point.x - x, point.y - y) < MIN_PIN_DISTANCE / 2);
+    const box = listLabelBoxes(place.name, { x, y }, pin).find(
       (candidate) =>
-        Math.min(candidate.left, viewport.width - candidate.left - size.width) >= LABEL_MARGIN &&
-        Math.min(candidate.top, viewport.height - candidate.top - size.height) >= LABEL_MARGIN &&
+        Math.min(candidate.left, viewport.width - candidate.left - candidate.width) >=
+          LABEL_MARGIN &&
+        Math.min(candidate.top, viewport.height - candidate.top - candidate.height) >=
+          LABEL_MARGIN &&
         !occupiedBoxes.some((occupiedBox) => isIntersecting(occupiedBox, candidate)) &&
         !segments.some((segment) => isCrossing(candidate, segment)),
     );

@@ -13,7 +13,7 @@ import { BookingCard } from './components/BookingCard';
 import { BookingFormSheet } from './components/BookingFormSheet';
 import { BookingSheet } from './components/BookingSheet';
 
-// The itinerary loads the sheet from this chunk: code that two chunks share is downloaded at launch.
+// The itinerary loads the sheet from this chunk: code shared by two chunks loads at launch.
 export { BookingSheet };
 
 function buildSections(bookings) {
