@@ -1,24 +1,27 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Pressable, View } from 'react-native';
-import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
 import { RecordMarks } from '../../syncStatus/RecordMarks';
 
+/** The id of the selected or dragged item. A context, so that a change renders only card frames. */
+export const HighlightedItemContext = createContext(null);
+
 export const ItemRow = memo(function ItemRow({
   tripId,
   item,
   dayIndex,
   itemIndex,
-  isSelected,
+
   onSelect,
 }) {
   const styles = useStyles();
   const details = [item.placeName, item.note?.split('\n')[0]].filter(Boolean).join(' · ');
   return (
-    <DraggableCard testID={`day-${dayIndex + 1}-item`} isSelected={isSelected}>
+    <DraggableCard testID={`day-${dayIndex + 1}-item`} itemId={item.id}>
       <Touchable
         label={[item.title, item.time, item.placeName].filter(Boolean).join(', ')}
         onPress={() => onSelect(item.id)}
@@ -52,12 +55,12 @@ export const ItemRow = memo(function ItemRow({
 });
 
 /** The handle is hidden from assistive technology, which moves items with the item sheet. */
-function DraggableCard({ testID, isSelected, children }) {
+function DraggableCard({ testID, itemId, children }) {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const isDragged = useIsActive();
+  const isHighlighted = useContext(HighlightedItemContext) === itemId;
   return (
-    <View testID={testID} style={[styles.card, (isSelected || isDragged) && styles.selected]}>
+    <View testID={testID} style={[styles.card, isHighlighted && styles.selected]}>
       {children}
       <Pressable
         testID="drag-handle"

@@ -10,13 +10,10 @@ import { useMoveItem } from '../hooks/useMoveItem';
 import { useRowDrag } from '../hooks/useRowDrag';
 import { buildItineraryRows } from '../itineraryRows';
 import { DayFooter, DayHeader } from './dayRows';
-import { ItemRow } from './ItemRow';
+import { HighlightedItemContext, ItemRow } from './ItemRow';
 
 const MAX_FONT_SCALE = 2;
 const CELL_ANIMATIONS = { opacity: 0.94 };
-const WINDOW_SIZE = 5;
-/** A dragged row must stay mounted while the list scrolls away from where it started. */
-const DRAG_WINDOW_SIZE = 21;
 
 /** Browsers report no layout for a row that only moved, so a new offset has to remount it. */
 function getRowKey(row) {
@@ -50,7 +47,7 @@ export const ItineraryList = memo(function ItineraryList({
     () => buildItineraryRows(days, fontScale, bookingEntries),
     [days, fontScale, bookingEntries],
   );
-  const { rows, isDragging, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
+  const { rows, isDragging, draggedItemId, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
   const scrollProps = useDayScroll({ rows, isDragging, activeDayId, onDayChange });
   const [listHeight, setListHeight] = useState(window.height);
   // Leaves room for the last day to scroll to the top, so that its chip can become active.
@@ -68,32 +65,33 @@ export const ItineraryList = memo(function ItineraryList({
             item={item}
             dayIndex={day.dayIndex}
             itemIndex={itemIndex}
-            isSelected={item.id === selectedItemId}
             onSelect={onSelectItem}
           />
         )}
       </View>
     ),
-    [tripId, selectedItemId, onSelectItem, onSelectBooking, onAddItem],
+    [tripId, onSelectItem, onSelectBooking, onAddItem],
   );
 
   return (
-    <ReorderableList
-      {...dragProps}
-      {...scrollProps}
-      testID="itinerary-list"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemLayout={getRowLayout}
-      cellAnimations={CELL_ANIMATIONS}
-      shouldUpdateActiveItem
-      windowSize={isDragging ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
-      maxToRenderPerBatch={6}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
-      style={styles.list}
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <HighlightedItemContext value={draggedItemId ?? selectedItemId}>
+      <ReorderableList
+        {...dragProps}
+        {...scrollProps}
+        testID="itinerary-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemLayout={getRowLayout}
+        cellAnimations={CELL_ANIMATIONS}
+        // Memoizes FlatList's row renderer; without it every list render renders every cell.
+        strictMode
+        maxToRenderPerBatch={4}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </HighlightedItemContext>
   );
 });
 

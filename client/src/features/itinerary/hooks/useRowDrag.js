@@ -6,6 +6,11 @@ import { getDropTarget } from '../itineraryRows';
 
 const DROP_ANIMATION_MS = durationsMs.fast;
 const DROP_TIMEOUT_MS = 4 * DROP_ANIMATION_MS;
+const WINDOW_SIZE = 5;
+
+/** A row dragged this far widens the render window, so that it stays mounted while scrolling. */
+const LONG_DRAG_ROW_COUNT = 5;
+const LONG_DRAG_WINDOW_SIZE = 21;
 
 /**
  * Connects ReorderableList to `onMove(item, target)`. The list identifies rows by index, so the
@@ -15,8 +20,15 @@ export function useRowDrag(liveRows, onMove) {
   const [drag, setDrag] = useState(null);
   const rows = drag?.rows ?? liveRows;
   const panGesture = useMemo(() => Gesture.Pan().minDistance(2), []);
-  const freezeRows = useCallback(() => setDrag({ rows, isDropped: false }), [rows]);
+  const freezeRows = useCallback((sourceIndex) => setDrag({ rows, sourceIndex }), [rows]);
   const releaseRows = useCallback(() => setDrag(null), []);
+
+  const trackDistance = useCallback((index) => {
+    setDrag((currentDrag) => {
+      const isLong = Math.abs(index - currentDrag?.sourceIndex) >= LONG_DRAG_ROW_COUNT;
+      return isLong && !currentDrag.isLong ? { ...currentDrag, isLong } : currentDrag;
+    });
+  }, []);
 
   const dropRow = useCallback(
     (sourceIndex, targetIndex) => {
@@ -34,10 +46,21 @@ export function useRowDrag(liveRows, onMove) {
     return () => clearTimeout(timer);
   }, [drag, releaseRows]);
 
-  const onDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(freezeRows);
-  }, [freezeRows]);
+  const onDragStart = useCallback(
+    ({ index }) => {
+      'worklet';
+      scheduleOnRN(freezeRows, index);
+    },
+    [freezeRows],
+  );
+
+  const onIndexChange = useCallback(
+    ({ index }) => {
+      'worklet';
+      scheduleOnRN(trackDistance, index);
+    },
+    [trackDistance],
+  );
 
   const onDragEnd = useCallback(
     ({ from, to }) => {
@@ -50,9 +73,12 @@ export function useRowDrag(liveRows, onMove) {
   return {
     rows,
     isDragging: drag !== null,
+    draggedItemId: rows[drag?.sourceIndex]?.item.id,
     dragProps: {
+      windowSize: drag?.isLong ? LONG_DRAG_WINDOW_SIZE : WINDOW_SIZE,
       panGesture,
       onDragStart,
+      onIndexChange,
       onDragEnd,
       onReorder: releaseRows,
       animationDuration: DROP_ANIMATION_MS,
