@@ -1,14 +1,19 @@
 import { getRelativeDate } from '../api/trips.js';
 
-function defineTrip({ startDayOffset, legs, ...fields }) {
-  const legFields = legs.map(([destinationName, countryCode, lat, lng, timezone, dayCount]) => ({
+export function defineLegs(rows) {
+  return rows.map(([destinationName, countryCode, lat, lng, timezone, dayCount, transport]) => ({
     destinationName,
     countryCode,
     lat,
     lng,
     timezone,
     dayCount,
+    transport,
   }));
+}
+
+function defineTrip({ startDayOffset, legs, ...fields }) {
+  const legFields = defineLegs(legs);
   return {
     ...fields,
     type: fields.memberNames.length > 1 ? 'group' : 'solo',
@@ -37,16 +42,16 @@ export const DEMO_TRIPS = {
   }),
   asia: defineTrip({
     tripId: 'demo-asia',
-    title: 'Bangkok to Bali',
+    title: 'The long way to Hawaii',
     memberNames: ['maya', 'leo', 'noor'],
     startDayOffset: 96,
     styleTags: ['Adventure', 'Budget'],
     legs: [
       ['Bangkok', 'TH', 13.754, 100.501, 'Asia/Bangkok', 4],
-      ['Siem Reap', 'KH', 13.362, 103.861, 'Asia/Phnom_Penh', 4],
-      ['Hanoi', 'VN', 21.025, 105.841, 'Asia/Ho_Chi_Minh', 6],
-      ['Singapore', 'SG', 1.29, 103.85, 'Asia/Singapore', 3],
-      ['Ubud', 'ID', -8.51, 115.265, 'Asia/Makassar', 7],
+      ['Siem Reap', 'KH', 13.362, 103.861, 'Asia/Phnom_Penh', 4, 'bus'],
+      ['Hanoi', 'VN', 21.025, 105.841, 'Asia/Ho_Chi_Minh', 6, 'flight'],
+      ['Singapore', 'SG', 1.29, 103.85, 'Asia/Singapore', 3, 'flight'],
+      ['Ubud', 'ID', -8.51, 115.265, 'Asia/Makassar', 7, 'flight'],
     ],
   }),
   iceland: defineTrip({
@@ -57,7 +62,7 @@ export const DEMO_TRIPS = {
     styleTags: ['Nature', 'Adventure'],
     legs: [
       ['Reykjavík', 'IS', 64.135, -21.895, 'Atlantic/Reykjavik', 2],
-      ['Vík', 'IS', 63.419, -19.006, 'Atlantic/Reykjavik', 2],
+      ['Vík', 'IS', 63.419, -19.006, 'Atlantic/Reykjavik', 2, 'car'],
     ],
   }),
   oaxaca: defineTrip({
@@ -76,7 +81,7 @@ export const DEMO_TRIPS = {
     styleTags: ['Adventure', 'Nature'],
     legs: [
       ['Tbilisi', 'GE', 41.694, 44.834, 'Asia/Tbilisi', 2],
-      ['Stepantsminda', 'GE', 42.657, 44.643, 'Asia/Tbilisi', 2],
+      ['Stepantsminda', 'GE', 42.657, 44.643, 'Asia/Tbilisi', 2, 'bus'],
     ],
   }),
 };

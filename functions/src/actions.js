@@ -1,10 +1,12 @@
 import { createProfile } from './accounts/createProfile.js';
 import { claimInviteCode, joinTrip } from './invites/inviteCodes.js';
+import { continueJourney } from './journeys/continueJourney.js';
 import { createActionRouter } from './platform/createActionRouter.js';
 import { deleteTrip } from './trips/deleteTrip.js';
 
 export const actions = {
   claimInviteCode,
+  continueJourney,
   deleteTrip,
   joinTrip,
 

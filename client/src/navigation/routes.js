@@ -1,5 +1,7 @@
 import { activityRoutes } from '../features/activity/routes';
 import { inviteRoutes } from '../features/invites/routes';
+import { journeyRoutes } from '../features/journeys/routes';
+import { readinessRoutes } from '../features/readiness/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { tripHubRoutes } from '../features/tripHub/routes';
 import { tripRoutes } from '../features/trips/routes';
@@ -14,4 +16,6 @@ export const STACK_ROUTES = [
   ...activityRoutes,
   ...inviteRoutes,
   ...syncStatusRoutes,
+  ...journeyRoutes,
+  ...readinessRoutes,
 ];

@@ -1,7 +1,8 @@
 import { seedBookings } from './seedBookings.js';
 import { seedItineraries } from './seedItineraries.js';
+import { seedJourneys } from './seedJourneys.js';
 import { seedPacking } from './seedPacking.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
-export const SEEDS = [seedTrips, seedItineraries, seedPacking, seedBookings];
+export const SEEDS = [seedTrips, seedItineraries, seedPacking, seedBookings, seedJourneys];

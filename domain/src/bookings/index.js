@@ -8,4 +8,10 @@ export { bookingKind, bookingSchema, MAX_BOOKING_COUNT } from './bookingKind.js'
 export { BOOKING_TYPES, getBookingType, hasTwoEnds, TRANSPORT_MODES } from './bookingTypes.js';
 export { getBookingEntriesByDate } from './dayEntries.js';
 export { cleanLink, getLinkHost } from './links.js';
-export { getBookingEnds, getDayOffset, getDurationMinutes, sortBookings } from './schedule.js';
+export {
+  getBookingEnds,
+  getDayOffset,
+  getDurationMinutes,
+  listBookingDates,
+  sortBookings,
+} from './schedule.js';

@@ -22,6 +22,12 @@ export function getBookingEnds(booking) {
   };
 }
 
+/** Returns the known local dates of a booking's ends, earliest first. */
+export function listBookingDates(booking) {
+  const { start, end } = getBookingEnds(booking);
+  return [start.date, end.date].filter(Boolean).sort();
+}
+
 function getEpochMs({ date, time, timezone }, defaultTime) {
   return convertToInstant(`${date}T${time ?? defaultTime}`, timezone).getTime();
 }

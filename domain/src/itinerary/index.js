@@ -8,5 +8,5 @@ export {
 } from './days.js';
 export { itineraryItemKind, itineraryItemSchema } from './itineraryItemKind.js';
 export { itineraryMutations } from './itineraryMutations.js';
-export { listItineraryDays } from './listItineraryDays.js';
-export { mergeRemovedDays } from './mergeRemovedDays.js';
+export { listDayLegs, listItineraryDays } from './listItineraryDays.js';
+export { mergeRemovedDays, planDayMerges } from './mergeRemovedDays.js';

@@ -2,9 +2,14 @@ import { addDaysToDate } from '../time/index.js';
 
 const NO_ITEMS = Object.freeze([]);
 
+/** Returns the leg of each day. */
+export function listDayLegs({ legs }) {
+  return legs.flatMap((leg) => Array(leg.dayCount).fill(leg));
+}
+
 /** Returns `[{ id, dayIndex, date, leg, items }]` from a trip and its day documents by id. */
 export function listItineraryDays(trip, dayDocuments) {
-  const dayLegs = trip.legs.flatMap((leg) => Array(leg.dayCount).fill(leg));
+  const dayLegs = listDayLegs(trip);
   return trip.dayIds.map((id, dayIndex) => ({
     id,
     dayIndex,

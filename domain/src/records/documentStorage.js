@@ -1,12 +1,16 @@
 import { assertCondition } from '../errors/index.js';
 
+export function getRecordCountId({ collection, isPrivate }, userId) {
+  return isPrivate ? `${collection.name}_${userId}` : collection.name;
+}
+
 /**
  * Stores one record per document. The count is a document of its own, because a write precondition
  * can guard a document but not a query.
  */
 export function createDocumentStorage({ collection, isPrivate, maxCount, pluralNoun }) {
   function changeCount({ documents, userId }, delta) {
-    const countId = isPrivate ? `${collection.name}_${userId}` : collection.name;
+    const countId = getRecordCountId({ collection, isPrivate }, userId);
     const count = (documents.get('recordCounts', countId)?.count ?? 0) + delta;
     assertCondition(
       delta < 0 || count <= maxCount,

@@ -1,9 +1,12 @@
+export { createInitialSchedule } from './initialSchedule.js';
 export { createMemberDocument, MAX_MEMBER_COUNT } from './members.js';
-export { createScheduleFields, planDateChange } from './schedule.js';
+export { getCurrentDayIndex } from './progress.js';
+export { createScheduleFields, planDateChange, sumDayCounts } from './schedule.js';
 export { tripKind } from './tripKind.js';
 export { tripMutations } from './tripMutations.js';
 export {
   getDateRangeProblem,
+  LEG_TRANSPORTS,
   legSchema,
   MAX_TRIP_DAY_COUNT,
   MAX_TRIP_TITLE_LENGTH,

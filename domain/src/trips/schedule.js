@@ -1,5 +1,10 @@
+import { listDayLegs } from '../itinerary/index.js';
 import { pickFields } from '../records/index.js';
 import { addDaysToDate, getDayCount, getDayDifference } from '../time/index.js';
+
+export function sumDayCounts(legs) {
+  return legs.reduce((sum, { dayCount }) => sum + dayCount, 0);
+}
 
 /** Returns the trip fields that follow from a start date, ordered legs and one id per day. */
 export function createScheduleFields({ startDate, legs, dayIds }) {
@@ -21,7 +26,7 @@ export function planDateChange(trip, { startDate, endDate, shouldKeepItemDates }
   const isOverlapping = startDate <= trip.endDate && endDate >= trip.startDate;
   const offset =
     shouldKeepItemDates && isOverlapping ? getDayDifference(trip.startDate, startDate) : 0;
-  const previousDayLegs = trip.legs.flatMap((leg) => Array(leg.dayCount).fill(leg));
+  const previousDayLegs = listDayLegs(trip);
   const previousIndexes = Array.from(
     { length: getDayCount(startDate, endDate) },
     (_, dayIndex) => dayIndex + offset,

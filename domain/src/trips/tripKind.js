@@ -7,7 +7,7 @@ export const tripKind = defineRecordKind({
   name: 'Trip',
   collectionName: 'trips',
   fieldsSchema: tripFieldsSchema,
-  fieldGroups: [['startDate', 'endDate']],
+  fieldGroups: [['startDate', 'endDate', 'legs', 'dayIds']],
   getLabel: () => 'the trip details',
   storage: {
     read: (transaction) => transaction.getTrip(),
@@ -15,7 +15,7 @@ export const tripKind = defineRecordKind({
   },
   onChange(transaction, { before, after }) {
     if (before && before.dayIds !== after.dayIds) {
-      mergeRemovedDays(transaction, before.dayIds, after.dayIds);
+      mergeRemovedDays(transaction, before, after.dayIds);
     }
   },
 });

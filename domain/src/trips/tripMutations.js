@@ -2,23 +2,11 @@ import { z } from 'zod/v3';
 import { assertCondition } from '../errors/index.js';
 import { resolveFieldChanges } from '../records/index.js';
 import { formatDateRange } from '../time/index.js';
+import { assertDateRange, createInitialSchedule } from './initialSchedule.js';
 import { createMemberDocument } from './members.js';
-import { createScheduleFields, planDateChange } from './schedule.js';
+import { planDateChange } from './schedule.js';
 import { tripKind } from './tripKind.js';
-import {
-  getDateRangeProblem,
-  legSchema,
-  MAX_TRIP_DAY_COUNT,
-  tripFieldsSchema,
-} from './tripSchemas.js';
-
-function assertDateRange({ startDate, endDate }) {
-  const message = getDateRangeProblem(startDate, endDate);
-  assertCondition(!message, 'invalid-input', `invalid date range ${startDate} to ${endDate}`, {
-    field: 'endDate',
-    message,
-  });
-}
+import { legSchema, MAX_TRIP_DAY_COUNT, tripFieldsSchema } from './tripSchemas.js';
 
 const createTrip = {
   isUndoable: false,
@@ -29,16 +17,9 @@ const createTrip = {
   apply(transaction, { startDate, legs, ...fields }) {
     const { tripId, userId, now } = transaction;
     assertCondition(!transaction.getTrip(), 'record-exists', `trip ${tripId} already exists`);
-    const dayCount = legs.reduce((sum, leg) => sum + leg.dayCount, 0);
-    const schedule = createScheduleFields({
-      startDate,
-      legs: legs.map((leg, index) => ({ ...leg, id: `leg-${index + 1}` })),
-      dayIds: Array.from({ length: dayCount }, (_, index) => `day-${index + 1}`),
-    });
-    assertDateRange(schedule);
     transaction.insertRecord(tripKind, {
       ...fields,
-      ...schedule,
+      ...createInitialSchedule(startDate, legs),
       id: tripId,
       ownerId: userId,
       memberIds: [userId],

@@ -21,6 +21,9 @@ export function getDateRangeProblem(startDate, endDate) {
   return null;
 }
 
+export const LEG_TRANSPORTS = ['flight', 'train', 'bus', 'ferry', 'car', 'bicycle', 'walk'];
+
+/** `transport` is how the traveller reaches the leg. */
 export const legSchema = z.object({
   destinationName: createRequiredTextSchema(
     'A destination',
@@ -31,6 +34,7 @@ export const legSchema = z.object({
   lng: longitudeSchema,
   timezone: timezoneSchema,
   countryCode: z.string().length(2).nullable().default(null),
+  transport: z.enum(LEG_TRANSPORTS).nullable().default(null),
   dayCount: z
     .number()
     .int()

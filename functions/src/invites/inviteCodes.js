@@ -4,7 +4,8 @@ import { idSchema } from '@roamfold/domain/validation';
 import { z } from 'zod/v3';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { addMember, changeTrip } from '../trips/membership.js';
+import { changeJourney, changeTrip } from '../trips/changeTrip.js';
+import { addMember } from '../trips/membership.js';
 
 /** Shared by every call whose answer reveals whether a code exists. */
 export const INVITE_CODE_RATE_LIMIT = { name: 'inviteCode', maxCallCount: 30, windowMs: HOUR_MS };
@@ -34,8 +35,9 @@ export const joinTrip = defineCallable({
   async handle(dependencies, { userId, input: { code } }) {
     const tripId = (await dependencies.firestore.doc(`inviteCodes/${code}`).get()).get('tripId');
     assertCondition(tripId, 'invite-code-unknown', 'code does not exist');
-    await changeTrip(dependencies, tripId, (batch, trip) => {
-      assertCondition(trip.inviteCode === code, 'invite-code-unknown', 'code was replaced');
+    await changeJourney(dependencies, tripId, (batch, trip) => {
+      const isCodeCurrent = trip.id !== tripId || trip.inviteCode === code;
+      assertCondition(isCodeCurrent, 'invite-code-unknown', 'code was replaced');
       return addMember(dependencies, batch, trip, userId);
     });
     return { tripId };

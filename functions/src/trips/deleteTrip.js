@@ -4,7 +4,8 @@ import { z } from 'zod/v3';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { changeTrip, setTripAccess } from './membership.js';
+import { changeTrip } from './changeTrip.js';
+import { setTripAccess } from './membership.js';
 
 /** Ends every member's access and leaves a tombstone, so a late replay recreates nothing. */
 export function markTripDeleted(dependencies, tripId) {

@@ -2,25 +2,7 @@ import { assertCondition } from '@roamfold/domain/errors';
 import { DOCUMENT_FORMAT_VERSION, getExpiryTime } from '@roamfold/domain/records';
 import { createMemberDocument, MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
 import { Timestamp } from 'firebase-admin/firestore';
-import { retryOnContention } from '../platform/contention.js';
 import { getSyncStatePath } from '../sync/syncState.js';
-
-/**
- * Commits a server-side change to a live trip atomically. `buildChange(batch, trip)` adds its other
- * writes to `batch` and returns the trip fields to update, or null to commit nothing. It runs again
- * when the trip changed in the meantime.
- */
-export function changeTrip({ firestore }, tripId, buildChange) {
-  return retryOnContention(async () => {
-    const snapshot = await firestore.doc(`trips/${tripId}`).get();
-    const trip = snapshot.data();
-    assertCondition(trip && !trip.isDeleted, 'trip-deleted', `trip ${tripId} does not exist`);
-    const batch = firestore.batch();
-    const fields = await buildChange(batch, trip);
-    if (!fields) return;
-    await batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime }).commit();
-  });
-}
 
 /**
  * Grants access with a null `accessEndReason`, or ends it with "removed", "left" or "deleted".
@@ -56,7 +38,7 @@ function getFreeColorIndex({ memberIds, memberColorIndexes }) {
   return [...Array(MAX_MEMBER_COUNT).keys()].find((index) => !usedIndexes.includes(index));
 }
 
-/** For `changeTrip`: adds `userId` as an editor, unless they are a member already. */
+/** For `changeJourney`: adds `userId` as an editor, unless they are a member already. */
 export function addMember(dependencies, batch, trip, userId) {
   if (trip.memberIds.includes(userId)) return null;
   assertCondition(

@@ -2,7 +2,7 @@
  * Row heights by type at the default font scale. They are fixed so that every row's offset is known
  * without rendering it: day chips jump exactly, and remote edits cause no scroll jump.
  */
-const ROW_HEIGHTS = { header: 60, booking: 58, item: 76, footer: 52 };
+const ROW_HEIGHTS = { leg: 56, header: 60, booking: 58, item: 76, footer: 52 };
 
 /** Flattens `days` into `{ key, type, day, item?, itemIndex?, entry?, height, offset }` rows. */
 export function buildItineraryRows(days, fontScale = 1, bookingEntriesByDate = new Map()) {
@@ -13,7 +13,11 @@ export function buildItineraryRows(days, fontScale = 1, bookingEntriesByDate = n
     rows.push({ ...row, height, offset });
     offset += height;
   }
+  const hasSeveralLegs = days[0].leg !== days.at(-1).leg;
   for (const day of days) {
+    if (hasSeveralLegs && day.leg !== rows.at(-1)?.day.leg) {
+      appendRow({ key: `leg:${day.leg.id}`, type: 'leg', day });
+    }
     appendRow({ key: `header:${day.id}`, type: 'header', day });
     for (const entry of bookingEntriesByDate.get(day.date) ?? []) {
       appendRow({

@@ -1,5 +1,4 @@
-import { formatDateRange, getDayDifference, getLocalDate } from '@roamfold/domain/time';
-import { useState } from 'react';
+import { formatDateRange } from '@roamfold/domain/time';
 import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/Screen';
@@ -17,17 +16,12 @@ import { useTrip } from '../tripData/useTrip';
 import { HUB_TABS } from './hubTabs';
 import { MemberBar } from './MemberBar';
 import { TripMenuButton } from './TripMenuButton';
+import { useVisibleDayId } from './useVisibleDayId';
 
-/** An ongoing trip opens on today, and any other on its first day. */
-function getInitialDayId({ dayIds, startDate, timezone }) {
-  return dayIds[getDayDifference(startDate, getLocalDate(new Date(), timezone))] ?? dayIds[0];
-}
-
-function TripHub({ tripId, tab, navigation }) {
+function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
   const trip = useTrip(tripId);
   const activeTab = HUB_TABS.find(({ value }) => value === tab) ?? HUB_TABS[0];
-  // The itinerary day in view. Setting it scrolls the itinerary, and it outlives a change of tab.
-  const [dayId, setDayId] = useState(() => getInitialDayId(trip));
+  const [dayId, setDayId] = useVisibleDayId(trip, linkedDayId);
   useTripVisit(tripId);
   useOwnPresence(trip, { tab: activeTab.value, dayId: activeTab === HUB_TABS[0] ? dayId : null });
 
@@ -48,6 +42,7 @@ function TripHub({ tripId, tab, navigation }) {
       subtitle={
         <Row>
           <Text variant="meta" color="textMuted" numberOfLines={1} style={styles.dates}>
+            {trip.journeyId && `Part ${trip.partIndex + 1} · `}
             {formatDateRange(trip.startDate, trip.endDate)}
           </Text>
           <SaveStatus tripId={tripId} />

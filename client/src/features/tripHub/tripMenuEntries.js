@@ -3,6 +3,9 @@
  * itself with `isVisible({ trip, userId })`.
  */
 export const TRIP_MENU_ENTRIES = [
+  { label: 'Overview', icon: 'earth-outline', routeName: 'JourneyOverview' },
+  { label: 'Route and days', icon: 'git-commit-outline', routeName: 'RouteEditor' },
+  { label: 'Get ready', icon: 'checkmark-done-outline', routeName: 'Readiness' },
   { label: 'Activity', icon: 'time-outline', routeName: 'Activity' },
   { label: 'Trip settings', icon: 'settings-outline', routeName: 'TripSettings' },
 ];

@@ -1,11 +1,13 @@
-import { getDayCount, getDayDifference, getLocalDate, getTripStatus } from '@roamfold/domain/time';
+import { getJourneyProgress, mergeJourneyParts } from '@roamfold/domain/journeys';
+import { getTripStatus } from '@roamfold/domain/time';
+import { describeProgress } from '../journeys/journeyTexts';
 
 const SECTION_TITLES = { ongoing: 'Ongoing', planning: 'Upcoming', past: 'Past' };
 
 /** Returns the non-empty `{ status, title, data }` groups, each with its nearest trip first. */
 export function groupTripsByStatus(trips, now) {
   const tripsByStatus = { ongoing: [], planning: [], past: [] };
-  const sortedTrips = [...trips].sort((first, second) =>
+  const sortedTrips = mergeJourneyParts(trips, now).sort((first, second) =>
     first.startDate.localeCompare(second.startDate),
   );
   for (const trip of sortedTrips) tripsByStatus[getTripStatus(trip, now)].push(trip);
@@ -16,10 +18,6 @@ export function groupTripsByStatus(trips, now) {
 }
 
 /** Returns a countdown before the trip, the current day during it, and null after it. */
-export function describeTripProgress(trip, status, now) {
-  if (status === 'past') return null;
-  const dayIndex = getDayDifference(trip.startDate, getLocalDate(now, trip.timezone));
-  if (dayIndex < 0) return dayIndex === -1 ? 'Tomorrow' : `In ${-dayIndex} days`;
-  const dayCount = getDayCount(trip.startDate, trip.endDate);
-  return `Day ${Math.min(dayIndex + 1, dayCount)} of ${dayCount}`;
+export function describeTripProgress(trip, now) {
+  return describeProgress(getJourneyProgress(trip.parts ?? [trip], now));
 }

@@ -1,9 +1,12 @@
+import { getDayCount } from '@roamfold/domain/time';
+import { createInitialSchedule } from '@roamfold/domain/trips';
 import { describeTripProgress, groupTripsByStatus } from './tripSections';
 
 const NOW = new Date('2027-06-05T22:30Z');
 
 function createTrip(startDate, endDate = startDate) {
-  return { startDate, endDate, timezone: 'Europe/Lisbon' };
+  const leg = { timezone: 'Europe/Lisbon', dayCount: getDayCount(startDate, endDate) };
+  return { id: startDate, ...createInitialSchedule(startDate, [leg]) };
 }
 
 test('trips are grouped by status, nearest first, with their progress', () => {
@@ -14,8 +17,8 @@ test('trips are grouped by status, nearest first, with their progress', () => {
     createTrip('2026-01-01'),
     createTrip('2027-06-06'),
   ];
-  const entries = groupTripsByStatus(trips, NOW).flatMap(({ title, status, data }) =>
-    data.map((trip) => [title, trip.startDate, describeTripProgress(trip, status, NOW)]),
+  const entries = groupTripsByStatus(trips, NOW).flatMap(({ title, data }) =>
+    data.map((trip) => [title, trip.startDate, describeTripProgress(trip, NOW)]),
   );
   expect(entries).toEqual([
     ['Ongoing', '2027-06-01', 'Day 5 of 5'],

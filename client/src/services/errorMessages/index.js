@@ -1,11 +1,13 @@
 import { accountMessages } from './accounts';
 import { commonMessages } from './common';
+import { journeyMessages } from './journeys';
 import { tripMessages } from './trips';
 
 /** Reason code to text, or to a function of the error's details. */
 const MESSAGES = {
   ...commonMessages,
   ...tripMessages,
+  ...journeyMessages,
   ...accountMessages,
 };
 

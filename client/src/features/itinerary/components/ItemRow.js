@@ -2,6 +2,7 @@ import { createContext, memo, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../components/Icon';
+import { NumberCircle } from '../../../components/NumberCircle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
@@ -27,11 +28,7 @@ export const ItemRow = memo(function ItemRow({
         onPress={() => onSelect(item.id)}
         style={styles.main}
       >
-        <View style={styles.number}>
-          <Text variant="label" color="onPrimary" allowFontScaling={false}>
-            {itemIndex + 1}
-          </Text>
-        </View>
+        <NumberCircle number={itemIndex + 1} />
         <View style={styles.texts}>
           <Text testID="item-title" variant="strong" numberOfLines={item.time || details ? 1 : 2}>
             {item.title}
@@ -92,14 +89,6 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-  },
-  number: {
-    width: 30,
-    height: 30,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   texts: { flex: 1 },
   handle: {

@@ -5,6 +5,7 @@ import { useContentBottomPadding } from '../../../components/Screen';
 import { spacing } from '../../../styles/tokens';
 import { BookingDayRow } from '../../bookings/components/BookingDayRow';
 import { useBookingEntries } from '../../bookings/useBookingEntries';
+import { LegHeader } from '../../journeys/components/LegHeader';
 import { useDayScroll } from '../hooks/useDayScroll';
 import { useMoveItem } from '../hooks/useMoveItem';
 import { useRowDrag } from '../hooks/useRowDrag';
@@ -56,6 +57,7 @@ export const ItineraryList = memo(function ItineraryList({
   const renderRow = useCallback(
     ({ item: { type, day, item, itemIndex, entry, height } }) => (
       <View style={[styles.row, { height }]}>
+        {type === 'leg' && <LegHeader tripId={tripId} leg={day.leg} />}
         {type === 'header' && <DayHeader day={day} />}
         {type === 'booking' && <BookingDayRow entry={entry} onSelect={onSelectBooking} />}
         {type === 'footer' && <DayFooter day={day} onAddItem={onAddItem} />}

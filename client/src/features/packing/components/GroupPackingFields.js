@@ -3,6 +3,7 @@ import { Field } from '../../../components/form/Field';
 import { ChoiceField } from '../../../components/form/fields';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
+import { AssigneeField } from '../../tripData/AssigneeField';
 import { useTripMembers } from '../../tripData/useTripMembers';
 
 const SCOPE_OPTIONS = [
@@ -17,13 +18,6 @@ export function GroupPackingFields({ control, trip, item }) {
   const members = useTripMembers(trip);
   const scope = useWatch({ control, name: 'scope' });
   const canBePrivate = !item || item.authorId === userId;
-  const assigneeOptions = [
-    { value: null, label: 'Anyone' },
-    { value: userId, label: 'Me' },
-    ...members
-      .filter((member) => member.userId !== userId)
-      .map((member) => ({ value: member.userId, label: member.name })),
-  ];
   const remainingNames = members
     .filter((member) => item && !item.packedUserIds.includes(member.userId))
     .map(({ name }) => name);
@@ -36,14 +30,7 @@ export function GroupPackingFields({ control, trip, item }) {
         options={SCOPE_OPTIONS.filter(({ value }) => canBePrivate || value !== 'private')}
         hint={SCOPE_OPTIONS.find(({ value }) => value === scope).hint}
       />
-      {scope === 'shared' && (
-        <ChoiceField
-          control={control}
-          name="assigneeId"
-          label="Assigned to"
-          options={assigneeOptions}
-        />
-      )}
+      {scope === 'shared' && <AssigneeField control={control} trip={trip} />}
       {scope === 'everyone' && remainingNames.length > 0 && (
         <Field label="Still to pack it">
           <Text>{remainingNames.join(', ')}</Text>

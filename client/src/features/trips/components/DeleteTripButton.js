@@ -14,7 +14,7 @@ export function DeleteTripButton({ trip, onConfirm }) {
   async function deleteTrip() {
     const audience = trip.memberIds.length > 1 ? ' for every member' : '';
     const isConfirmed = await confirmAction({
-      title: `Delete “${trip.title}”?`,
+      title: `Delete ${trip.journeyId ? `part ${trip.partIndex + 1} of ` : ''}“${trip.title}”?`,
       message: `Its itinerary, packing list, bookings and journal are deleted${audience}. This can’t be undone.`,
       confirmLabel: 'Delete trip',
       isDestructive: true,

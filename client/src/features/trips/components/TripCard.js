@@ -29,7 +29,11 @@ export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, 
           <Badge
             tone="teal"
             icon="location"
-            label={trip.destinationName}
+            label={
+              trip.legs.length > 1
+                ? `${trip.destinationName} + ${trip.legs.length - 1} more`
+                : trip.destinationName
+            }
             style={styles.destination}
           />
           {progressText && (

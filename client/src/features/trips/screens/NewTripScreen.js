@@ -1,3 +1,4 @@
+import { createJourneyArguments, newJourneyFormSchema } from '@roamfold/domain/journeys';
 import {
   createTripArguments,
   newTripFormSchema,
@@ -5,18 +6,27 @@ import {
 } from '@roamfold/domain/tripForms';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ChipGroup } from '../../../components/Chip';
+import { Field } from '../../../components/form/Field';
 import { ChoiceField, TextField } from '../../../components/form/fields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { PlaceField } from '../../../components/places/PlaceField';
 import { getDeviceTimezone } from '../../../services/deviceTimezone';
 import { createId } from '../../../services/ids';
+import { RouteFields } from '../../journeys/components/RouteFields';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { DateRangeFields, StyleTagsField } from '../components/tripFields';
 
 const TRIP_TYPE_OPTIONS = [
   { value: 'solo', label: 'Solo', icon: 'person-outline' },
   { value: 'group', label: 'Group', icon: 'people-outline' },
+  { value: 'journey', label: 'Major journey', icon: 'earth-outline' },
+];
+
+const COMPANY_OPTIONS = [
+  { value: 'solo', label: 'Just me' },
+  { value: 'group', label: 'With others' },
 ];
 
 const DEFAULT_VALUES = {
@@ -26,31 +36,61 @@ const DEFAULT_VALUES = {
   endDate: '',
   title: '',
   styleTags: [],
+  stops: [],
 };
 
 export function NewTripScreen({ navigation }) {
   const [tripId] = useState(createId);
   const editor = useTripEditor(tripId);
+  const [isJourney, setIsJourney] = useState(false);
   const form = useSchemaForm({
-    schema: newTripFormSchema,
+    schema: isJourney ? newJourneyFormSchema : newTripFormSchema,
     defaultValues: DEFAULT_VALUES,
     onSubmit(values) {
-      editor.runMutation('createTrip', createTripArguments(values, getDeviceTimezone()));
+      const createArguments = isJourney ? createJourneyArguments : createTripArguments;
+      editor.runMutation('createTrip', createArguments(values, getDeviceTimezone()));
       navigation.replace('TripHub', { tripId });
     },
   });
   const { control } = form;
-  const destination = useWatch({ control, name: 'destination' });
+  const [destination, type] = useWatch({ control, name: ['destination', 'type'] });
+
+  function selectTripType(value) {
+    setIsJourney(value === 'journey');
+    if (value !== 'journey') form.setValue('type', value);
+  }
+
   return (
     <FormScreen form={form} title="New trip" submitLabel="Create trip">
-      <ChoiceField control={control} name="type" label="Trip type" options={TRIP_TYPE_OPTIONS} />
-      <PlaceField
-        control={control}
-        name="destination"
-        label="Destination"
-        placeholder="Where are you going?"
-      />
-      <DateRangeFields form={form} />
+      <Field label="Trip type">
+        <ChipGroup
+          label="Trip type"
+          options={TRIP_TYPE_OPTIONS}
+          value={isJourney ? 'journey' : type}
+          onChange={selectTripType}
+        />
+      </Field>
+      {isJourney ? (
+        <>
+          <ChoiceField
+            control={control}
+            name="type"
+            label="Who’s going?"
+            options={COMPANY_OPTIONS}
+          />
+          <RouteFields control={control} />
+        </>
+      ) : (
+        <>
+          <PlaceField
+            control={control}
+            name="destination"
+            label="Destination"
+            placeholder="Where are you going?"
+          />
+          <DateRangeFields form={form} />
+        </>
+      )}
       <TextField
         control={control}
         name="title"

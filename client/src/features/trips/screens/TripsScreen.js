@@ -59,7 +59,7 @@ export function TripsScreen({ navigation }) {
         renderItem={({ item, section }) => (
           <TripCard
             trip={item}
-            progressText={describeTripProgress(item, section.status, now)}
+            progressText={describeTripProgress(item, now)}
             isOngoing={section.status === 'ongoing'}
             style={styles.card}
           />

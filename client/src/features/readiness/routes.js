@@ -1,0 +1,7 @@
+export const readinessRoutes = [
+  {
+    name: 'Readiness',
+    path: 'trips/:tripId/readiness',
+    loadScreen: async () => (await import('./ReadinessScreen')).ReadinessScreen,
+  },
+];

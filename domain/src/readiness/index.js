@@ -1,0 +1,2 @@
+export { listReadinessChecks } from './checks.js';
+export { readinessMutations, sortTasks, taskKind, taskSchema } from './tasks.js';
