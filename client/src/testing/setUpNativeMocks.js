@@ -1,4 +1,4 @@
-// Native modules that jest-expo does not mock, each replaced by the mock that its package ships.
+// Native modules that jest-expo does not mock.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// Its Android entry requires a native module on import. Tests call the element's onValueChange.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // jest-expo's generator returns zeros, which would give every record the same id.
 jest.mock('expo-crypto', () => ({

@@ -6,7 +6,6 @@ import { Path } from 'react-native-svg';
 import { renderScreen } from '../../testing/renderScreen';
 import { TripHubScreen } from '../tripHub/TripHubScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 jest.mock('react-native-maps', () => {
