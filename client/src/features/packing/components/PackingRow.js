@@ -74,7 +74,7 @@ export const PackingRow = memo(function PackingRow({ tripId, id, scope, isFirst,
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <ItemControls tripId={tripId} item={item} onEdit={onEdit} />
-      <RecordMarks tripId={tripId} record={item} borderRadius={0} />
+      <RecordMarks tripId={tripId} record={item} />
     </View>
   );
 });
