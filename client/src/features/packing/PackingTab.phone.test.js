@@ -3,8 +3,6 @@ import { renderScreen } from '../../testing/renderScreen';
 import { createTripScreen } from '../tripData/TripGate';
 import { PackingTab } from './PackingTab';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 test('an item is added, packed and made private', async () => {
   await renderScreen(createTripScreen('Packing', PackingTab), { trip: {} });
 
