@@ -78,6 +78,27 @@ service cloud.firestore {
       }
     }
 
+    // A photo has the audience of its one parent. Without a parent, only its uploader reads it.
+    match /media/{mediaKey}/chunks/{chunkId} {
+      function canReadParent(segments) {
+        return (segments[0] == 'users' && isSignedIn())
+          || (segments[0] == 'trips' && canReadTripParent(segments));
+      }
+
+      function canReadTripParent(segments) {
+        let isPrivate = segments.size() > 4 && segments[2] == 'members';
+        return (!isPrivate || isUser(segments[3])) && isTripMember(segments[1]);
+      }
+
+      function canReadMedia(media) {
+        return media.parentPath == null
+          ? isUser(media.ownerId)
+          : canReadParent(media.parentPath.split('/'));
+      }
+
+      allow get: if canReadMedia(get(/databases/$(database)/documents/media/$(mediaKey)).data);
+    }
+
     match /{document=**} {
       allow read, write: if false;
     }

@@ -26,6 +26,18 @@ export function createExpoConfig(assetDirectory) {
         { image: `${assetDirectory}/mark.png`, imageWidth: 220, backgroundColor: BRAND_NAVY },
       ],
       'expo-font',
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Roamfold adds the photos that you choose to your trips and profile.',
+          cameraPermission: 'Roamfold uses the camera to take photos for your trips and profile.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        { locationWhenInUsePermission: 'Roamfold adds your location to the entry you’re writing.' },
+      ],
       'expo-web-browser',
       '@react-native-community/datetimepicker',
       ['react-native-maps', { androidGoogleMapsApiKey }],

@@ -1,7 +1,10 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { defineInt } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { routeAction } from './src/actions.js';
 import { runJob } from './src/jobs/runJob.js';
+import { deleteUnreferencedMedia } from './src/media/deleteMedia.js';
+import { uploadMedia as runUploadMedia } from './src/media/uploadMedia.js';
 import { getDependencies } from './src/platform/dependencies.js';
 import { serveCallable } from './src/platform/serveCallable.js';
 import { pushMutations as runPushMutations } from './src/sync/pushMutations.js';
@@ -11,6 +14,12 @@ export const callAction = serveCallable(routeAction);
 export const pushMutations = serveCallable(runPushMutations, {
   minInstances: defineInt('PUSH_MUTATIONS_MIN_INSTANCES', { default: 1 }),
 });
+
+export const uploadMedia = serveCallable(runUploadMedia, { memory: '1GiB', concurrency: 4 });
+
+export const collectMedia = onSchedule({ schedule: 'every 24 hours', timeoutSeconds: 1800 }, () =>
+  deleteUnreferencedMedia(getDependencies()),
+);
 
 export const processJob = onDocumentCreated(
   { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540 },

@@ -8,6 +8,7 @@ import { useServices } from '@roamfold/client/src/hooks/useServices';
 import { getErrorMessage } from '@roamfold/client/src/services/errorMessages';
 import { View } from 'react-native';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demoData/demoAccounts';
+import { MediaStoreSwitches } from './MediaStoreSwitches';
 
 export function DevPanel({ onClose }) {
   const { auth, connectivity } = useServices();
@@ -31,6 +32,7 @@ export function DevPanel({ onClose }) {
         value={!isOnline}
         onChange={connectivity.setIsForcedOffline}
       />
+      <MediaStoreSwitches />
       <View>
         <Text variant="label" color="textMuted">
           Switch account

@@ -6,22 +6,29 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { firebaseConfig, getPorts } from '../stackConfig';
+import { createSwitchableMediaStore } from './fakeMediaStore';
 import { createSwitchableConnectivity } from './switchableConnectivity';
 
 /** The emulators run on the machine that served the bundle. */
+const serverAddress = Platform.OS === 'web' ? location.host : Constants.expoConfig.hostUri;
+const [host, appPort] = serverAddress.split(':');
+const ports = getPorts(Number(appPort));
+
 function connectEmulators({ auth, firestore, functions }) {
-  const serverAddress = Platform.OS === 'web' ? location.host : Constants.expoConfig.hostUri;
-  const [host, appPort] = serverAddress.split(':');
-  const ports = getPorts(Number(appPort));
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 }
 
 export function createDevServices() {
-  return createServices({
+  const services = createServices({
     firebaseConfig,
     onFirebaseInitialized: connectEmulators,
+    endpoints: {
+      firestoreUrl: `http://${host}:${ports.firestore}`,
+      functionsUrl: `http://${host}:${ports.functions}/${firebaseConfig.projectId}/us-central1`,
+    },
     connectivity: createSwitchableConnectivity(createConnectivity()),
   });
+  return { ...services, mediaStore: createSwitchableMediaStore(services.mediaStore) };
 }

@@ -1,6 +1,8 @@
 import { createProfile } from './accounts/createProfile.js';
 import { claimInviteCode, joinTrip } from './invites/inviteCodes.js';
 import { continueJourney } from './journeys/continueJourney.js';
+import { removeMedia } from './media/uploadMedia.js';
+import { listAnniversaryEntries, searchJournal } from './memories/journalQueries.js';
 import { createActionRouter } from './platform/createActionRouter.js';
 import { deleteTrip } from './trips/deleteTrip.js';
 
@@ -11,6 +13,10 @@ export const actions = {
   joinTrip,
 
   createProfile,
+
+  listAnniversaryEntries,
+  removeMedia,
+  searchJournal,
 };
 
 export const routeAction = createActionRouter(actions);

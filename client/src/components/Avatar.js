@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getMemberColor } from '../styles/colors';
 import { createStyles } from '../styles/theme';
+import { Photo } from './media/Photo';
 import { Text } from './Text';
 
 function getInitial(name) {
@@ -8,8 +9,8 @@ function getInitial(name) {
   return firstCharacter.toUpperCase();
 }
 
-/** Decorative: show or announce the name beside it. `children` (a photo) cover the initial. */
-export function Avatar({ userId, name, size = 40, color, isOnline = false, children }) {
+/** Decorative: show or announce the name beside it. The photo `avatarKey` covers the initial. */
+export function Avatar({ userId, name, avatarKey, size = 40, color, isOnline = false }) {
   const styles = useStyles();
   const backgroundColor = color ?? getMemberColor(userId ?? '');
   const dotSize = Math.max(11, size * 0.3);
@@ -24,7 +25,7 @@ export function Avatar({ userId, name, size = 40, color, isOnline = false, child
         >
           {getInitial(name)}
         </Text>
-        {children && <View style={StyleSheet.absoluteFill}>{children}</View>}
+        {avatarKey && <Photo mediaKey={avatarKey} isTransparent style={StyleSheet.absoluteFill} />}
       </View>
       {isOnline && (
         <View testID="presence-dot" style={[styles.dot, { width: dotSize, height: dotSize }]} />
@@ -33,7 +34,7 @@ export function Avatar({ userId, name, size = 40, color, isOnline = false, child
   );
 }
 
-/** `people` are Avatar props: `{ userId, name, isOnline?, color?, children? }`. */
+/** `people` are Avatar props: `{ userId, name, isOnline?, color?, avatarKey? }`. */
 export function AvatarStack({ people, size = 28, maxCount = 4 }) {
   const styles = useStyles();
   const hiddenCount = people.length - maxCount;

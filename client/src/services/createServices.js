@@ -9,14 +9,24 @@ import { createConnectivity } from './connectivity';
 import { createDatabase } from './database';
 import { initializeFirebaseAuth } from './initializeFirebaseAuth';
 import { locks } from './locks';
+import { openFileDirectory } from './media/fileDirectory';
+import { createMediaStore } from './media/mediaStore';
+
+function getCloudEndpoints({ projectId }) {
+  return {
+    firestoreUrl: 'https://firestore.googleapis.com',
+    functionsUrl: `https://us-central1-${projectId}.cloudfunctions.net`,
+  };
+}
 
 /**
  * Builds the services that `createApp` takes. `onFirebaseInitialized` receives the SDK instances
- * before their first use.
+ * before their first use. `endpoints` are the addresses of requests that bypass the SDK.
  */
 export function createServices({
   firebaseConfig,
   onFirebaseInitialized,
+  endpoints = getCloudEndpoints(firebaseConfig),
   connectivity = createConnectivity(),
 }) {
   const firebaseApp = initializeApp(firebaseConfig);
@@ -24,11 +34,15 @@ export function createServices({
   const firestore = initializeFirestore(firebaseApp, { ignoreUndefinedProperties: true });
   const functions = getFunctions(firebaseApp);
   onFirebaseInitialized?.({ auth, firestore, functions });
+  const backend = createBackend(functions, connectivity);
+  const { projectId } = firebaseConfig;
 
   return {
     auth: createAuthService(auth),
     database: createDatabase(firestore, connectivity),
-    backend: createBackend(functions, connectivity),
+    backend,
+    mediaStore: createMediaStore({ auth, backend, connectivity, endpoints, projectId }),
+    openFileDirectory,
     storage: AsyncStorage,
     connectivity,
     appState,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { locks } from '../services/locks';
+import { createMemoryDirectory } from './createMemoryDirectory';
 
 const createSubscribeMock = () => jest.fn(() => () => {});
 const createPendingMock = () => jest.fn(() => new Promise(() => {}));
@@ -34,6 +35,13 @@ export function createFakeServices({ isOnline = true, ...overrides } = {}) {
       callFunction: createPendingMock(),
       pushMutations: createPendingMock(),
     },
+    mediaStore: {
+      put: createPendingMock(),
+      urlFor: createPendingMock(),
+      remove: createResolvedMock(),
+      clearCache: createResolvedMock(),
+    },
+    openFileDirectory: () => createMemoryDirectory(),
     connectivity: { getIsOnline: () => isOnline, subscribe: createSubscribeMock() },
     appState: { getIsForeground: () => true, subscribe: createSubscribeMock() },
     storage: AsyncStorage,

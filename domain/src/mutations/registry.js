@@ -1,10 +1,18 @@
 import { bookingKind } from '../bookings/index.js';
 import { createHistoryMutations } from '../history/index.js';
 import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
+import {
+  journalEntryKind,
+  journalIndexCollection,
+  journalMutations,
+  privateJournalEntryKind,
+} from '../journal/index.js';
 import { journeyMutations } from '../journeys/index.js';
+import { coverMutations, mediaCollection } from '../media/index.js';
 import { packingItemKind, packingMutations, privatePackingItemKind } from '../packing/index.js';
 import { readinessMutations, taskKind } from '../readiness/index.js';
 import { defineCollection, systemCollections } from '../records/index.js';
+import { todayMutations } from '../today/todayMutations.js';
 import { tripKind, tripMutations } from '../trips/index.js';
 
 const recordKinds = [
@@ -13,6 +21,8 @@ const recordKinds = [
   privatePackingItemKind,
   bookingKind,
   taskKind,
+  journalEntryKind,
+  privateJournalEntryKind,
 ];
 
 /** Mutations beyond each kind's create, update and delete. An equal name replaces the default. */
@@ -22,6 +32,9 @@ const customMutations = {
   ...packingMutations,
   ...journeyMutations,
   ...readinessMutations,
+  ...journalMutations,
+  ...coverMutations,
+  ...todayMutations,
 };
 
 function indexByName(entries) {
@@ -33,6 +46,8 @@ export const kindsByName = indexByName([tripKind, ...recordKinds]);
 export const collectionsByName = indexByName([
   defineCollection('trips', { getPath: () => 'trips', isListened: false }),
   ...systemCollections,
+  mediaCollection,
+  journalIndexCollection,
   ...recordKinds.map(({ collection }) => collection),
 ]);
 

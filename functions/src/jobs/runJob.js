@@ -1,7 +1,9 @@
+import { deleteParentMedia } from '../media/deleteMedia.js';
 import { deleteTripContent } from '../trips/deleteTrip.js';
 
 /** Job name to `(dependencies, input) => Promise`. */
 const JOB_HANDLERS = {
+  deleteParentMedia,
   deleteTripContent,
 };
 

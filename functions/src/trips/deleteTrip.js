@@ -2,6 +2,7 @@ import { idSchema } from '@roamfold/domain/validation';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { deleteParentMedia } from '../media/deleteMedia.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { changeTrip } from './changeTrip.js';
@@ -22,7 +23,9 @@ export function markTripDeleted(dependencies, tripId) {
 }
 
 /** Sync states stay: they tell each device what became of its edits. */
-export async function deleteTripContent({ firestore }, { tripId }) {
+export async function deleteTripContent(dependencies, { tripId }) {
+  const { firestore } = dependencies;
+  await deleteParentMedia(dependencies, { parentPath: `trips/${tripId}` });
   for (const collection of await firestore.doc(`trips/${tripId}`).listCollections()) {
     if (collection.id !== 'syncStates') await firestore.recursiveDelete(collection);
   }

@@ -3,9 +3,23 @@ import { confirmAction } from '../../components/Dialog';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../store/SessionProvider';
 import { selectUnsavedCount } from '../../sync/selectors';
+import { selectDrafts, selectUploadKeys } from '../../sync/uploadState';
 
-function createDialog(unsavedCount) {
-  if (unsavedCount === 0) {
+function describeUnsavedWork(state) {
+  const countsByNoun = {
+    change: selectUnsavedCount(state),
+    photo: selectUploadKeys(state).length,
+    draft: selectDrafts(state).length,
+  };
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(' and ');
+}
+
+function createDialog(state) {
+  const unsavedWork = describeUnsavedWork(state);
+  if (!unsavedWork) {
     return {
       title: 'Sign out?',
       message: 'Your trips are removed from this device. Signing back in needs a connection.',
@@ -13,7 +27,7 @@ function createDialog(unsavedCount) {
     };
   }
   return {
-    title: `${formatCount(unsavedCount, 'change')} not saved yet`,
+    title: `${unsavedWork} not saved yet`,
     message: 'Signing out now deletes what is only on this device. Reconnect first to keep it.',
     confirmLabel: 'Delete and sign out',
     cancelLabel: 'Stay signed in',
@@ -26,7 +40,7 @@ export function useSignOut() {
   const { auth } = useServices();
   const session = useSession();
   return async function confirmSignOut() {
-    if (!(await confirmAction(createDialog(selectUnsavedCount(session.store.getState()))))) return;
+    if (!(await confirmAction(createDialog(session.store.getState())))) return;
     await session.eraseDeviceData().finally(auth.signOut);
   };
 }

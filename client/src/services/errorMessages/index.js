@@ -1,6 +1,7 @@
 import { accountMessages } from './accounts';
 import { commonMessages } from './common';
 import { journeyMessages } from './journeys';
+import { mediaMessages } from './media';
 import { tripMessages } from './trips';
 
 /** Reason code to text, or to a function of the error's details. */
@@ -9,6 +10,7 @@ const MESSAGES = {
   ...tripMessages,
   ...journeyMessages,
   ...accountMessages,
+  ...mediaMessages,
 };
 
 /** Returns the text that users see for `error`, never its technical message. */

@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { assertCondition } from '@roamfold/domain/errors';
+import { assertAttachable, setMediaParent } from '@roamfold/domain/media';
+import { storeMedia } from './mediaStorage.js';
+
+function getMediaSnapshots(firestore, keys) {
+  if (keys.length === 0) return [];
+  return firestore.getAll(...[...new Set(keys)].map((key) => firestore.doc(`media/${key}`)));
+}
+
+function describePhoto(key, { thumbhash, width, height }) {
+  return { key, thumbhash, width, height };
+}
+
+/**
+ * Adds writes to `writer` (a batch or transaction) that attach the uploads `keys` of `userId` to
+ * `parentPath` and detach the other `previousKeys`. The writes have preconditions, so the caller
+ * runs in `retryOnContention`. Resolves to `{ [key]: { key, thumbhash, width, height } }`.
+ */
+export async function attachMedia(
+  { firestore, getNow },
+  writer,
+  { userId, parentPath, keys, previousKeys = [] },
+) {
+  const photos = {};
+  for (const snapshot of await getMediaSnapshots(firestore, [...keys, ...previousKeys])) {
+    const { id: key, ref, updateTime } = snapshot;
+    const media = snapshot.data();
+    const isKept = keys.includes(key);
+    const isAttached = media?.parentPath === parentPath;
+    if (isKept) {
+      if (!isAttached) assertAttachable(media, { key, userId, parentPath });
+      assertCondition(media?.thumbhash, 'photo-missing', `media ${key} is not uploaded`);
+      photos[key] = describePhoto(key, media);
+    }
+    if (isKept === isAttached) continue;
+    const fields = setMediaParent({}, isKept ? parentPath : null, getNow());
+    writer.update(ref, fields, { lastUpdateTime: updateTime });
+  }
+  return photos;
+}
+
+/** Returns the key that `copyMedia` gives to the copy of `sourceKey` under `parentPath`. */
+export function getCopyKey(parentPath, sourceKey) {
+  const digest = createHash('sha256').update(`${parentPath}\n${sourceKey}`).digest('hex');
+  return `copy-${digest.slice(0, 32)}`;
+}
+
+/**
+ * Copies photos to new keys of `parentPath`, on the quota of `ownerId`. The caller has checked that
+ * they may be shared. An existing copy costs one read, and a source with no bytes is left out.
+ * Resolves to `{ [sourceKey]: { key, thumbhash, width, height } }`.
+ */
+export async function copyMedia(dependencies, { ownerId, parentPath, sourceKeys }) {
+  const { firestore } = dependencies;
+
+  async function createCopy(key, sourceKey) {
+    const reference = firestore.doc(`media/${sourceKey}`);
+    const [source, { docs }] = await Promise.all([
+      reference.get(),
+      reference.collection('chunks').get(),
+    ]);
+    if (!source.get('thumbhash') || docs.length === 0) return null;
+    const chunks = docs.map((chunk) => ({ id: chunk.id, ...chunk.data() }));
+    const fields = setMediaParent(describePhoto(key, source.data()), parentPath);
+    return storeMedia(dependencies, { ...fields, ownerId, chunks });
+  }
+
+  const uniqueSourceKeys = [...new Set(sourceKeys)];
+  const copyKeys = uniqueSourceKeys.map((sourceKey) => getCopyKey(parentPath, sourceKey));
+  const copies = {};
+  for (const [index, snapshot] of (await getMediaSnapshots(firestore, copyKeys)).entries()) {
+    const sourceKey = uniqueSourceKeys[index];
+    const media = snapshot.data() ?? (await createCopy(snapshot.id, sourceKey));
+    if (media) copies[sourceKey] = describePhoto(snapshot.id, media);
+  }
+  return copies;
+}
