@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { createStyles } from '../styles/theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+const MAX_SHOWN_COUNT = 9;
+
+/** Decorative: sits on the top right corner of its parent, whose label states the count. */
+export function CountBadge({ count }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Text variant="caption" color="onAccent" allowFontScaling={false}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+export function UnreadIconButton({ label, unreadCount, ...buttonProps }) {
+  return (
+    <View>
+      <IconButton label={unreadCount ? `${label}, ${unreadCount} unread` : label} {...buttonProps} />
+      <CountBadge count={unreadCount} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    minWidth: 20,
+    height: 20,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+}));

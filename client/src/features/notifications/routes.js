@@ -1,0 +1,7 @@
+export const notificationRoutes = [
+  {
+    name: 'Inbox',
+    path: 'inbox',
+    loadScreen: async () => (await import('./InboxScreen')).InboxScreen,
+  },
+];

@@ -1,0 +1,8 @@
+/** Whether either user has blocked the other. */
+export async function hasBlockBetween({ firestore }, firstUserId, secondUserId) {
+  const blocks = await firestore.getAll(
+    firestore.doc(`users/${firstUserId}/userBlocks/${secondUserId}`),
+    firestore.doc(`users/${secondUserId}/userBlocks/${firstUserId}`),
+  );
+  return blocks.some(({ exists }) => exists);
+}

@@ -1,0 +1,59 @@
+import assert from 'node:assert';
+import { NOTIFICATION_KIND_LABELS } from '@roamfold/domain/notifications';
+import { DOCUMENT_FORMAT_VERSION, getExpiryTime } from '@roamfold/domain/records';
+import { Timestamp } from 'firebase-admin/firestore';
+import { hasBlockBetween } from '../accounts/blocks.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { retryOnContention } from '../platform/contention.js';
+
+async function deliverNotification(dependencies, recipientId, notification) {
+  const { firestore, getNow } = dependencies;
+  const { kind, key, actorId, target = {}, subject = null, excerpt = null } = notification;
+  const reference = firestore.doc(`users/${recipientId}/notifications/${kind}_${key}`);
+  const [[previous, recipient, settings], isBlocked] = await Promise.all([
+    firestore.getAll(
+      reference,
+      firestore.doc(`users/${recipientId}`),
+      firestore.doc(`users/${recipientId}/private/settings`),
+    ),
+    hasBlockBetween(dependencies, actorId, recipientId),
+  ]);
+  const isLive = recipient.exists && !recipient.get('isDeleted');
+  const isMuted = settings.get('mutedNotificationKinds')?.includes(kind);
+  if (previous.exists || !isLive || isMuted || isBlocked) return;
+  await reference.create({
+    formatVersion: DOCUMENT_FORMAT_VERSION,
+    kind,
+    actorId,
+    target,
+    subject,
+    excerpt,
+    isRead: false,
+    createdAt: getNow(),
+    expiresAt: Timestamp.fromMillis(getExpiryTime(getNow())),
+  });
+}
+
+/** The job handler. It skips the actor, deleted accounts, muted kinds and blocks. */
+export async function sendNotification(dependencies, { recipientIds, ...notification }) {
+  const deliverTo = (recipientId) =>
+    retryOnContention(() => deliverNotification(dependencies, recipientId, notification));
+  await Promise.all(recipientIds.filter((id) => id !== notification.actorId).map(deliverTo));
+}
+
+/**
+ * Adds a notification to `writer` (a batch or transaction), so it is sent only if that commits.
+ *
+ * @param {keyof NOTIFICATION_KIND_LABELS} notification.kind
+ * @param {string} notification.key A recipient gets one notification per kind and key.
+ * @param {string} notification.actorId
+ * @param {string[]} notification.recipientIds
+ * @param {object} [notification.target] The ids that open it, such as `{ tripId }`.
+ * @param {string} [notification.subject] The title of the trip or post.
+ * @param {string} [notification.excerpt] Quoted text, which may hold stored mentions.
+ */
+export function enqueueNotification(firestore, writer, notification) {
+  const { kind } = notification;
+  assert(NOTIFICATION_KIND_LABELS[kind], `kind must be in NOTIFICATION_KIND_LABELS, got ${kind}`);
+  enqueueJob(firestore, writer, 'sendNotification', notification);
+}
