@@ -1,8 +1,16 @@
 import { seedBookings } from './seedBookings.js';
 import { seedItineraries } from './seedItineraries.js';
+import { seedJournals } from './seedJournals.js';
 import { seedJourneys } from './seedJourneys.js';
 import { seedPacking } from './seedPacking.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
-export const SEEDS = [seedTrips, seedItineraries, seedPacking, seedBookings, seedJourneys];
+export const SEEDS = [
+  seedTrips,
+  seedItineraries,
+  seedPacking,
+  seedBookings,
+  seedJournals,
+  seedJourneys,
+];
