@@ -29,9 +29,35 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isSignedIn();
 
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+        allow update: if isLiveUser(userId)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isRead'])
+          && request.resource.data.isRead is bool;
+      }
+
+      match /private/settings {
+        allow get: if isUser(userId);
+        allow create, update: if isLiveUser(userId)
+          && request.resource.data.keys().hasOnly(['mutedNotificationKinds'])
+          && request.resource.data.mutedNotificationKinds is list
+          && request.resource.data.mutedNotificationKinds.join(',').size() <= 1000;
+      }
+
+      match /private/push {
+        allow get: if isUser(userId);
+        allow create, update: if isLiveUser(userId)
+          && request.resource.data.keys().hasOnly(['pushToken'])
+          && isOptionalText(request.resource.data.pushToken, 4096);
+      }
+
       match /quotas/{quotaName} {
         allow get: if isUser(userId);
       }
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isUser(resource.data.recipientId) || isTripMember(resource.data.tripId);
     }
 
     match /handles/{handle} {

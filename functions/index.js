@@ -9,6 +9,8 @@ import { getDependencies } from './src/platform/dependencies.js';
 import { serveCallable } from './src/platform/serveCallable.js';
 import { pushMutations as runPushMutations } from './src/sync/pushMutations.js';
 
+export { openLink } from './src/links/openLink.js';
+
 export const callAction = serveCallable(routeAction);
 
 export const pushMutations = serveCallable(runPushMutations, {

@@ -9,6 +9,7 @@ import { getErrorMessage } from '@roamfold/client/src/services/errorMessages';
 import { View } from 'react-native';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demoData/demoAccounts';
 import { MediaStoreSwitches } from './MediaStoreSwitches';
+import { TestPushRow } from './TestPushRow';
 
 export function DevPanel({ onClose }) {
   const { auth, connectivity } = useServices();
@@ -33,6 +34,7 @@ export function DevPanel({ onClose }) {
         onChange={connectivity.setIsForcedOffline}
       />
       <MediaStoreSwitches />
+      <TestPushRow />
       <View>
         <Text variant="label" color="textMuted">
           Switch account

@@ -7,6 +7,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { firebaseConfig, getPorts } from '../stackConfig';
 import { createSwitchableMediaStore } from './fakeMediaStore';
+import { createFakePushGateway } from './fakePushGateway';
 import { createSwitchableConnectivity } from './switchableConnectivity';
 
 /** The emulators run on the machine that served the bundle. */
@@ -30,5 +31,9 @@ export function createDevServices() {
     },
     connectivity: createSwitchableConnectivity(createConnectivity()),
   });
-  return { ...services, mediaStore: createSwitchableMediaStore(services.mediaStore) };
+  return {
+    ...services,
+    pushGateway: createFakePushGateway(services.pushGateway),
+    mediaStore: createSwitchableMediaStore(services.mediaStore),
+  };
 }

@@ -21,7 +21,10 @@ export function CountBadge({ count }) {
 export function UnreadIconButton({ label, unreadCount, ...buttonProps }) {
   return (
     <View>
-      <IconButton label={unreadCount ? `${label}, ${unreadCount} unread` : label} {...buttonProps} />
+      <IconButton
+        label={unreadCount ? `${label}, ${unreadCount} unread` : label}
+        {...buttonProps}
+      />
       <CountBadge count={unreadCount} />
     </View>
   );

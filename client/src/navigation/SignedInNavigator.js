@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { createLazyComponent, usePreload } from '../components/createLazyComponent';
+import { PushAlerts } from '../features/notifications/PushAlerts';
 import { SyncAlerts } from '../features/syncStatus/SyncAlerts';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
 import { createSignedInLinking, TABS_ROUTE_NAME } from './linking';
@@ -27,7 +28,8 @@ const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
 function TabNavigator({ navigation }) {
   return (
     <>
-      <SyncAlerts navigation={navigation} />{' '}
+      <SyncAlerts navigation={navigation} />
+      <PushAlerts navigation={navigation} />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}

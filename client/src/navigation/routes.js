@@ -1,6 +1,7 @@
 import { activityRoutes } from '../features/activity/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { readinessRoutes } from '../features/readiness/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { tripHubRoutes } from '../features/tripHub/routes';
@@ -15,6 +16,7 @@ export const STACK_ROUTES = [
   ...tripHubRoutes,
   ...activityRoutes,
   ...inviteRoutes,
+  ...notificationRoutes,
   ...syncStatusRoutes,
   ...journeyRoutes,
   ...readinessRoutes,

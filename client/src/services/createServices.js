@@ -11,6 +11,7 @@ import { initializeFirebaseAuth } from './initializeFirebaseAuth';
 import { locks } from './locks';
 import { openFileDirectory } from './media/fileDirectory';
 import { createMediaStore } from './media/mediaStore';
+import { createPushGateway } from './pushGateway';
 
 function getCloudEndpoints({ projectId }) {
   return {
@@ -35,12 +36,17 @@ export function createServices({
   const functions = getFunctions(firebaseApp);
   onFirebaseInitialized?.({ auth, firestore, functions });
   const backend = createBackend(functions, connectivity);
+  const authService = createAuthService(auth);
+  const database = createDatabase(firestore, connectivity);
   const { projectId } = firebaseConfig;
 
   return {
-    auth: createAuthService(auth),
-    database: createDatabase(firestore, connectivity),
+    auth: authService,
+    database,
     backend,
+    pushGateway: createPushGateway({ auth: authService, database }),
+    /** Returns the https address that opens the app at `path`, such as `/join/CODE`. */
+    getShareUrl: (path) => `${endpoints.functionsUrl}/openLink${path}`,
     mediaStore: createMediaStore({ auth, backend, connectivity, endpoints, projectId }),
     openFileDirectory,
     storage: AsyncStorage,

@@ -42,6 +42,8 @@ export function createFakeServices({ isOnline = true, ...overrides } = {}) {
       clearCache: createResolvedMock(),
     },
     openFileDirectory: () => createMemoryDirectory(),
+    pushGateway: { register: jest.fn(async () => null), onMessage: createSubscribeMock() },
+    getShareUrl: (path) => `https://links.example.com${path}`,
     connectivity: { getIsOnline: () => isOnline, subscribe: createSubscribeMock() },
     appState: { getIsForeground: () => true, subscribe: createSubscribeMock() },
     storage: AsyncStorage,

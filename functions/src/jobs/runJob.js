@@ -1,10 +1,12 @@
 import { deleteParentMedia } from '../media/deleteMedia.js';
+import { sendNotification } from '../notifications/sendNotification.js';
 import { deleteTripContent } from '../trips/deleteTrip.js';
 
 /** Job name to `(dependencies, input) => Promise`. */
 const JOB_HANDLERS = {
   deleteParentMedia,
   deleteTripContent,
+  sendNotification,
 };
 
 /** The document is deleted only after its handler succeeds; the platform retries a failure. */

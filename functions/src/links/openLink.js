@@ -1,13 +1,8 @@
 import { onRequest } from 'firebase-functions/https';
-import { defineString } from 'firebase-functions/params';
 import { renderLinkPage } from './linkPage.js';
 
-const webAppUrl = defineString('WEB_APP_URL', {
-  default: '',
-  description: 'The origin of the hosted web build, if there is one.',
-});
-
+/** The optional WEB_APP_URL is the origin of the hosted web build. */
 export const openLink = onRequest((request, response) => {
-  const { status, html } = renderLinkPage(request.path, webAppUrl.value());
+  const { status, html } = renderLinkPage(request.path, process.env.WEB_APP_URL);
   response.status(status).set('Cache-Control', 'public, max-age=3600').send(html);
 });

@@ -10,6 +10,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../styles/tokens';
+import { InboxButton } from '../../notifications/InboxButton';
 import { RejectedEditsBanner, StorageBanner } from '../../syncStatus/banners';
 import { useTrips } from '../../tripData/useTrips';
 import { TripCard } from '../components/TripCard';
@@ -30,14 +31,17 @@ export function TripsScreen({ navigation }) {
       title="Trips"
       subtitle={`Where to next, ${profile.displayName.split(' ')[0]}?`}
       actions={
-        <Button
-          variant="header"
-          isCompact
-          icon="enter-outline"
-          label="Join"
-          accessibilityLabel="Join a trip"
-          onPress={() => navigation.navigate('JoinTrip')}
-        />
+        <>
+          <Button
+            variant="header"
+            isCompact
+            icon="enter-outline"
+            label="Join"
+            accessibilityLabel="Join a trip"
+            onPress={() => navigation.navigate('JoinTrip')}
+          />
+          <InboxButton />
+        </>
       }
     >
       <SectionList
