@@ -82,6 +82,10 @@ service cloud.firestore {
         allow read: if isUser(resource.data.recipientId) && isTripMember(tripId);
       }
 
+      match /aiJobs/{jobId} {
+        allow get: if isUser(resource.data.userId) && isTripMember(tripId);
+      }
+
       // Readable before joining and after leaving: it tells a device what became of its edits.
       match /syncStates/{userId} {
         allow get: if isUser(userId);

@@ -13,6 +13,7 @@ const PORT_NAMES = [
   'logging',
   'eventarc',
   'tasks',
+  'fakeAi',
 ];
 
 /**

@@ -2,6 +2,8 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { defineInt } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { routeAction } from './src/actions.js';
+import { aiApiKey } from './src/generation/aiService.js';
+import { runGeneration } from './src/generation/runGeneration.js';
 import { runJob } from './src/jobs/runJob.js';
 import { deleteUnreferencedMedia } from './src/media/deleteMedia.js';
 import { uploadMedia as runUploadMedia } from './src/media/uploadMedia.js';
@@ -21,6 +23,11 @@ export const uploadMedia = serveCallable(runUploadMedia, { memory: '1GiB', concu
 
 export const collectMedia = onSchedule({ schedule: 'every 24 hours', timeoutSeconds: 1800 }, () =>
   deleteUnreferencedMedia(getDependencies()),
+);
+
+export const processAiJob = onDocumentCreated(
+  { document: 'trips/{tripId}/aiJobs/{jobId}', retry: true, secrets: [aiApiKey] },
+  (event) => runGeneration(getDependencies(), event.data.ref),
 );
 
 export const processJob = onDocumentCreated(

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
+import { startFakeAiServer } from '../fakeAi/fakeAiServer.js';
 import { PROJECT_ID } from '../stackConfig.js';
 import { getFunctionUrl, LOOPBACK_HOST, resolvePath } from './environment.js';
-import { getFunctionParameters } from './functionParameters.js';
+import { getFunctionParameters, getFunctionSecrets } from './functionParameters.js';
 import { assertEmulatorPrerequisites } from './prerequisites.js';
 import { exitCommand, LaunchError, startProcess, waitUntil } from './processes.js';
 import { createTemporaryDirectory } from './temporaryDirectory.js';
@@ -25,6 +26,12 @@ const CLI_VARIABLES = {
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
 };
+
+function formatVariables(variables) {
+  return Object.entries(variables)
+    .map(([name, value]) => `${name}=${value}\n`)
+    .join('');
+}
 
 /** The Firebase CLI takes ports only from a configuration file, so each stack gets its own. */
 async function writeStackDirectory(ports, host) {
@@ -45,13 +52,14 @@ async function writeStackDirectory(ports, host) {
       singleProjectMode: false,
     },
   };
-  const parameterLines = Object.entries(getFunctionParameters(ports)).map(
-    ([name, value]) => `${name}=${value}\n`,
-  );
   await rm(stackDirectory, { recursive: true, force: true });
   await mkdir(stackDirectory, { recursive: true });
   await writeFile(path.join(stackDirectory, 'firebase.json'), JSON.stringify(config, null, 2));
-  await writeFile(path.join(stackDirectory, '.env.local'), parameterLines.join(''));
+  await writeFile(
+    path.join(stackDirectory, '.env.local'),
+    formatVariables(getFunctionParameters(ports)),
+  );
+  await writeFile(resolvePath('functions/.secret.local'), formatVariables(getFunctionSecrets()));
   return stackDirectory;
 }
 
@@ -121,5 +129,6 @@ export async function startEmulators({
     );
   }
   isReady = true;
-  if (shouldStartFunctions) await warmFunctions(ports);
+  if (shouldStartFunctions)
+    await Promise.all([warmFunctions(ports), startFakeAiServer(ports.fakeAi)]);
 }

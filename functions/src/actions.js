@@ -1,4 +1,5 @@
 import { createProfile } from './accounts/createProfile.js';
+import { startGeneration } from './generation/startGeneration.js';
 import { claimInviteCode, joinTrip } from './invites/inviteCodes.js';
 import { continueJourney } from './journeys/continueJourney.js';
 import { removeMedia } from './media/uploadMedia.js';
@@ -17,6 +18,7 @@ export const actions = {
   listAnniversaryEntries,
   removeMedia,
   searchJournal,
+  startGeneration,
 };
 
 export const routeAction = createActionRouter(actions);

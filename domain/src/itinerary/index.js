@@ -10,3 +10,4 @@ export { itineraryItemKind, itineraryItemSchema } from './itineraryItemKind.js';
 export { itineraryMutations } from './itineraryMutations.js';
 export { listDayLegs, listItineraryDays } from './listItineraryDays.js';
 export { mergeRemovedDays, planDayMerges } from './mergeRemovedDays.js';
+export { planItineraryAddition } from './planItineraryAddition.js';

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getConfiguredAiService } from '../generation/aiService.js';
 
 let dependencies;
 
@@ -10,7 +11,12 @@ export function getDependencies() {
     const app = initializeApp();
     const firestore = getFirestore(app);
     firestore.settings({ ignoreUndefinedProperties: true });
-    dependencies = { firestore, auth: getAuth(app), getNow: Date.now };
+    dependencies = {
+      firestore,
+      auth: getAuth(app),
+      aiService: getConfiguredAiService(),
+      getNow: Date.now,
+    };
   }
   return dependencies;
 }

@@ -1,5 +1,9 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../components/Stack';
+import { spacing } from '../../styles/tokens';
 import { LazyBookingSheet } from '../bookings/LazyBookingSheet';
+import { GenerateButton } from '../generation/GenerateButton';
 import { useItineraryDays } from '../tripData/useTrip';
 import { DayChips } from './components/DayChips';
 import { ItemFormSheet } from './components/ItemFormSheet';
@@ -22,14 +26,15 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
 
   return (
     <>
-      {days.length > 1 && (
+      <Row>
         <DayChips
           tripId={tripId}
           days={days}
           activeDayIndex={activeDay.dayIndex}
           onSelect={onDayChange}
         />
-      )}
+        <GenerateButton tripId={tripId} kind="itinerary" style={styles.generateButton} />
+      </Row>
       <ItineraryList
         tripId={tripId}
         days={days}
@@ -62,3 +67,7 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  generateButton: { marginTop: spacing.xs, marginRight: spacing.lg, paddingHorizontal: spacing.md },
+});

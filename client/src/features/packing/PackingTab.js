@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
+import { GenerateButton } from '../generation/GenerateButton';
 import { useTrip } from '../tripData/useTrip';
 import { attemptEdit } from '../tripData/useTripEditor';
 import { PackingFormSheet } from './components/PackingFormSheet';
@@ -27,7 +28,9 @@ function EmptyPackingList({ tripId }) {
           variant: 'primary',
           onPress: () => attemptEdit(() => editor.addItems(listPackingEssentials(options))),
         }}
-      />
+      >
+        <GenerateButton tripId={tripId} kind="packing" />
+      </EmptyState>
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import { accountMessages } from './accounts';
 import { commonMessages } from './common';
+import { generationMessages } from './generation';
 import { journeyMessages } from './journeys';
 import { mediaMessages } from './media';
 import { tripMessages } from './trips';
@@ -9,6 +10,7 @@ const MESSAGES = {
   ...commonMessages,
   ...tripMessages,
   ...journeyMessages,
+  ...generationMessages,
   ...accountMessages,
   ...mediaMessages,
 };

@@ -26,7 +26,7 @@ export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
   }, [activeDayIndex]);
 
   return (
-    <View>
+    <View style={styles.frame}>
       <FlatList
         ref={listRef}
         horizontal
@@ -73,6 +73,7 @@ const DayChip = memo(function DayChip({ tripId, day, isActive, onSelect }) {
 });
 
 const useStyles = createStyles(({ colors, radii }) => ({
+  frame: { flex: 1 },
   list: { padding: spacing.sm, paddingLeft: spacing.lg, paddingTop: spacing.md },
   chip: {
     width: CHIP_WIDTH,

@@ -10,6 +10,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
+import { GenerateButton } from '../../generation/GenerateButton';
 import { useTrip } from '../../tripData/useTrip';
 import { usePackingItems } from '../hooks/usePackingItems';
 import { PACKING_FILTERS } from '../packingRows';
@@ -60,17 +61,21 @@ export function PackingHeader({ tripId, filterName, onFilterChange }) {
           )}
         </Row>
       </Card>
-      <ChipGroup
-        label="Show"
-        options={filterOptions}
-        value={filterName}
-        onChange={onFilterChange}
-      />
+      <Row style={styles.controls}>
+        <ChipGroup
+          label="Show"
+          options={filterOptions}
+          value={filterName}
+          onChange={onFilterChange}
+        />
+        <GenerateButton tripId={tripId} kind="packing" />
+      </Row>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { justifyContent: 'space-between', flexWrap: 'wrap' },
   meter: { flex: 1 },
   caption: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
 });

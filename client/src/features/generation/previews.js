@@ -1,0 +1,46 @@
+import { formatDayWithDate } from '../itinerary/dayNames';
+import { usePackingEditor } from '../packing/hooks/usePackingEditor';
+import { useItineraryAddition } from '../tripData/useItineraryAddition';
+import { useItineraryDays } from '../tripData/useTrip';
+import { SuggestionPicker } from './SuggestionPicker';
+
+export function ItineraryPreview({ tripId, result, onFinish }) {
+  const days = useItineraryDays(tripId);
+  const addDays = useItineraryAddition(tripId);
+  const groups = result.days.map(({ dayId, items }) => {
+    const day = days.find(({ id }) => id === dayId);
+    return { dayId, items, title: day ? formatDayWithDate(day) : 'A day that was removed' };
+  });
+  return (
+    <SuggestionPicker
+      groups={groups}
+      describeItem={({ title, time, placeName }) => [
+        title,
+        [time, placeName].filter(Boolean).join(' · '),
+      ]}
+      onAccept={addDays}
+      onFinish={onFinish}
+    />
+  );
+}
+
+export function PackingPreview({ tripId, result: { items }, onFinish }) {
+  const editor = usePackingEditor(tripId);
+  const groups = [...new Set(items.map(({ category }) => category))].map((title) => ({
+    title,
+    items: items.filter(({ category }) => category === title),
+  }));
+  return (
+    <SuggestionPicker
+      groups={groups}
+      describeItem={({ name, quantity }) => [quantity > 1 ? `${name} ×${quantity}` : name]}
+      onAccept={(selectedGroups, options) =>
+        editor.addItems(
+          selectedGroups.flatMap((group) => group.items),
+          options,
+        )
+      }
+      onFinish={onFinish}
+    />
+  );
+}
