@@ -1,4 +1,5 @@
 import { activityRoutes } from '../features/activity/routes';
+import { expenseRoutes } from '../features/expenses/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
 import { notificationRoutes } from '../features/notifications/routes';
@@ -20,4 +21,5 @@ export const STACK_ROUTES = [
   ...syncStatusRoutes,
   ...journeyRoutes,
   ...readinessRoutes,
+  ...expenseRoutes,
 ];

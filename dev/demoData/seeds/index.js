@@ -1,4 +1,5 @@
 import { seedBookings } from './seedBookings.js';
+import { seedExpenses } from './seedExpenses.js';
 import { seedItineraries } from './seedItineraries.js';
 import { seedJournals } from './seedJournals.js';
 import { seedJourneys } from './seedJourneys.js';
@@ -13,4 +14,5 @@ export const SEEDS = [
   seedBookings,
   seedJournals,
   seedJourneys,
+  seedExpenses,
 ];

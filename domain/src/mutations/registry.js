@@ -1,4 +1,5 @@
 import { bookingKind } from '../bookings/index.js';
+import { expenseKind } from '../expenses/index.js';
 import { createHistoryMutations } from '../history/index.js';
 import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
 import {
@@ -23,6 +24,7 @@ const recordKinds = [
   taskKind,
   journalEntryKind,
   privateJournalEntryKind,
+  expenseKind,
 ];
 
 /** Mutations beyond each kind's create, update and delete. An equal name replaces the default. */

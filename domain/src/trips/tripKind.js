@@ -7,7 +7,10 @@ export const tripKind = defineRecordKind({
   name: 'Trip',
   collectionName: 'trips',
   fieldsSchema: tripFieldsSchema,
-  fieldGroups: [['startDate', 'endDate', 'legs', 'dayIds']],
+  fieldGroups: [
+    ['startDate', 'endDate', 'legs', 'dayIds'],
+    ['currencyCode', 'budgetAmount'],
+  ],
   getLabel: () => 'the trip details',
   storage: {
     read: (transaction) => transaction.getTrip(),

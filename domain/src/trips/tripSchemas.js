@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { currencyCodeSchema, MAX_AMOUNT } from '../money/index.js';
 import { getDayCount } from '../time/index.js';
 import {
   calendarDateSchema,
@@ -47,6 +48,8 @@ export const tripFieldsSchema = z.object({
   title: createRequiredTextSchema('A title', MAX_TRIP_TITLE_LENGTH, 'Give your trip a title.'),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
+  currencyCode: currencyCodeSchema.nullable().default(null),
+  budgetAmount: z.number().int().positive().max(MAX_AMOUNT).nullable().default(null),
   styleTags: z
     .array(createRequiredTextSchema('A style', 30, 'A style can’t be empty.'))
     .max(MAX_STYLE_TAG_COUNT, `Choose up to ${MAX_STYLE_TAG_COUNT} styles.`)

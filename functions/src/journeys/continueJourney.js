@@ -16,6 +16,7 @@ const INHERITED_FIELD_NAMES = [
   'title',
   'type',
   'styleTags',
+  'currencyCode',
   'ownerId',
   'memberIds',
   'memberColorIndexes',

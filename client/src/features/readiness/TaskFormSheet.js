@@ -1,11 +1,11 @@
 import { taskKind, taskSchema } from '@roamfold/domain/readiness';
 import { pickFields } from '@roamfold/domain/records';
-import { Button } from '../../components/Button';
 import { ChoiceField, DateField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { EditingPresence } from '../presence/EditingPresence';
 import { AssigneeField } from '../tripData/AssigneeField';
+import { DeleteRecordButton } from '../tripData/DeleteRecordButton';
 import { useTrip } from '../tripData/useTrip';
 import { useTripEditor } from '../tripData/useTripEditor';
 
@@ -30,18 +30,15 @@ export function TaskFormSheet({ task, onClose }) {
   });
   const { control } = form;
 
-  function deleteTask() {
-    editor.deleteRecord(taskKind, task);
-    onClose();
-  }
-
   return (
     <FormSheet
       form={form}
       title={id ? 'Edit task' : 'New task'}
       onClose={onClose}
       footer={
-        id && <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteTask} />
+        id && (
+          <DeleteRecordButton tripId={tripId} kind={taskKind} record={task} onDeleted={onClose} />
+        )
       }
     >
       {id && <EditingPresence tripId={tripId} recordId={id} />}

@@ -1,0 +1,7 @@
+export const expenseRoutes = [
+  {
+    name: 'Expenses',
+    path: 'trips/:tripId/expenses',
+    loadScreen: async () => (await import('./ExpensesScreen')).ExpensesScreen,
+  },
+];

@@ -1,0 +1,113 @@
+import { z } from 'zod/v3';
+import { getCountryCurrency } from '../countries/index.js';
+import { assertCondition } from '../errors/index.js';
+import { currencyCodeSchema, formatPlainAmount, parseAmount, parseRate } from '../money/index.js';
+import { parseInput } from '../validation/index.js';
+import { expenseSchema, getExpenseProblem } from './expenseKind.js';
+
+export function getTripCurrencyCode(trip) {
+  return trip.currencyCode ?? getCountryCurrency(trip.legs[0].countryCode) ?? 'USD';
+}
+
+/** Returns the rate that any member last entered for `currencyCode`, or an empty string. */
+export function findLastRate(expenses, currencyCode, tripCurrencyCode) {
+  const [latestExpense] = expenses
+    .filter(
+      (expense) =>
+        expense.currencyCode === currencyCode && expense.rateCurrencyCode === tripCurrencyCode,
+    )
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+  return latestExpense?.rate ?? '';
+}
+
+/** A transform whose thrown `invalid-input` becomes an issue of the field being parsed. */
+function createFormTransform(convertValues) {
+  return (values, context) => {
+    let currentField;
+    const parseField = (field, parseText) => {
+      currentField = field;
+      return parseText(values[field]);
+    };
+    try {
+      return convertValues(values, parseField);
+    } catch (error) {
+      if (error.reason !== 'invalid-input') throw error;
+      const { field = currentField, message } = error.details;
+      context.addIssue({ code: 'custom', path: field.split('.', 1), message });
+      return z.NEVER;
+    }
+  };
+}
+
+export const budgetFormSchema = z
+  .object({ currencyCode: currencyCodeSchema, budgetAmount: z.string().trim() })
+  .transform(
+    createFormTransform(({ currencyCode }, parseField) => ({
+      currencyCode,
+      budgetAmount: parseField(
+        'budgetAmount',
+        (text) => (text && parseAmount(text, currencyCode)) || null,
+      ),
+    })),
+  );
+
+/** The form holds `amount`, `rate` and each share as text. An empty or zero share is left out. */
+export function createExpenseFormSchema(tripCurrencyCode) {
+  const textFields = { amount: z.string(), rate: z.string(), shares: z.record(z.string()) };
+  return expenseSchema
+    .omit({ rateCurrencyCode: true })
+    .extend(textFields)
+    .transform(
+      createFormTransform((values, parseField) => {
+        const { currencyCode, splitMode } = values;
+        const parseMoney = (text) => parseAmount(text, currencyCode);
+        const parseShare = splitMode === 'exact' ? parseMoney : parseWeight;
+        const expense = parseInput(expenseSchema, {
+          ...values,
+          amount: parseField('amount', parseMoney),
+          rate: currencyCode === tripCurrencyCode ? '1' : parseField('rate', parseRate),
+          rateCurrencyCode: tripCurrencyCode,
+          shares: parseField('shares', (texts) =>
+            Object.fromEntries(
+              Object.entries(texts)
+                .map(([userId, text]) => [userId, text.trim() && parseShare(text)])
+                .filter(([, share]) => share),
+            ),
+          ),
+        });
+        const problem = getExpenseProblem(expense);
+        assertCondition(!problem, 'invalid-input', problem?.message, problem);
+        return expense;
+      }),
+    );
+}
+
+function parseWeight(text) {
+  const message = 'Enter shares as numbers, such as 1, 2 or 0.5.';
+  assertCondition(
+    /^\s*\d{1,4}([.,]\d{1,2})?\s*%?$/.test(text),
+    'invalid-input',
+    `invalid share ${text}`,
+    { message },
+  );
+  return Number.parseFloat(text.replace(',', '.'));
+}
+
+export function getExpenseFormValues(expense, tripCurrencyCode) {
+  const { title, category, date, amount, currencyCode, payerId, splitMode } = expense;
+  const formatShare = (share) =>
+    splitMode === 'exact' ? formatPlainAmount(share, currencyCode) : String(share);
+  return {
+    title,
+    category,
+    date,
+    currencyCode,
+    payerId,
+    splitMode,
+    amount: amount ? formatPlainAmount(amount, currencyCode) : '',
+    rate: expense.rateCurrencyCode === tripCurrencyCode ? expense.rate : '',
+    shares: Object.fromEntries(
+      Object.entries(expense.shares).map(([userId, share]) => [userId, formatShare(share)]),
+    ),
+  };
+}
