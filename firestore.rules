@@ -70,7 +70,7 @@ service cloud.firestore {
       match /{sharedCollection}/{documentId} {
         allow read: if sharedCollection in [
           'members', 'days', 'packingItems', 'bookings', 'journalEntries', 'presence',
-          'activityEntries', 'comments', 'polls', 'tasks', 'expenses'
+          'activityEntries', 'comments', 'commentThreads', 'polls', 'tasks', 'expenses'
         ] && isTripMember(tripId);
       }
 

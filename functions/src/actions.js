@@ -1,8 +1,16 @@
 import { createProfile } from './accounts/createProfile.js';
 import { startGeneration } from './generation/startGeneration.js';
-import { claimInviteCode, joinTrip } from './invites/inviteCodes.js';
+import {
+  acceptInvitation,
+  cancelInvitation,
+  declineInvitation,
+  findInvitee,
+  sendInvitation,
+} from './invites/invitations.js';
+import { claimInviteCode, joinTrip, previewInvite } from './invites/inviteCodes.js';
 import { continueJourney } from './journeys/continueJourney.js';
 import { removeMedia } from './media/uploadMedia.js';
+import { leaveTrip, removeMember, transferOwnership } from './members/memberActions.js';
 import { listAnniversaryEntries, searchJournal } from './memories/journalQueries.js';
 import { createActionRouter } from './platform/createActionRouter.js';
 import { deleteTrip } from './trips/deleteTrip.js';
@@ -12,6 +20,16 @@ export const actions = {
   continueJourney,
   deleteTrip,
   joinTrip,
+
+  acceptInvitation,
+  cancelInvitation,
+  declineInvitation,
+  findInvitee,
+  leaveTrip,
+  previewInvite,
+  removeMember,
+  sendInvitation,
+  transferOwnership,
 
   createProfile,
 

@@ -80,6 +80,7 @@ function convertToFields(type, trip, values) {
   const fields = {
     kind: type === 'transport' ? 'reservation' : type,
     transportMode: values.transportMode,
+    participantIds: values.participantIds,
     ...Object.fromEntries(TEXT_FIELD_NAMES.map((name) => [name, values[name]])),
     ...resolveFormSchedule(type, trip, values),
     placeName: startPlace?.name ?? null,
@@ -126,6 +127,7 @@ export function createBookingFormSchema(type, trip) {
     .pick({
       ...Object.fromEntries(TEXT_FIELD_NAMES.map((name) => [name, true])),
       transportMode: true,
+      participantIds: true,
       startTimezone: true,
       endTimezone: true,
     })
@@ -157,6 +159,7 @@ export function getBookingFormValues(type, booking = {}) {
     // An empty title follows the booking's places when they change.
     title: hasDefaultTitle ? '' : (booking.title ?? ''),
     transportMode: booking.transportMode ?? (type === 'transport' ? 'train' : null),
+    participantIds: booking.participantIds ?? [],
     startPlace: start.place,
     startDate: start.date ?? '',
     startTime: start.time ?? '',

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { assertCondition } from '../errors/index.js';
+import { participantIdsSchema } from '../participants/index.js';
 import { defineRecordKind } from '../records/index.js';
 import { isCalendarDate, isLocalDateTime } from '../time/index.js';
 import {
@@ -59,6 +60,7 @@ export const bookingSchema = z.object({
   confirmationCode: createOptionalTextSchema('A confirmation code', 40),
   url: linkSchema,
   note: createOptionalTextSchema('A note', 2000),
+  participantIds: participantIdsSchema,
 });
 
 /** Returns `{ field, message }` for valid fields that do not fit together, or null. */

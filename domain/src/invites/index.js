@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 export const INVITE_CODE_LENGTH = 8;
+export const MAX_PENDING_INVITATION_COUNT = 40;
 
 /** 32 symbols, so a byte maps to one without bias. It omits 0, O, 1 and I, which look alike. */
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -9,9 +10,10 @@ export function createInviteCode(randomBytes) {
   return Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
-/** Accepts a code in any letter case, with spaces or dashes. */
+/** Accepts a code in any letter case, with spaces or dashes, or text that holds its link. */
 export const inviteCodeSchema = z
   .string()
+  .transform((text) => /\/join\/(\w+)/.exec(text)?.[1] ?? text)
   .transform((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
   .pipe(
     z

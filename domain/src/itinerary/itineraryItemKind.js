@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { assertCondition } from '../errors/index.js';
+import { participantIdsSchema } from '../participants/index.js';
 import { defineRecordKind } from '../records/index.js';
 import { parseTimeOfDay } from '../time/index.js';
 import {
@@ -69,7 +70,7 @@ export const itineraryItemKind = defineRecordKind({
   name: 'ItineraryItem',
   collectionName: 'days',
   storage: dayStorage,
-  fieldsSchema: itineraryItemSchema,
+  fieldsSchema: itineraryItemSchema.extend({ participantIds: participantIdsSchema }),
   fieldGroups: [Object.keys(placeShape)],
   getLabel: ({ title }) => `“${title}”`,
   validate: validateItem,

@@ -27,7 +27,7 @@ const createItineraryItem = {
   schema: z.object({
     id: idSchema,
     dayId: idSchema,
-    fields: itineraryItemSchema,
+    fields: kind.fieldsSchema,
     isRestore: z.boolean().optional(),
   }),
   apply(transaction, { id, fields, isRestore, ...args }) {

@@ -1,4 +1,10 @@
+import { answerMutations } from '../answers/index.js';
 import { bookingKind } from '../bookings/index.js';
+import {
+  discussionCollections,
+  discussionMutations,
+  tripCommentKind,
+} from '../discussion/index.js';
 import { expenseKind } from '../expenses/index.js';
 import { createHistoryMutations } from '../history/index.js';
 import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
@@ -11,6 +17,7 @@ import {
 import { journeyMutations } from '../journeys/index.js';
 import { coverMutations, mediaCollection } from '../media/index.js';
 import { packingItemKind, packingMutations, privatePackingItemKind } from '../packing/index.js';
+import { pollKind, pollMutations } from '../polls/index.js';
 import { readinessMutations, taskKind } from '../readiness/index.js';
 import { defineCollection, systemCollections } from '../records/index.js';
 import { todayMutations } from '../today/todayMutations.js';
@@ -22,6 +29,8 @@ const recordKinds = [
   privatePackingItemKind,
   bookingKind,
   taskKind,
+  tripCommentKind,
+  pollKind,
   journalEntryKind,
   privateJournalEntryKind,
   expenseKind,
@@ -34,6 +43,9 @@ const customMutations = {
   ...packingMutations,
   ...journeyMutations,
   ...readinessMutations,
+  ...answerMutations,
+  ...discussionMutations,
+  ...pollMutations,
   ...journalMutations,
   ...coverMutations,
   ...todayMutations,
@@ -48,6 +60,7 @@ export const kindsByName = indexByName([tripKind, ...recordKinds]);
 export const collectionsByName = indexByName([
   defineCollection('trips', { getPath: () => 'trips', isListened: false }),
   ...systemCollections,
+  ...discussionCollections,
   mediaCollection,
   journalIndexCollection,
   ...recordKinds.map(({ collection }) => collection),

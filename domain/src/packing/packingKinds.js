@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { notifyAssignee } from '../notifications/index.js';
 import { defineRecordKind } from '../records/index.js';
 import { createRequiredTextSchema, idSchema } from '../validation/index.js';
 import { DEFAULT_PACKING_CATEGORY } from './categories.js';
@@ -35,13 +36,15 @@ export const packingFormSchema = packingItemSchema.extend({
 const getLabel = ({ name }) => `“${name}”`;
 
 /** Clears instead of refusing, so that an offline edit or an undo survives the assignee leaving. */
-function clearInvalidAssignee(transaction, { before, after }) {
+function checkAssignee(transaction, { before, after }) {
   if (!after?.assigneeId) return;
   const isValid =
     after.scope === 'shared' &&
     (after.assigneeId === before?.assigneeId ||
       transaction.getTrip().memberIds.includes(after.assigneeId));
-  if (!isValid) transaction.updateRecord(packingItemKind, after, { assigneeId: null });
+  const notification = { listName: 'packing', excerpt: after.name };
+  if (isValid) notifyAssignee(transaction, { before, after }, notification);
+  else transaction.updateRecord(packingItemKind, after, { assigneeId: null });
 }
 
 export const packingItemKind = defineRecordKind({
@@ -52,7 +55,7 @@ export const packingItemKind = defineRecordKind({
   maxCount: MAX_PACKING_ITEM_COUNT,
   pluralNoun: 'packing items',
   getLabel,
-  onChange: clearInvalidAssignee,
+  onChange: checkAssignee,
 });
 
 export const privatePackingItemKind = defineRecordKind({

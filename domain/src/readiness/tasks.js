@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { notifyAssignee } from '../notifications/index.js';
 import { defineRecordKind } from '../records/index.js';
 import { tripKind } from '../trips/index.js';
 import { calendarDateSchema, createRequiredTextSchema, idSchema } from '../validation/index.js';
@@ -19,8 +20,11 @@ export const taskKind = defineRecordKind({
   maxCount: 200,
   pluralNoun: 'tasks',
   getLabel: ({ title }) => `the task “${title}”`,
-  onChange(transaction, { after }) {
-    if (after?.assigneeId && !transaction.getTrip().memberIds.includes(after.assigneeId)) {
+  onChange(transaction, { before, after }) {
+    if (!after?.assigneeId) return;
+    if (transaction.getTrip().memberIds.includes(after.assigneeId)) {
+      notifyAssignee(transaction, { before, after }, { listName: 'tasks', excerpt: after.title });
+    } else {
       transaction.updateRecord(taskKind, after, { assigneeId: null });
     }
   },

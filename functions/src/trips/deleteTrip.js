@@ -1,6 +1,7 @@
 import { idSchema } from '@roamfold/domain/validation';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
+import { deleteInvitations, queryTripInvitations } from '../invites/invitationDocuments.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { defineCallable } from '../platform/defineCallable.js';
@@ -11,11 +12,12 @@ import { setTripAccess } from './membership.js';
 /** Ends every member's access and leaves a tombstone, so a late replay recreates nothing. */
 export function markTripDeleted(dependencies, tripId) {
   const { firestore } = dependencies;
-  return changeTrip(dependencies, tripId, (batch, { id, formatVersion, ...trip }) => {
+  return changeTrip(dependencies, tripId, async (batch, { id, formatVersion, ...trip }) => {
     for (const userId of trip.memberIds) {
       setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: 'deleted' });
     }
     if (trip.inviteCode) batch.delete(firestore.doc(`inviteCodes/${trip.inviteCode}`));
+    await deleteInvitations(batch, queryTripInvitations(firestore, tripId));
     enqueueJob(firestore, batch, 'deleteTripContent', { tripId });
     const deletions = Object.keys(trip).map((field) => [field, FieldValue.delete()]);
     return { ...Object.fromEntries(deletions), isDeleted: true, memberIds: [] };

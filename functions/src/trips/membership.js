@@ -2,6 +2,8 @@ import { assertCondition } from '@roamfold/domain/errors';
 import { DOCUMENT_FORMAT_VERSION, getExpiryTime } from '@roamfold/domain/records';
 import { createMemberDocument, MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getInvitationReference } from '../invites/invitationDocuments.js';
+import { enqueueNotification } from '../notifications/sendNotification.js';
 import { getSyncStatePath } from '../sync/syncState.js';
 
 /**
@@ -38,21 +40,35 @@ function getFreeColorIndex({ memberIds, memberColorIndexes }) {
   return [...Array(MAX_MEMBER_COUNT).keys()].find((index) => !usedIndexes.includes(index));
 }
 
-/** For `changeJourney`: adds `userId` as an editor, unless they are a member already. */
-export function addMember(dependencies, batch, trip, userId) {
-  if (trip.memberIds.includes(userId)) return null;
+export function assertMemberCapacity(trip) {
   assertCondition(
     trip.memberIds.length < MAX_MEMBER_COUNT,
     'trip-full',
     `memberCount must be <= ${MAX_MEMBER_COUNT}`,
   );
+}
+
+/** For `changeJourney`: adds `userId` as an editor, unless they are a member already. */
+export function addMember(dependencies, batch, trip, userId) {
+  if (trip.memberIds.includes(userId)) return null;
+  assertMemberCapacity(trip);
+  const { firestore } = dependencies;
   const tripId = trip.id;
   batch.set(
-    dependencies.firestore.doc(`trips/${tripId}/members/${userId}`),
+    firestore.doc(`trips/${tripId}/members/${userId}`),
     createMemberDocument({ tripId, userId, role: 'editor', joinedAt: dependencies.getNow() }),
   );
   setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: null });
   addActivityEntry(dependencies, batch, { tripId, actorId: userId, summary: 'joined the trip' });
+  batch.delete(getInvitationReference(firestore, tripId, userId));
+  enqueueNotification(firestore, batch, {
+    kind: 'tripJoin',
+    key: `${trip.journeyId ?? tripId}_${userId}`,
+    actorId: userId,
+    recipientIds: trip.memberIds,
+    target: { tripId },
+    subject: trip.title,
+  });
   return {
     type: 'group',
     memberIds: [...trip.memberIds, userId],
