@@ -22,6 +22,25 @@ service cloud.firestore {
         && request.auth.uid in get(/databases/$(database)/documents/trips/$(tripId)).data.memberIds;
     }
 
+    function hasBlocked(userId, otherUserId) {
+      return exists(/databases/$(database)/documents/users/$(userId)/userBlocks/$(otherUserId));
+    }
+
+    function isFollowerOf(userId) {
+      return exists(/databases/$(database)/documents/follows/$(request.auth.uid + '_' + userId));
+    }
+
+    function canReadPost(post) {
+      return isUser(post.authorId) || (isSignedIn()
+        && (post.audience == 'everyone' || isFollowerOf(post.authorId))
+        && !hasBlocked(post.authorId, request.auth.uid)
+        && !hasBlocked(request.auth.uid, post.authorId));
+    }
+
+    function canReadPostId(postId) {
+      return canReadPost(get(/databases/$(database)/documents/posts/$(postId)).data);
+    }
+
     function isOptionalText(value, maxLength) {
       return value == null || (value is string && value.size() <= maxLength);
     }
@@ -49,6 +68,24 @@ service cloud.firestore {
         allow create, update: if isLiveUser(userId)
           && request.resource.data.keys().hasOnly(['pushToken'])
           && isOptionalText(request.resource.data.pushToken, 4096);
+      }
+
+      match /userBlocks/{blockedId} {
+        allow read: if isUser(userId);
+      }
+
+      match /followRequests/{followerId} {
+        allow read: if isUser(userId);
+      }
+
+      match /savedPosts/{postId} {
+        allow read: if isUser(userId);
+        allow delete: if isLiveUser(userId);
+        allow create, update: if isLiveUser(userId)
+          && canReadPostId(postId)
+          && request.resource.data.keys().hasOnly(['postId', 'createdAt'])
+          && request.resource.data.postId == postId
+          && request.resource.data.createdAt is int;
       }
 
       match /quotas/{quotaName} {
@@ -108,10 +145,41 @@ service cloud.firestore {
       }
     }
 
+    // Lists of posts and people come from callables, because rules do not filter.
+    match /posts/{postId} {
+      allow get: if canReadPost(resource.data);
+
+      match /snapshotChunks/{chunkId} {
+        allow get: if canReadPostId(postId);
+      }
+
+      match /postComments/{commentId} {
+        allow get: if canReadPostId(postId);
+        allow list: if request.query.limit != null && canReadPostId(postId);
+      }
+
+      match /likes/{userId} {
+        allow get: if isUser(userId);
+      }
+
+      match /commentLikes/{likeId} {
+        allow read: if isUser(resource.data.userId);
+      }
+    }
+
+    match /postSources/{postId} {
+      allow read: if isUser(resource.data.authorId);
+    }
+
+    match /follows/{followId} {
+      allow get: if isSignedIn();
+    }
+
     // A photo has the audience of its one parent. Without a parent, only its uploader reads it.
     match /media/{mediaKey}/chunks/{chunkId} {
       function canReadParent(segments) {
         return (segments[0] == 'users' && isSignedIn())
+          || (segments[0] == 'posts' && canReadPostId(segments[1]))
           || (segments[0] == 'trips' && canReadTripParent(segments));
       }
 

@@ -13,6 +13,7 @@ import { removeMedia } from './media/uploadMedia.js';
 import { leaveTrip, removeMember, transferOwnership } from './members/memberActions.js';
 import { listAnniversaryEntries, searchJournal } from './memories/journalQueries.js';
 import { createActionRouter } from './platform/createActionRouter.js';
+import * as socialActions from './socialActions.js';
 import { deleteTrip } from './trips/deleteTrip.js';
 
 export const actions = {
@@ -32,6 +33,7 @@ export const actions = {
   transferOwnership,
 
   createProfile,
+  ...socialActions,
 
   listAnniversaryEntries,
   removeMedia,

@@ -58,6 +58,9 @@ function handleEntryChange(transaction, change) {
   updateEntryPhotos(transaction, change);
   if (!transaction.isAuthoritative) return;
   updateJournalIndex(transaction, { id, authorId: (after ?? before).authorId, entry: after });
+  if (before && before.visibility !== after?.visibility) {
+    transaction.enqueueJob('reconcileEntryPosts', { entryId: id });
+  }
 }
 
 function validateEntry(_transaction, { id, text, photoKeys }) {

@@ -6,6 +6,14 @@ export const NOTIFICATION_KIND_LABELS = {
   tripMention: 'Mentions in a trip',
   tripPoll: 'New polls',
   tripAssignment: 'Things assigned to you',
+  postLike: 'Likes on your posts',
+  postComment: 'Comments on your posts',
+  commentReply: 'Replies to your comments',
+  commentMention: 'Mentions in comments',
+  commentLike: 'Likes on your comments',
+  follow: 'New followers',
+  followRequest: 'Follow requests',
+  followApproval: 'Approved requests',
 };
 
 /**

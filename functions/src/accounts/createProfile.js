@@ -1,5 +1,6 @@
 import { getHandleKey, newProfileSchema } from '@roamfold/domain/accounts';
 import { assertCondition } from '@roamfold/domain/errors';
+import { listPersonSearchTerms } from '@roamfold/domain/social';
 import { retryOnContention } from '../platform/contention.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
@@ -28,6 +29,9 @@ export const createProfile = defineCallable({
           displayName,
           bio: '',
           avatarKey: null,
+          searchTerms: listPersonSearchTerms({ displayName, handle }),
+          shouldApproveFollowers: false,
+          postCount: 0,
           followerCount: 0,
           followingCount: 0,
           createdAt: getNow(),

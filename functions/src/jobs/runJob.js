@@ -1,12 +1,21 @@
+import { updateFollowerFeeds } from '../feed/feedIndex.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { sendNotification } from '../notifications/sendNotification.js';
+import { deleteCommentContent } from '../postComments/commentStorage.js';
+import { reconcileEntryPosts, reconcilePost } from '../posts/reconcilePost.js';
+import { enforceBlock } from '../safety/blockActions.js';
 import { deleteTripContent } from '../trips/deleteTrip.js';
 
 /** Job name to `(dependencies, input) => Promise`. */
 const JOB_HANDLERS = {
+  deleteCommentContent,
   deleteParentMedia,
   deleteTripContent,
+  enforceBlock,
+  reconcileEntryPosts,
+  reconcilePost,
   sendNotification,
+  updateFollowerFeeds,
 };
 
 /** The document is deleted only after its handler succeeds; the platform retries a failure. */

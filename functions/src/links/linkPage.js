@@ -8,6 +8,11 @@ const LINK_KINDS = [
     title: 'You’re invited on a trip',
     describe: (code) => `Open Roamfold to see the trip, or tap Join there and enter ${code}.`,
   },
+  {
+    pattern: /^\/posts\/([\w-]{1,128})$/,
+    title: 'A journey worth a look',
+    describe: () => 'Open Roamfold to read this post.',
+  },
 ];
 
 const STYLE = `

@@ -1,0 +1,12 @@
+export { buildPublication, getPublicationDigest, listPublicationPhotoKeys } from './publication.js';
+export { canPublishEntry, listDefaultHighlights, sortEntries } from './highlights.js';
+export {
+  MAX_HIGHLIGHT_COUNT,
+  MAX_POST_PHOTO_COUNT,
+  postFieldsShape,
+  storyDraftSchema,
+  tipDraftSchema,
+} from './postSchemas.js';
+export { createRedactor } from './redaction.js';
+export { getSnapshotChunkId, splitSections } from './snapshotChunks.js';
+export { buildStoryContent, buildTipContent, pickPublicItem } from './tripContent.js';

@@ -1,0 +1,40 @@
+const REDACTION_MARK = '•••';
+const WORD_CHARACTER = '[\\p{L}\\p{N}]';
+const SEPARATORS = '[-\\s._/#\\u2010-\\u2015]{0,3}';
+
+/** A shorter code occurs inside ordinary words, so it is removed only where it stands alone. */
+const MIN_EMBEDDED_CODE_LENGTH = 4;
+
+const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+
+function listCodePatterns(code) {
+  const characters = code.match(new RegExp(WORD_CHARACTER, 'gu')) ?? [];
+  if (characters.length === 0) return [];
+  const standalonePattern = `(?<!${WORD_CHARACTER})${characters.join(SEPARATORS)}(?!${WORD_CHARACTER})`;
+  return characters.length < MIN_EMBEDDED_CODE_LENGTH
+    ? [standalonePattern]
+    : [escapePattern(code), characters.join(''), standalonePattern];
+}
+
+/** One field may hold several codes, as in "QX7P2M / PIN 4821". Plain words are not codes. */
+function splitCodes(confirmationCode) {
+  const parts = confirmationCode
+    .split(/[\s,;:/()]+/)
+    .filter((part) => part.length >= MIN_EMBEDDED_CODE_LENGTH && /\d|^[A-Z]+$/.test(part));
+  return [confirmationCode, ...parts];
+}
+
+/**
+ * Returns `redactText(text)`, which removes the confirmation codes of `bookings` in any letter case
+ * and spacing. Missing text becomes null.
+ */
+export function createRedactor(bookings) {
+  const codes = bookings.flatMap(({ confirmationCode }) => splitCodes(confirmationCode ?? ''));
+  const patterns = [...new Set(codes)]
+    .sort()
+    .sort((first, second) => second.length - first.length)
+    .flatMap(listCodePatterns);
+  if (patterns.length === 0) return (text) => text ?? null;
+  const codePattern = new RegExp(patterns.join('|'), 'giu');
+  return (text) => text?.replace(codePattern, REDACTION_MARK) ?? null;
+}

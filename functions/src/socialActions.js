@@ -1,0 +1,15 @@
+export { checkNewPosts, getPost, listPosts } from './feed/feedQueries.js';
+export { approveFollower, removeFollower, setFollow } from './follows/followActions.js';
+export { setCommentLike } from './likes/commentLikes.js';
+export { setPostLike } from './likes/postLikes.js';
+export {
+  addPostComment,
+  deletePostComment,
+  editPostComment,
+} from './postComments/commentActions.js';
+export { publishPost } from './posts/publishPost.js';
+export { deletePost, withdrawEntry } from './posts/removePost.js';
+export { listPeople } from './profiles/listPeople.js';
+export { getProfile, updateProfile } from './profiles/profileActions.js';
+export { listHiddenUsers, setBlock } from './safety/blockActions.js';
+export { reportContent } from './safety/reportContent.js';
