@@ -1,9 +1,13 @@
 import { View } from 'react-native';
+import { IconCircle } from './Icon';
 import { Text } from './Text';
 import { createStyles } from '../styles/theme';
 
-export function NumberCircle({ number, isCurrent = false }) {
+const SIZE = 30;
+
+export function NumberCircle({ number, isCurrent = false, isDone = false }) {
   const styles = useStyles();
+  if (isDone) return <IconCircle name="checkmark" tone="success" size={SIZE} />;
   return (
     <View style={[styles.circle, isCurrent && styles.current]}>
       <Text variant="label" color={isCurrent ? 'onAccent' : 'onPrimary'} allowFontScaling={false}>
@@ -15,8 +19,8 @@ export function NumberCircle({ number, isCurrent = false }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   circle: {
-    width: 30,
-    height: 30,
+    width: SIZE,
+    height: SIZE,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
     alignItems: 'center',

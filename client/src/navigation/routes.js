@@ -2,6 +2,7 @@ import { activityRoutes } from '../features/activity/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
+import { memoryRoutes } from '../features/memories/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { readinessRoutes } from '../features/readiness/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
@@ -20,6 +21,7 @@ export const STACK_ROUTES = [
   ...notificationRoutes,
   ...syncStatusRoutes,
   ...journeyRoutes,
+  ...memoryRoutes,
   ...readinessRoutes,
   ...expenseRoutes,
 ];

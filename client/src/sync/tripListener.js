@@ -1,5 +1,6 @@
 import { collectionsByName } from '@roamfold/domain/mutations';
 import { listenWithRetry } from './listenWithRetry.js';
+import { describePage } from './pageBoundary.js';
 import { createScope } from './scope.js';
 
 const SYNC_STATE = 'syncState';
@@ -18,6 +19,7 @@ export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
   /** Name to `{ value, isCurrent, limit, stop }`. */
   const sources = new Map();
   let hasChanged = false;
+  let pages = {};
 
   function startSource(name, { listen, convertData, onValue, limit }) {
     sources.get(name)?.stop();
@@ -41,7 +43,8 @@ export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
       ...(paging && { orderBy: [[paging.field, 'desc']], limit }),
     };
     const listen = (observer) => database.listenToQuery(query, observer);
-    startSource(name, { listen, convertData: indexById, limit });
+    const updatePage = (value) => (pages = { ...pages, [name]: describePage(value, limit) });
+    startSource(name, { listen, convertData: indexById, limit, onValue: paging && updatePage });
   }
 
   function startContent() {
@@ -68,7 +71,7 @@ export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
     const { syncState, ...documents } = Object.fromEntries(
       [...sources].map(([name, { value }]) => [name, value]),
     );
-    onSnapshot({ documents, syncState });
+    onSnapshot({ documents: { ...documents, pages }, syncState });
   }
 
   startSource(SYNC_STATE, {

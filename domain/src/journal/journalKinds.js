@@ -11,7 +11,7 @@ export const MAX_ENTRY_PHOTO_COUNT = 10;
 export const ENTRY_PHOTO_LIMIT_MESSAGE = `An entry can have up to ${MAX_ENTRY_PHOTO_COUNT} photos.`;
 export const EMPTY_ENTRY_MESSAGE = 'Write something or add a photo.';
 const MAX_ENTRY_COUNT = 2000;
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 30;
 
 export const journalEntrySchema = z.object({
   text: z

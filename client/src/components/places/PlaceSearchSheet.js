@@ -41,6 +41,7 @@ function createFreeTextPlace(name) {
  */
 export function PlaceSearchSheet({
   title = 'Find a place',
+  subtitle,
   near,
   isAirportOnly = false,
   allowsFreeText = true,
@@ -73,7 +74,7 @@ export function PlaceSearchSheet({
   }
 
   return (
-    <Sheet title={title} isFullHeight onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} isFullHeight onClose={onClose}>
       <TextInput
         label={texts.label}
         placeholder={texts.placeholder}

@@ -1,19 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { showNotice } from '../../components/Notice';
 import { useSession } from '../../store/SessionProvider';
-import { loadPhotoPicker, pickPhotos } from './pickPhotos';
-
-/** Downloads the picker early, so that a browser can still open it after losing its connection. */
-export function usePhotoPickerPreload() {
-  useEffect(() => {
-    loadPhotoPicker().catch((error) => console.warn('loadPhotoPicker failed', error));
-  }, []);
-}
+import { pickPhotos } from './pickPhotos';
 
 function useSinglePhoto(storePhoto) {
   const { userId } = useSession();
   const [isBusy, setIsBusy] = useState(false);
-  usePhotoPickerPreload();
 
   async function pickPhoto(source = 'library') {
     let key = null;

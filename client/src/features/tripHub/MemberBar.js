@@ -1,17 +1,34 @@
+import { getTripStatus } from '@roamfold/domain/time';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
+import { useNow } from '../../hooks/useNow';
 import { PresenceAvatars } from '../presence/PresenceAvatars';
+import { TripShortcut } from '../today/TripShortcut';
 import { HUB_ACTIONS } from './hubActions';
 import { useTripActions } from './useTripActions';
 
+/** A solo trip has no members to show, so its shortcut takes their room. */
 export function MemberBar({ trip, onJump }) {
   const actions = useTripActions(trip, HUB_ACTIONS);
+  const isSolo = trip.type === 'solo';
+  const hasStarted = getTripStatus(trip, useNow()) !== 'planning';
   return (
-    <Row>
-      <PresenceAvatars trip={trip} onJump={onJump} />
-      {actions.map((action) => (
-        <IconButton key={action.label} variant="secondary" {...action} />
-      ))}
-    </Row>
+    <>
+      {' '}
+      <Row>
+        {isSolo ? (
+          <TripShortcut trip={trip} style={styles.fill} />
+        ) : (
+          <PresenceAvatars trip={trip} onJump={onJump} />
+        )}
+        {actions.map((action) => (
+          <IconButton key={action.label} variant="secondary" {...action} />
+        ))}
+      </Row>
+      {!isSolo && hasStarted && <TripShortcut trip={trip} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

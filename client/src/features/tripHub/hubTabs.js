@@ -1,4 +1,5 @@
 import { createLazyComponent } from '../../components/createLazyComponent';
+import { journalHubTab } from '../memories/routes';
 
 /**
  * The hub's tabs in order. `value` is the `tab` route parameter. A tab's component fills the screen
@@ -20,4 +21,5 @@ export const HUB_TABS = [
     label: 'Bookings',
     loadTab: async () => (await import('../bookings/BookingsTab')).BookingsTab,
   },
+  journalHubTab,
 ].map((tab) => ({ ...tab, component: createLazyComponent(tab.loadTab) }));

@@ -24,12 +24,12 @@ test('trips are grouped by status, nearest first, with their progress', () => {
     ['Ongoing', '2027-06-01', 'Day 5 of 5'],
     ['Upcoming', '2027-06-06', 'Tomorrow'],
     ['Upcoming', '2027-06-15', 'In 10 days'],
-    ['Past', '2026-01-01', null],
-    ['Past', '2025-01-01', null],
+    ['Past · 2026', '2026-01-01', null],
+    ['Past · 2025', '2025-01-01', null],
   ]);
 });
 
 test('a trip becomes past at midnight in its own zone', () => {
   const sections = groupTripsByStatus([createTrip('2027-06-05')], new Date('2027-06-05T23:00Z'));
-  expect(sections.map(({ title }) => title)).toEqual(['Past']);
+  expect(sections.map(({ title }) => title)).toEqual(['Past · 2027']);
 });

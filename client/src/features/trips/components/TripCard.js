@@ -6,10 +6,12 @@ import { View } from 'react-native';
 import { AvatarStack } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { MapCover } from '../../../components/map/MapCover';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
+import { TripCover } from '../../media/TripCover';
+import { TripShortcut } from '../../today/TripShortcut';
 import { useTripMembers } from '../../tripData/useTripMembers';
 
 export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, style }) {
@@ -17,51 +19,55 @@ export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, 
   const navigation = useNavigation();
   const members = useTripMembers(trip);
   const dateRange = formatDateRange(trip.startDate, trip.endDate);
+  const currentPart = trip.parts?.find(({ id }) => id === trip.id) ?? trip;
   return (
-    <Card
-      isPadded={false}
-      label={`${trip.title}, ${dateRange}`}
-      onPress={() => navigation.navigate('TripHub', { tripId: trip.id })}
-      style={style}
-    >
-      <MapCover places={trip.legs} style={styles.cover}>
-        <Row style={styles.badges}>
-          <Badge
-            tone="teal"
-            icon="location"
-            label={
-              trip.legs.length > 1
-                ? `${trip.destinationName} + ${trip.legs.length - 1} more`
-                : trip.destinationName
-            }
-            style={styles.destination}
-          />
-          {progressText && (
+    <Card testID="trip-card" isPadded={false} style={style}>
+      <Touchable
+        label={`${trip.title}, ${dateRange}`}
+        onPress={() => navigation.navigate('TripHub', { tripId: trip.id })}
+      >
+        <TripCover trip={trip} style={isOngoing ? styles.ongoingCover : styles.cover}>
+          <Row style={styles.badges}>
             <Badge
-              tone={isOngoing ? 'accent' : 'neutral'}
-              label={progressText}
-              style={!isOngoing && styles.countdown}
+              tone="teal"
+              icon="location"
+              label={
+                trip.legs.length > 1
+                  ? `${trip.destinationName} + ${trip.legs.length - 1} more`
+                  : trip.destinationName
+              }
+              style={styles.destination}
             />
-          )}
+            {progressText && (
+              <Badge
+                tone={isOngoing ? 'accent' : 'neutral'}
+                label={progressText}
+                style={!isOngoing && styles.countdown}
+              />
+            )}
+          </Row>
+        </TripCover>
+        <Row gap="md" style={styles.body}>
+          <View style={styles.texts}>
+            <Text variant="card" numberOfLines={2}>
+              {trip.title}
+            </Text>
+            <Text variant="meta" color="textMuted">
+              {dateRange} · {formatCount(trip.dayIds.length, 'day')}
+            </Text>
+          </View>
+          <AvatarStack people={members} maxCount={3} />
         </Row>
-      </MapCover>
-      <Row gap="md" style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="card" numberOfLines={2}>
-            {trip.title}
-          </Text>
-          <Text variant="meta" color="textMuted">
-            {dateRange} · {formatCount(trip.dayIds.length, 'day')}
-          </Text>
-        </View>
-        <AvatarStack people={members} maxCount={3} />
-      </Row>
+      </Touchable>
+      {isOngoing && <TripShortcut trip={currentPart} style={styles.shortcut} />}
     </Card>
   );
 });
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   cover: { height: 148 },
+  ongoingCover: { height: 200 },
+  shortcut: { margin: spacing.sm, marginTop: 0 },
   badges: {
     position: 'absolute',
     top: spacing.md,

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/form/fields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useAccount } from '../../../hooks/useAccount';
+import { CoverField } from '../../media/CoverField';
 import { createTripScreen } from '../../tripData/TripGate';
 import { useItineraryDays, useTrip } from '../../tripData/useTrip';
 import { useTripEditor } from '../../tripData/useTripEditor';
@@ -45,6 +46,7 @@ function TripSettings({ tripId, navigation }) {
       <TextField control={form.control} name="title" label="Title" />
       <DateRangeFields form={form} />
       <StyleTagsField control={form.control} extraTags={baseValues.styleTags} />
+      <CoverField trip={trip} />
       {trip.ownerId === userId && <DeleteTripButton trip={trip} onConfirm={() => form.reset()} />}
     </FormScreen>
   );

@@ -8,18 +8,18 @@ import { EmptyState, OfflineState, SkeletonList } from '../../../components/Stat
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../styles/tokens';
+import { AnniversaryRow } from '../../memories/components/linkedRows';
+import { MemoriesBar } from '../../memories/components/MemoriesBar';
+import { useJourneys } from '../../memories/useJourneys';
 import { InboxButton } from '../../notifications/InboxButton';
 import { RejectedEditsBanner, StorageBanner } from '../../syncStatus/banners';
-import { useTrips } from '../../tripData/useTrips';
 import { TripCard } from '../components/TripCard';
 import { describeTripProgress, groupTripsByStatus } from '../tripSections';
 
 export function TripsScreen({ navigation }) {
   const { profile } = useAccount();
-  const { trips, isLoading } = useTrips();
-  const now = useNow();
+  const { trips, isLoading, now, anniversaries } = useJourneys();
   const sections = useMemo(() => groupTripsByStatus(trips, now), [trips, now]);
   const paddingBottom = useContentBottomPadding();
   const listRef = useRef(null);
@@ -30,6 +30,7 @@ export function TripsScreen({ navigation }) {
       header="hero"
       title="Trips"
       subtitle={`Where to next, ${profile.displayName.split(' ')[0]}?`}
+      headerContent={trips.length > 0 && <MemoriesBar />}
       actions={
         <>
           <Button
@@ -49,6 +50,7 @@ export function TripsScreen({ navigation }) {
         sections={sections}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
+        maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListHeaderComponent={<TripsListHeader hasTrips={trips.length > 0} />}
@@ -60,6 +62,11 @@ export function TripsScreen({ navigation }) {
             {section.title}
           </Text>
         )}
+        renderSectionFooter={({ section }) =>
+          section === sections[0] && anniversaries.length > 0 ? (
+            <AnniversaryRow anniversary={anniversaries[0]} style={styles.card} />
+          ) : null
+        }
         renderItem={({ item, section }) => (
           <TripCard
             trip={item}

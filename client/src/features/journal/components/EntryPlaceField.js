@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Field } from '../../../components/form/Field';
+import { PlaceInput } from '../../../components/places/PlaceField';
+import { PlaceSearchSheet } from '../../../components/places/PlaceSearchSheet';
+import { Stack } from '../../../components/Stack';
+import { getCurrentPosition } from '../../../services/location';
+import { namePosition } from '../namePosition';
+
+function describeLocationFailure({ reason }) {
+  return reason === 'location-denied'
+    ? 'Location access is off, so search for the place instead.'
+    : 'We couldn’t tell where you are, so search for the place instead.';
+}
+
+/** Location permission is requested by the button only. Without a position, search opens. */
+export function EntryPlaceField({ control, near }) {
+  const { value, onChange } = useController({ control, name: 'place' }).field;
+  const [isLocating, setIsLocating] = useState(false);
+  const [locationError, setLocationError] = useState(null);
+
+  async function addCurrentLocation() {
+    Keyboard.dismiss();
+    setIsLocating(true);
+    await getCurrentPosition().then(namePosition).then(onChange, setLocationError);
+    setIsLocating(false);
+  }
+
+  return (
+    <Field label="Place">
+      <Stack gap="sm">
+        <PlaceInput label="Place" value={value} onChange={onChange} near={near} isClearable />
+        {!value && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="locate-outline"
+            label="Use my location"
+            isLoading={isLocating}
+            onPress={addCurrentLocation}
+          />
+        )}
+      </Stack>
+      {locationError && (
+        <PlaceSearchSheet
+          subtitle={describeLocationFailure(locationError)}
+          near={near}
+          onSelect={onChange}
+          onClose={() => setLocationError(null)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,53 @@
+import { getCountryFlag, getCountryName } from '@roamfold/domain/countries';
+import { formatDistance } from '@roamfold/domain/geo';
+import { formatCount } from '@roamfold/domain/text';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { TripMap } from '../../../components/map/TripMap';
+import { Row, Stack } from '../../../components/Stack';
+import { StatRow } from '../../../components/StatRow';
+import { spacing } from '../../../styles/tokens';
+import { createCountStat } from '../createCountStat';
+
+const WHOLE_WORLD = [];
+
+/** The personal map. `totals` come from `getTravelTotals`. */
+export function WorldCard({ totals: { countries, stops, tripCount, dayCount, distanceKm } }) {
+  const stats = [
+    createCountStat(countries.length, 'country', 'countries'),
+    createCountStat(tripCount, 'trip'),
+    createCountStat(dayCount, 'day'),
+    distanceKm > 0 && { value: formatDistance(distanceKm), label: 'between stops' },
+  ];
+  return (
+    <Card isPadded={false}>
+      <TripMap
+        label="Map of the countries you have visited"
+        isInteractive={false}
+        hasLabels={false}
+        focusPlaces={WHOLE_WORLD}
+        markers={stops.map(({ lat, lng }, index) => ({ id: index, lat, lng }))}
+        highlightedCountryCodes={countries.map(({ countryCode }) => countryCode)}
+        style={styles.map}
+      />
+      <Stack gap="md" style={styles.body}>
+        <StatRow stats={stats.filter(Boolean)} />
+        <Row gap="xs" style={styles.countries}>
+          {countries.map((country) => (
+            <Badge
+              key={country.countryCode}
+              label={`${getCountryFlag(country.countryCode)} ${getCountryName(country.countryCode)} · ${formatCount(country.dayCount, 'day')}`}
+            />
+          ))}
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { aspectRatio: 1.6 },
+  body: { padding: spacing.lg },
+  countries: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,59 @@
+import { getTravelTotals } from '@roamfold/domain/memories';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { EmptyState, OfflineState, SkeletonList } from '../../../components/States';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { spacing } from '../../../styles/tokens';
+import { groupTripsByStatus } from '../../trips/tripSections';
+import { TripRow } from '../components/linkedRows';
+import { OnThisDay } from '../components/OnThisDay';
+import { SectionedList } from '../components/SectionedList';
+import { WorldCard } from '../components/WorldCard';
+import { useJourneys } from '../useJourneys';
+
+function NoMemoriesState({ isLoading }) {
+  const isOnline = useIsOnline();
+  if (isLoading && isOnline) return <SkeletonList rowCount={3} rowHeight={160} />;
+  if (isLoading) return <OfflineState message="Your memories appear when you reconnect." />;
+  return (
+    <EmptyState
+      icon="earth-outline"
+      title="Your map is waiting"
+      message="Once your first trip begins, the countries, days and recaps collect here."
+    />
+  );
+}
+
+export function MemoriesScreen() {
+  const { trips, journeys, isLoading, now, today, anniversaries } = useJourneys();
+  const totals = useMemo(() => getTravelTotals(journeys, now), [journeys, now]);
+  const sections = useMemo(
+    () =>
+      groupTripsByStatus(trips, now)
+        .filter(({ status }) => status === 'past')
+        .map((section) => ({ ...section, title: section.year })),
+    [trips, now],
+  );
+  return (
+    <Screen title="Memories">
+      {totals.tripCount === 0 ? (
+        <NoMemoriesState isLoading={isLoading} />
+      ) : (
+        <SectionedList
+          sections={sections}
+          renderRow={(trip) => <TripRow trip={trip} routeName="Recap" />}
+          ListHeaderComponent={
+            <Stack gap="xl" style={styles.header}>
+              <WorldCard totals={totals} />
+              <OnThisDay anniversaries={anniversaries} trips={trips} today={today} />
+            </Stack>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.lg } });

@@ -1,0 +1,17 @@
+import { findNextItem } from '@roamfold/domain/today';
+import { getCurrentDayIndex } from '@roamfold/domain/trips';
+import { listItineraryDays } from '@roamfold/domain/itinerary';
+import { useMemo } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useTripDocuments } from '../tripData/useTrip';
+
+/** Returns the trip's current itinerary `day`, in that day's own zone, and its `nextItem`. */
+export function useToday(trip) {
+  const now = useNow();
+  const dayDocuments = useTripDocuments(trip.id, 'days');
+  return useMemo(() => {
+    const days = listItineraryDays(trip, dayDocuments);
+    const day = days[getCurrentDayIndex(trip, now)];
+    return { now, day, nextDay: days[day.dayIndex + 1], nextItem: findNextItem(day, now) };
+  }, [trip, dayDocuments, now]);
+}

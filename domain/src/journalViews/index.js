@@ -1,0 +1,8 @@
+export {
+  convertEntryToValues,
+  convertPositionToPlace,
+  convertValuesToEntry,
+  createEntryValues,
+  entryFormSchema,
+} from './entryForm.js';
+export { groupEntriesByDate, listEntryPhotos, mergeJournalPages } from './timeline.js';
