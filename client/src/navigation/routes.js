@@ -1,9 +1,12 @@
 import { activityRoutes } from '../features/activity/routes';
+import { discussionRoutes } from '../features/discussion/routes';
 import { expenseRoutes } from '../features/expenses/routes';
+import { ideaRoutes } from '../features/ideas/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
 import { memoryRoutes } from '../features/memories/routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { pollRoutes } from '../features/polls/routes';
 import { readinessRoutes } from '../features/readiness/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { tripHubRoutes } from '../features/tripHub/routes';
@@ -18,6 +21,9 @@ export const STACK_ROUTES = [
   ...tripHubRoutes,
   ...activityRoutes,
   ...inviteRoutes,
+  ...ideaRoutes,
+  ...discussionRoutes,
+  ...pollRoutes,
   ...notificationRoutes,
   ...syncStatusRoutes,
   ...journeyRoutes,

@@ -6,16 +6,17 @@ import { notifyMembers } from '../notifications/index.js';
 import { defineRecordKind } from '../records/index.js';
 import { createRequiredTextSchema, idSchema } from '../validation/index.js';
 
+export const MIN_POLL_OPTION_COUNT = 2;
 export const MAX_POLL_OPTION_COUNT = 10;
 
-export const pollOptionSchema = createRequiredTextSchema('An option', 80, 'Fill in this option.');
+const pollOptionSchema = createRequiredTextSchema('An option', 80, 'Fill in this option.');
 
 /** `targetDayId` is where the winning option goes. */
 export const pollSchema = z.object({
   question: createRequiredTextSchema('A question', 160, 'Ask a question.'),
   options: z
     .array(pollOptionSchema)
-    .min(2, 'Give at least two options.')
+    .min(MIN_POLL_OPTION_COUNT, `Give at least ${MIN_POLL_OPTION_COUNT} options.`)
     .max(MAX_POLL_OPTION_COUNT, `A poll can have up to ${MAX_POLL_OPTION_COUNT} options.`)
     .refine(
       (options) => new Set(options.map((text) => text.toLowerCase())).size === options.length,
@@ -35,7 +36,9 @@ export const pollKind = defineRecordKind({
   isAuthorOnly: true,
   getLabel: ({ question }) => `the poll “${question}”`,
   onChange(transaction, { id, before, after }) {
-    if (!before) notifyMembers(transaction, { kind: 'tripPoll', key: id, excerpt: after.question });
+    if (before) return;
+    const target = { pollId: id };
+    notifyMembers(transaction, { kind: 'tripPoll', key: id, target, excerpt: after.question });
   },
   /** Votes, queued ones included, name options by index, so what was asked never changes. */
   validate(_transaction, after, before) {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { RichText } from '../../components/comments/RichText';
 import { showNotice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -31,7 +32,8 @@ export const ActivityRow = memo(function ActivityRow({ trip, entry, previousVisi
       <Avatar {...actor} size={36} />
       <View style={styles.texts}>
         <Text>
-          <Text variant="strong">{isOwn ? 'You' : actor.name}</Text> {entry.summary}
+          <Text variant="strong">{isOwn ? 'You' : actor.name}</Text>{' '}
+          <RichText text={entry.summary} hasLinks={false} />
         </Text>
         <Row>
           <Text variant="meta" color="textMuted">

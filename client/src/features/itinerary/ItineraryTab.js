@@ -1,28 +1,24 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
 import { spacing } from '../../styles/tokens';
 import { LazyBookingSheet } from '../bookings/LazyBookingSheet';
 import { GenerateButton } from '../generation/GenerateButton';
+import { useIdeasDay } from '../ideas/useIdeasDay';
 import { useItineraryDays } from '../tripData/useTrip';
 import { DayChips } from './components/DayChips';
-import { ItemFormSheet } from './components/ItemFormSheet';
-import { ItemSheet } from './components/ItemSheet';
 import { ItineraryList } from './components/ItineraryList';
+import { useItemSheets } from './hooks/useItemSheets';
 
 export function ItineraryTab({ tripId, dayId, onDayChange }) {
   const days = useItineraryDays(tripId);
   const activeDay = days.find(({ id }) => id === dayId) ?? days[0];
-  const [selectedItemId, setSelectedItemId] = useState(null);
+  const ideasDay = useIdeasDay(tripId);
+  const { sheets, openItemId, openItem, openNewItemForm } = useItemSheets(tripId, [
+    ideasDay,
+    ...days,
+  ]);
   const [selectedBookingId, setSelectedBookingId] = useState(null);
-  // `{ day, item? }`. The item is kept as it was when the form opened: it is the base of the edit.
-  const [formTarget, setFormTarget] = useState(null);
-  const openNewItemForm = useCallback((day) => setFormTarget({ day }), []);
-
-  function openEditForm(target) {
-    setSelectedItemId(null);
-    setFormTarget(target);
-  }
 
   return (
     <>
@@ -39,30 +35,20 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
         tripId={tripId}
         days={days}
         activeDayId={activeDay.id}
-        selectedItemId={selectedItemId ?? formTarget?.item?.id}
+        ideasDay={ideasDay}
+        selectedItemId={openItemId}
         onDayChange={onDayChange}
-        onSelectItem={setSelectedItemId}
+        onSelectItem={openItem}
         onSelectBooking={setSelectedBookingId}
         onAddItem={openNewItemForm}
       />
-      {selectedItemId && (
-        <ItemSheet
-          tripId={tripId}
-          days={days}
-          itemId={selectedItemId}
-          onEdit={openEditForm}
-          onClose={() => setSelectedItemId(null)}
-        />
-      )}
+      {sheets}
       {selectedBookingId && (
         <LazyBookingSheet
           tripId={tripId}
           bookingId={selectedBookingId}
           onClose={() => setSelectedBookingId(null)}
         />
-      )}
-      {formTarget && (
-        <ItemFormSheet tripId={tripId} {...formTarget} onClose={() => setFormTarget(null)} />
       )}
     </>
   );

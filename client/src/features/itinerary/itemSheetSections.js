@@ -1,6 +1,10 @@
+import { ItemAnswers } from '../answers/ItemAnswers';
+import { ItemDiscussionLink } from '../discussion/components/ItemDiscussionLink';
 import { ItemDetails } from './components/ItemDetails';
 
 /** The sections of the item sheet in order. Each receives `{ tripId, day, item, onClose }`. */
 export const ITEM_SHEET_SECTIONS = {
   details: ItemDetails,
+  answers: ItemAnswers,
+  discussion: ItemDiscussionLink,
 };

@@ -1,6 +1,7 @@
 import { accountMessages } from './accounts';
 import { commonMessages } from './common';
 import { generationMessages } from './generation';
+import { groupMessages } from './groups';
 import { journeyMessages } from './journeys';
 import { mediaMessages } from './media';
 import { tripMessages } from './trips';
@@ -9,6 +10,7 @@ import { tripMessages } from './trips';
 const MESSAGES = {
   ...commonMessages,
   ...tripMessages,
+  ...groupMessages,
   ...journeyMessages,
   ...generationMessages,
   ...accountMessages,

@@ -8,6 +8,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
+import { ParticipantsLine } from '../../participants/ParticipantsLine';
 import { RecordMarks } from '../../syncStatus/RecordMarks';
 import { openBookingLink, openBookingPlace } from '../bookingActions';
 import { formatBookingSummary, getBookingAppearance } from '../bookingTexts';
@@ -44,6 +45,7 @@ export const BookingCard = memo(function BookingCard({ tripId, booking, onSelect
             {!isShortcut && <Icon name="chevron-forward" size={18} color="textMuted" />}
           </Row>
           <BookingSchedule booking={booking} />
+          <ParticipantsLine isCompact tripId={tripId} record={booking} />
         </Touchable>
         {isShortcut && (
           <IconButton

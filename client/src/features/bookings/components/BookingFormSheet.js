@@ -6,6 +6,7 @@ import {
 import { TextField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { ParticipantsField } from '../../participants/ParticipantsField';
 import { EditingPresence } from '../../presence/EditingPresence';
 import { useTrip } from '../../tripData/useTrip';
 import { useTripEditor } from '../../tripData/useTripEditor';
@@ -39,6 +40,7 @@ export function BookingFormSheet({ tripId, type, booking, onClose }) {
       {booking && <EditingPresence tripId={tripId} recordId={booking.id} />}
       <TypeFields form={form} trip={trip} type={type} />
       <TextField control={form.control} name="note" label="Note" multiline />
+      <ParticipantsField control={form.control} tripId={tripId} />
     </FormSheet>
   );
 }

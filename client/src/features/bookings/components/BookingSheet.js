@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Row } from '../../../components/Stack';
+import { ParticipantsLine } from '../../participants/ParticipantsLine';
 import { useTripDocuments } from '../../tripData/useTrip';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatBookingSummary } from '../bookingTexts';
@@ -32,6 +33,7 @@ export function BookingSheet({ tripId, bookingId, onClose }) {
   return (
     <Sheet title={booking.title} subtitle={formatBookingSummary(booking)} onClose={onClose}>
       <BookingDetails booking={booking} />
+      <ParticipantsLine tripId={tripId} record={booking} />
       <Row>
         <Button
           isCompact

@@ -3,19 +3,28 @@ import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/useProfiles';
+import { ParticipantsLine } from '../../participants/ParticipantsLine';
 
-export function ItemDetails({ item }) {
-  const editorProfile = useProfile(item.updatedBy);
+/** An answer is not a change to the item. */
+function getLastEditorId({ fieldVersions = {} }) {
+  const { answers, ...editVersions } = fieldVersions;
+  const versions = Object.values(editVersions).sort((a, b) => b.updatedAt - a.updatedAt);
+  return versions[0]?.userId ?? null;
+}
+
+export function ItemDetails({ tripId, item }) {
+  const author = useProfile(item.authorId);
+  const lastEditor = useProfile(getLastEditorId(item));
   return (
     <Stack gap="md">
       <DetailRow icon="time-outline" text={item.time} />
       <DetailRow icon="location-outline" text={item.placeName} />
+      <ParticipantsLine tripId={tripId} record={item} />
       <DetailRow icon="document-text-outline" text={item.note} />
-      {editorProfile && (
-        <Text variant="meta" color="textMuted">
-          Last changed by {editorProfile.displayName}
-        </Text>
-      )}
+      <Text variant="meta" color="textMuted">
+        Added by {author.displayName}
+        {lastEditor && ` · Last changed by ${lastEditor.displayName}`}
+      </Text>
     </Stack>
   );
 }

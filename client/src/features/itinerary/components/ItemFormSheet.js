@@ -1,15 +1,16 @@
-import { itineraryItemKind, itineraryItemSchema } from '@roamfold/domain/itinerary';
+import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
 import { z } from 'zod/v3';
 import { TextField, TimeField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { PlaceField } from '../../../components/places/PlaceField';
+import { ParticipantsField } from '../../participants/ParticipantsField';
 import { EditingPresence } from '../../presence/EditingPresence';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
 
-const formSchema = itineraryItemSchema
-  .pick({ title: true, time: true, note: true })
+const formSchema = itineraryItemKind.fieldsSchema
+  .pick({ title: true, time: true, note: true, participantIds: true })
   .extend({ place: z.any() })
   .transform(({ place, ...fields }) => ({
     ...fields,
@@ -18,11 +19,12 @@ const formSchema = itineraryItemSchema
     lng: place?.lng ?? null,
   }));
 
-function getFormValues({ title, time, note, placeName, lat, lng } = {}) {
+function getFormValues({ title, time, note, placeName, lat, lng, participantIds } = {}) {
   return {
     title: title ?? '',
     time: time ?? '',
     note: note ?? '',
+    participantIds: participantIds ?? [],
     place: placeName ? { name: placeName, lat, lng } : null,
   };
 }
@@ -40,12 +42,13 @@ export function ItemFormSheet({ tripId, day, item, onClose }) {
     },
   });
   const { control } = form;
+  const noun = day.id === IDEAS_DAY_ID ? 'idea' : 'item';
   return (
     <FormSheet
       form={form}
-      title={item ? 'Edit item' : 'New item'}
+      title={`${item ? 'Edit' : 'New'} ${noun}`}
       subtitle={formatDayWithDate(day)}
-      submitLabel={item ? 'Save' : 'Add item'}
+      submitLabel={item ? 'Save' : `Add ${noun}`}
       onClose={onClose}
     >
       {item && <EditingPresence tripId={tripId} recordId={item.id} />}
@@ -66,6 +69,7 @@ export function ItemFormSheet({ tripId, day, item, onClose }) {
         isClearable
       />
       <TextField control={control} name="note" label="Note (optional)" multiline />
+      <ParticipantsField control={control} tripId={tripId} />
     </FormSheet>
   );
 }

@@ -1,51 +1,34 @@
 import { createContext, memo, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon } from '../../../components/Icon';
+import { Icon, IconCircle } from '../../../components/Icon';
 import { NumberCircle } from '../../../components/NumberCircle';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
 import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { ItemSummary } from './ItemSummary';
 
 /** The id of the selected or dragged item. A context, so that a change renders only card frames. */
 export const HighlightedItemContext = createContext(null);
 
-export const ItemRow = memo(function ItemRow({
-  tripId,
-  item,
-  dayIndex,
-  itemIndex,
-
-  onSelect,
-}) {
+/** An idea has no `itemIndex`. */
+export const ItemRow = memo(function ItemRow({ tripId, item, dayIndex, itemIndex, onSelect }) {
   const styles = useStyles();
-  const details = [item.placeName, item.note?.split('\n')[0]].filter(Boolean).join(' · ');
+  const isIdea = itemIndex === undefined;
   return (
-    <DraggableCard testID={`day-${dayIndex + 1}-item`} itemId={item.id}>
-      <Touchable
-        label={[item.title, item.time, item.placeName].filter(Boolean).join(', ')}
-        onPress={() => onSelect(item.id)}
+    <DraggableCard testID={isIdea ? 'idea-row' : `day-${dayIndex + 1}-item`} itemId={item.id}>
+      <ItemSummary
+        tripId={tripId}
+        item={item}
+        leading={
+          isIdea ? (
+            <IconCircle name="bulb" tone="accent" size={30} />
+          ) : (
+            <NumberCircle number={itemIndex + 1} />
+          )
+        }
+        onSelect={onSelect}
         style={styles.main}
-      >
-        <NumberCircle number={itemIndex + 1} />
-        <View style={styles.texts}>
-          <Text testID="item-title" variant="strong" numberOfLines={item.time || details ? 1 : 2}>
-            {item.title}
-          </Text>
-          {item.time || details ? (
-            <Text variant="meta" color="textMuted" numberOfLines={1}>
-              {item.time ? (
-                <Text variant="label" color="teal">
-                  {item.time}
-                </Text>
-              ) : null}
-              {item.time && details ? ' · ' : null}
-              {details}
-            </Text>
-          ) : null}
-        </View>
-      </Touchable>
+      />
       <RecordMarks tripId={tripId} record={item} />
     </DraggableCard>
   );
@@ -83,14 +66,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
   },
   selected: { ...shadows.floating, borderColor: colors.accent },
-  main: {
-    flex: 1,
-    paddingLeft: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  texts: { flex: 1 },
+  main: { flex: 1, paddingLeft: spacing.md },
   handle: {
     width: 48,
     alignItems: 'center',

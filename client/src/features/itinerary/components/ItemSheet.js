@@ -1,4 +1,4 @@
-import { itineraryItemKind } from '@roamfold/domain/itinerary';
+import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -21,6 +21,7 @@ export function ItemSheet({ tripId, days, itemId, onEdit, onClose }) {
 
   if (!day) return null;
   const item = day.items.find(({ id }) => id === itemId);
+  const isIdea = day.id === IDEAS_DAY_ID;
   return (
     <Sheet title={item.title} subtitle={formatDayWithDate(day)} onClose={onClose}>
       {isMoving ? (
@@ -33,7 +34,7 @@ export function ItemSheet({ tripId, days, itemId, onEdit, onClose }) {
           <Row style={styles.actions}>
             <Button
               isCompact
-              variant="primary"
+              variant={isIdea ? 'secondary' : 'primary'}
               icon="create-outline"
               label="Edit"
               onPress={() => onEdit({ day, item })}
@@ -41,9 +42,9 @@ export function ItemSheet({ tripId, days, itemId, onEdit, onClose }) {
             />
             <Button
               isCompact
-              variant="secondary"
-              icon="swap-vertical"
-              label="Move"
+              variant={isIdea ? 'primary' : 'secondary'}
+              icon={isIdea ? 'calendar-outline' : 'swap-vertical'}
+              label={isIdea ? 'Plan it' : 'Move'}
               onPress={() => setIsMoving(true)}
               style={styles.action}
             />

@@ -1,19 +1,20 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useContentBottomPadding } from '../../../components/Screen';
 import { spacing } from '../../../styles/tokens';
 import { BookingDayRow } from '../../bookings/components/BookingDayRow';
-import { useBookingEntries } from '../../bookings/useBookingEntries';
+import { IdeasFooter, IdeasHeader } from '../../ideas/components/ideasRows';
 import { LegHeader } from '../../journeys/components/LegHeader';
+import { PlanFilterButton } from '../../participants/PlanFilterButton';
+import { useTrip } from '../../tripData/useTrip';
 import { useDayScroll } from '../hooks/useDayScroll';
+import { useItineraryRows } from '../hooks/useItineraryRows';
 import { useMoveItem } from '../hooks/useMoveItem';
 import { useRowDrag } from '../hooks/useRowDrag';
-import { buildItineraryRows } from '../itineraryRows';
 import { DayFooter, DayHeader } from './dayRows';
 import { HighlightedItemContext, ItemRow } from './ItemRow';
 
-const MAX_FONT_SCALE = 2;
 const CELL_ANIMATIONS = { opacity: 0.94 };
 
 /** Browsers report no layout for a row that only moved, so a new offset has to remount it. */
@@ -34,6 +35,7 @@ function getLastDayHeight(rows) {
 export const ItineraryList = memo(function ItineraryList({
   tripId,
   days,
+  ideasDay,
   activeDayId,
   selectedItemId,
   onDayChange,
@@ -42,12 +44,14 @@ export const ItineraryList = memo(function ItineraryList({
   onAddItem,
 }) {
   const window = useWindowDimensions();
-  const fontScale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
-  const bookingEntries = useBookingEntries(tripId);
-  const liveRows = useMemo(
-    () => buildItineraryRows(days, fontScale, bookingEntries),
-    [days, fontScale, bookingEntries],
-  );
+  const trip = useTrip(tripId);
+  const {
+    rows: liveRows,
+    areIdeasExpanded,
+    setAreIdeasExpanded,
+    planMemberId,
+    setPlanMemberId,
+  } = useItineraryRows(trip, days, ideasDay);
   const { rows, isDragging, draggedItemId, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
   const scrollProps = useDayScroll({ rows, isDragging, activeDayId, onDayChange });
   const [listHeight, setListHeight] = useState(window.height);
@@ -55,13 +59,32 @@ export const ItineraryList = memo(function ItineraryList({
   const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));
 
   const renderRow = useCallback(
-    ({ item: { type, day, item, itemIndex, entry, height } }) => (
+    ({ item: { type, day, item, itemIndex, entry, listedItemCount, height } }) => (
       <View style={[styles.row, { height }]}>
+        {type === 'ideasHeader' && (
+          <IdeasHeader
+            trip={trip}
+            ideas={ideasDay.items}
+            isExpanded={areIdeasExpanded}
+            onToggle={() => setAreIdeasExpanded(!areIdeasExpanded)}
+          >
+            {trip.memberIds.length > 1 && (
+              <PlanFilterButton trip={trip} memberId={planMemberId} onChange={setPlanMemberId} />
+            )}
+          </IdeasHeader>
+        )}
+        {type === 'ideasFooter' && (
+          <IdeasFooter
+            tripId={tripId}
+            ideaCount={ideasDay.items.length}
+            onAddIdea={() => onAddItem(ideasDay)}
+          />
+        )}
         {type === 'leg' && <LegHeader tripId={tripId} leg={day.leg} />}
-        {type === 'header' && <DayHeader day={day} />}
+        {type === 'header' && <DayHeader day={day} listedItemCount={listedItemCount} />}
         {type === 'booking' && <BookingDayRow entry={entry} onSelect={onSelectBooking} />}
         {type === 'footer' && <DayFooter day={day} onAddItem={onAddItem} />}
-        {type === 'item' && (
+        {item && (
           <ItemRow
             tripId={tripId}
             item={item}
@@ -72,7 +95,18 @@ export const ItineraryList = memo(function ItineraryList({
         )}
       </View>
     ),
-    [tripId, onSelectItem, onSelectBooking, onAddItem],
+    [
+      tripId,
+      trip,
+      ideasDay,
+      areIdeasExpanded,
+      setAreIdeasExpanded,
+      planMemberId,
+      setPlanMemberId,
+      onSelectItem,
+      onSelectBooking,
+      onAddItem,
+    ],
   );
 
   return (

@@ -1,4 +1,4 @@
-import { MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
+import { IDEAS_DAY_ID, MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
 import { formatCount } from '@roamfold/domain/text';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/Button';
@@ -15,6 +15,7 @@ export function MoveItemOptions({ tripId, days, day, item, onClose }) {
   const editor = useTripEditor(tripId);
   const moveItem = useMoveItem(tripId);
   const itemIndex = day.items.indexOf(item);
+  const isIdea = day.id === IDEAS_DAY_ID;
 
   function moveAfterIndex(index) {
     moveItem(item, { targetDayId: day.id, afterItemId: day.items[index]?.id ?? null });
@@ -30,44 +31,45 @@ export function MoveItemOptions({ tripId, days, day, item, onClose }) {
 
   return (
     <>
-      <Row>
-        <Text variant="strong" aria-live="polite" style={styles.position}>
-          Number {itemIndex + 1} of {day.items.length}
-        </Text>
-        <IconButton
-          variant="secondary"
-          icon="arrow-up"
-          label="Move up"
-          isDisabled={itemIndex === 0}
-          onPress={() => moveAfterIndex(itemIndex - 2)}
-        />
-        <IconButton
-          variant="secondary"
-          icon="arrow-down"
-          label="Move down"
-          isDisabled={item === day.items.at(-1)}
-          onPress={() => moveAfterIndex(itemIndex + 1)}
-        />
-      </Row>
-      {days.length > 1 && (
-        <Field label="Move to another day">
-          {days
-            .filter((otherDay) => otherDay !== day)
-            .map((otherDay) => {
-              const isFull = otherDay.items.length >= MAX_DAY_ITEM_COUNT;
-              return (
-                <ListRow
-                  key={otherDay.id}
-                  icon="calendar-outline"
-                  title={formatDayWithDate(otherDay)}
-                  subtitle={isFull ? 'Full' : formatCount(otherDay.items.length, 'item')}
-                  isDisabled={isFull}
-                  onPress={() => moveToDay(otherDay)}
-                />
-              );
-            })}
-        </Field>
+      {!isIdea && (
+        <Row>
+          <Text variant="strong" aria-live="polite" style={styles.position}>
+            Number {itemIndex + 1} of {day.items.length}
+          </Text>
+          <IconButton
+            variant="secondary"
+            icon="arrow-up"
+            label="Move up"
+            isDisabled={itemIndex === 0}
+            onPress={() => moveAfterIndex(itemIndex - 2)}
+          />
+          <IconButton
+            variant="secondary"
+            icon="arrow-down"
+            label="Move down"
+            isDisabled={item === day.items.at(-1)}
+            onPress={() => moveAfterIndex(itemIndex + 1)}
+          />
+        </Row>
       )}
+      <Field label={isIdea ? 'Choose a day' : 'Move to'}>
+        {days
+          .filter((otherDay) => otherDay !== day)
+          .map((otherDay) => {
+            const isFull =
+              otherDay.id !== IDEAS_DAY_ID && otherDay.items.length >= MAX_DAY_ITEM_COUNT;
+            return (
+              <ListRow
+                key={otherDay.id}
+                icon="calendar-outline"
+                title={formatDayWithDate(otherDay)}
+                subtitle={isFull ? 'Full' : formatCount(otherDay.items.length, 'item')}
+                isDisabled={isFull}
+                onPress={() => moveToDay(otherDay)}
+              />
+            );
+          })}
+      </Field>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
 import { formatDayName } from '../dayNames';
 
-export const DayHeader = memo(function DayHeader({ day }) {
+export const DayHeader = memo(function DayHeader({ day, listedItemCount }) {
   const styles = useStyles();
   const itemCount = day.items.length;
   return (
@@ -24,6 +24,7 @@ export const DayHeader = memo(function DayHeader({ day }) {
         <Badge tone="accent" icon="warning" label="Over the limit" />
       ) : (
         <Text variant="meta" color="textMuted">
+          {listedItemCount < itemCount && `${listedItemCount} of `}
           {itemCount === 0 ? 'No plans yet' : formatCount(itemCount, 'item')}
         </Text>
       )}

@@ -1,0 +1,7 @@
+export const discussionRoutes = [
+  {
+    name: 'Discussion',
+    path: 'trips/:tripId/discussion',
+    loadScreen: async () => (await import('./DiscussionScreen')).DiscussionScreen,
+  },
+];

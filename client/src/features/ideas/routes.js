@@ -1,0 +1,7 @@
+export const ideaRoutes = [
+  {
+    name: 'Ideas',
+    path: 'trips/:tripId/ideas',
+    loadScreen: async () => (await import('./IdeasScreen')).IdeasScreen,
+  },
+];

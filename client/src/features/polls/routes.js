@@ -1,0 +1,7 @@
+export const pollRoutes = [
+  {
+    name: 'Polls',
+    path: 'trips/:tripId/polls',
+    loadScreen: async () => (await import('./PollsScreen')).PollsScreen,
+  },
+];
