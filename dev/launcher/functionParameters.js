@@ -1,3 +1,5 @@
+import { getAppUrl } from './environment.js';
+
 /**
  * Values for the functions' `define*` parameters. The emulator prompts for any parameter that has
  * no value here, even one with a default, so every parameter must be listed.
@@ -7,6 +9,7 @@ export function getFunctionParameters(ports) {
     AI_BASE_URL: process.env.AI_BASE_URL ?? `http://127.0.0.1:${ports.fakeAi}/v1`,
     AI_MODEL: process.env.AI_MODEL ?? 'fake',
     PUSH_MUTATIONS_MIN_INSTANCES: 0,
+    WEB_APP_URL: getAppUrl(ports),
   };
 }
 

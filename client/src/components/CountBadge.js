@@ -18,13 +18,14 @@ export function CountBadge({ count }) {
   );
 }
 
+export function describeUnreadCount(label, unreadCount) {
+  return unreadCount > 0 ? `${label}, ${unreadCount} unread` : label;
+}
+
 export function UnreadIconButton({ label, unreadCount, ...buttonProps }) {
   return (
     <View>
-      <IconButton
-        label={unreadCount ? `${label}, ${unreadCount} unread` : label}
-        {...buttonProps}
-      />
+      <IconButton label={describeUnreadCount(label, unreadCount)} {...buttonProps} />
       <CountBadge count={unreadCount} />
     </View>
   );

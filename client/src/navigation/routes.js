@@ -4,6 +4,7 @@ import { expenseRoutes } from '../features/expenses/routes';
 import { ideaRoutes } from '../features/ideas/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
+import { memberRoutes } from '../features/members/routes';
 import { memoryRoutes } from '../features/memories/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { pollRoutes } from '../features/polls/routes';
@@ -21,6 +22,7 @@ export const STACK_ROUTES = [
   ...tripHubRoutes,
   ...activityRoutes,
   ...inviteRoutes,
+  ...memberRoutes,
   ...ideaRoutes,
   ...discussionRoutes,
   ...pollRoutes,

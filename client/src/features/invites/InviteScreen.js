@@ -4,18 +4,20 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirmAction } from '../../components/Dialog';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { EmptyState, OfflineState } from '../../components/States';
-import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/errorMessages';
 import { createTripScreen } from '../tripData/TripGate';
 import { useTrip } from '../tripData/useTrip';
+import { InviteByHandle } from './InviteByHandle';
 import { InviteCodeCard } from './InviteCodeCard';
 import { useReplaceInviteCodeMutation } from './invitesApi';
+import { PendingInvitations } from './PendingInvitations';
 
-function Invite({ tripId }) {
+function Invite({ tripId, navigation }) {
   const trip = useTrip(tripId);
   const isOwner = trip.ownerId === useAccount().userId;
   const isOnline = useIsOnline();
@@ -45,10 +47,14 @@ function Invite({ tripId }) {
       {memberCount >= MAX_MEMBER_COUNT && (
         <Banner tone="accent" message={getErrorMessage({ reason: 'trip-full' })} />
       )}
-      {!trip.inviteCode && !isOnline && (
+      {isOnServer && memberCount < MAX_MEMBER_COUNT && <InviteByHandle trip={trip} />}
+      {!trip.inviteCode && !isOwner && (
+        <Banner message="Ask the trip’s owner for a code or link to share." />
+      )}
+      {!trip.inviteCode && isOwner && !isOnline && (
         <OfflineState message="Making an invite code needs a connection." />
       )}
-      {!trip.inviteCode && isOnline && (
+      {!trip.inviteCode && isOwner && isOnline && (
         <EmptyState
           icon="people-outline"
           title="Plan it together"
@@ -63,9 +69,6 @@ function Invite({ tripId }) {
       {trip.inviteCode && (
         <>
           <InviteCodeCard trip={trip} />
-          <Text color="textMuted" align="center">
-            {memberCount} of {MAX_MEMBER_COUNT} members
-          </Text>
           {isOwner && (
             <Button
               variant="plain"
@@ -77,6 +80,14 @@ function Invite({ tripId }) {
           )}
         </>
       )}
+      {isOnServer && <PendingInvitations trip={trip} />}
+      <ListRow
+        icon="people-outline"
+        title="Members"
+        subtitle={`${memberCount} of ${MAX_MEMBER_COUNT}`}
+        hasChevron
+        onPress={() => navigation.navigate('Members', { tripId }, { pop: true })}
+      />
     </Screen>
   );
 }

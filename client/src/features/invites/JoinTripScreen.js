@@ -1,25 +1,45 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { INVITE_CODE_LENGTH, inviteCodeSchema } from '@roamfold/domain/invites';
+import { formatCount } from '@roamfold/domain/text';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Skeleton } from '../../components/States';
 import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../services/errorMessages';
+import { useInvitePreviewQuery } from './invitesApi';
+import { TripPreview } from './TripPreview';
 
 const formSchema = z.object({ code: inviteCodeSchema });
 
-export function JoinTripScreen({ route, navigation }) {
+function JoinTripForm({ linkedCode, navigation }) {
   const { backend } = useServices();
   const form = useSchemaForm({
     schema: formSchema,
-    defaultValues: { code: route.params?.code ?? '' },
+    defaultValues: { code: linkedCode },
     errorFields: { 'invite-code-unknown': 'code' },
     async onSubmit({ code }) {
       const { tripId } = await backend.call('joinTrip', { code });
       navigation.replace('TripHub', { tripId });
     },
   });
+  const { data: code } = inviteCodeSchema.safeParse(
+    useWatch({ control: form.control, name: 'code' }),
+  );
+  const { currentData: invite, error, isFetching } = useInvitePreviewQuery(code ?? skipToken);
+  const hasFormError = Boolean(form.submitError ?? form.formState.errors.code);
+  const shouldShowError = Boolean(code && error) && !isFetching && !hasFormError;
+
   return (
-    <FormScreen form={form} title="Join a trip" submitLabel="Join trip">
+    <FormScreen
+      form={form}
+      title="Join a trip"
+      submitLabel={invite?.isMember ? 'Open trip' : 'Join trip'}
+    >
       <TextField
         control={form.control}
         name="code"
@@ -31,6 +51,23 @@ export function JoinTripScreen({ route, navigation }) {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      {isFetching && !invite && <Skeleton height={96} />}
+      {shouldShowError && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {invite && (
+        <Card>
+          <TripPreview
+            tripPreview={invite.tripPreview}
+            hostId={invite.ownerId}
+            describeHost={(name) => `${name}’s trip · ${formatCount(invite.memberCount, 'member')}`}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
+}
+
+/** A second link that arrives while the screen is open starts the form again with its code. */
+export function JoinTripScreen({ route, navigation }) {
+  const linkedCode = route.params?.code ?? '';
+  return <JoinTripForm key={linkedCode} linkedCode={linkedCode} navigation={navigation} />;
 }

@@ -1,21 +1,28 @@
 import { useState } from 'react';
-import { ActionMenu } from '../../components/ActionMenu';
-import { IconButton } from '../../components/Button';
+import { useSelector } from 'react-redux';
+import { UnreadIconButton } from '../../components/CountBadge';
+import { useAccount } from '../../hooks/useAccount';
 import { TRIP_MENU_ENTRIES } from './tripMenuEntries';
-import { useTripActions } from './useTripActions';
+import { TripMenuSheet } from './TripMenuSheet';
 
 export function TripMenuButton({ trip }) {
+  const { userId } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
-  const actions = useTripActions(trip, TRIP_MENU_ENTRIES);
+  const unreadCount = useSelector((state) =>
+    TRIP_MENU_ENTRIES.reduce(
+      (count, entry) => count + (entry.selectUnreadCount?.(state, { trip, userId }) ?? 0),
+      0,
+    ),
+  );
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Trip menu" onPress={() => setIsOpen(true)} />
-      <ActionMenu
-        isOpen={isOpen}
-        title={trip.title}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
+      <UnreadIconButton
+        icon="ellipsis-horizontal"
+        label="Trip menu"
+        unreadCount={unreadCount}
+        onPress={() => setIsOpen(true)}
       />
+      {isOpen && <TripMenuSheet trip={trip} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../styles/tokens';
+import { ReceivedInvitations } from '../../invites/ReceivedInvitations';
 import { AnniversaryRow } from '../../memories/components/linkedRows';
 import { MemoriesBar } from '../../memories/components/MemoriesBar';
 import { useJourneys } from '../../memories/useJourneys';
@@ -86,6 +87,7 @@ function TripsListHeader({ hasTrips }) {
     <>
       <StorageBanner style={styles.card} />
       <RejectedEditsBanner style={styles.card} />
+      <ReceivedInvitations cardStyle={styles.card} />
       {!isOnline && hasTrips && (
         <Banner
           icon="cloud-offline-outline"

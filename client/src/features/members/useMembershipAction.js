@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { showNotice } from '../../components/Notice';
+import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../services/errorMessages';
+
+/**
+ * `runAction(action, input)` calls the server, shows a failure as a notice, and resolves to whether
+ * it succeeded. Listeners deliver the result. `pendingAction` names the call in flight.
+ */
+export function useMembershipAction() {
+  const { backend } = useServices();
+  const [pendingAction, setPendingAction] = useState(null);
+
+  async function runAction(action, input) {
+    setPendingAction(action);
+    try {
+      await backend.call(action, input);
+      return true;
+    } catch (error) {
+      showNotice({ message: getErrorMessage(error), tone: 'danger' });
+      return false;
+    } finally {
+      setPendingAction(null);
+    }
+  }
+
+  return { runAction, pendingAction };
+}
