@@ -1,5 +1,5 @@
-import { profileTab } from '../features/accounts/routes';
+import { feedTab, profileTab } from '../features/social/routes';
 import { tripsTab } from '../features/trips/routes';
 
 /** The tabs in order, as `{ name, path, icon, loadScreen }`. `name` is also the label. */
-export const TAB_ROUTES = [tripsTab, profileTab];
+export const TAB_ROUTES = [tripsTab, feedTab, profileTab];

@@ -14,6 +14,8 @@ const MAX_TIP_TITLE_LENGTH = 80;
 export const postFieldsShape = {
   caption: createOptionalTextSchema('A caption', MAX_CAPTION_LENGTH),
   coverKey: idSchema.nullable().default(null),
+  /** A photo uploaded for this post, as opposed to one of the trip or of a highlight. */
+  uploadedCoverKey: idSchema.nullable().default(null),
   audience: z.enum(['everyone', 'followers']).default('everyone'),
 };
 

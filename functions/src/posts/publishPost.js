@@ -20,11 +20,15 @@ async function findExistingPostId({ firestore }, { authorId, kind, sourceIds }) 
   return docs[0]?.id;
 }
 
-function assertCoverAllowed({ card: { cover }, sections }, { coverKeys }, userId) {
+function assertCoverAllowed(
+  { card: { cover }, sections },
+  { coverKeys, uploadedCoverKey, userId },
+) {
   if (!cover) return;
   const isShown = sections.some(({ photos }) => photos?.some(({ key }) => key === cover.key));
+  const isOwnUpload = cover.key === uploadedCoverKey && isOwnMediaKey(cover.key, userId);
   assertCondition(
-    isShown || coverKeys.includes(cover.key) || isOwnMediaKey(cover.key, userId),
+    isShown || isOwnUpload || coverKeys.includes(cover.key),
     'photo-not-owned',
     `user ${userId} may not publish media ${cover.key}`,
   );
@@ -55,7 +59,7 @@ export const publishPost = defineCallable({
       'preview-outdated',
       `previewDigest must be ${digest}, got ${input.previewDigest}`,
     );
-    assertCoverAllowed(publication, source, userId);
+    assertCoverAllowed(publication, { ...draft, coverKeys: source.coverKeys, userId });
 
     const origin = { authorId: userId, kind: input.kind, sourceIds: source.sourceIds };
     const postId = (await findExistingPostId(dependencies, origin)) ?? input.postId;

@@ -19,10 +19,3 @@ export const signedOutRoutes = [
 export async function loadProfileSetupScreen() {
   return (await import('./screens/ProfileSetupScreen')).ProfileSetupScreen;
 }
-
-export const profileTab = {
-  name: 'Profile',
-  path: 'profile',
-  icon: 'person',
-  loadScreen: async () => (await import('./screens/OwnProfileScreen')).OwnProfileScreen,
-};

@@ -8,6 +8,7 @@ import { Row } from '../../components/Stack';
 import { EmptyState } from '../../components/States';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectQueueSummary } from '../../sync/selectors';
+import { StillPublicBanner } from '../publishing/StillPublicBanner';
 import { ALL_AUTHORS, AuthorFilter } from './components/AuthorFilter';
 import { DraftList } from './components/DraftList';
 import { OlderEntriesStatus } from './components/OlderEntriesStatus';
@@ -52,6 +53,7 @@ export function JournalTab({ tripId }) {
 
   return (
     <>
+      <StillPublicBanner tripId={tripId} />
       <Timeline
         journey={journal.journey}
         rows={rows}

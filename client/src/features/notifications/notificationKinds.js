@@ -1,3 +1,4 @@
+import { socialNotificationKinds } from './socialNotificationKinds';
 import { tripNotificationKinds } from './tripNotificationKinds';
 
 /**
@@ -7,6 +8,7 @@ import { tripNotificationKinds } from './tripNotificationKinds';
  */
 export const NOTIFICATION_KINDS = {
   ...tripNotificationKinds,
+  ...socialNotificationKinds,
 };
 
 /** Returns one array of notifications per inbox row. Kinds from a newer version are left out. */

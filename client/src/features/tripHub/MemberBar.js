@@ -15,7 +15,6 @@ export function MemberBar({ trip, onJump }) {
   const hasStarted = getTripStatus(trip, useNow()) !== 'planning';
   return (
     <>
-      {' '}
       <Row>
         {isSolo ? (
           <TripShortcut trip={trip} style={styles.fill} />

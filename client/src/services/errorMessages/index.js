@@ -4,6 +4,7 @@ import { generationMessages } from './generation';
 import { groupMessages } from './groups';
 import { journeyMessages } from './journeys';
 import { mediaMessages } from './media';
+import { socialMessages } from './social';
 import { tripMessages } from './trips';
 
 /** Reason code to text, or to a function of the error's details. */
@@ -14,6 +15,7 @@ const MESSAGES = {
   ...journeyMessages,
   ...generationMessages,
   ...accountMessages,
+  ...socialMessages,
   ...mediaMessages,
 };
 

@@ -27,6 +27,12 @@ export function useEntryActions(tripId, entry) {
       icon: 'create-outline',
       onPress: () => navigation.navigate('JournalComposer', { tripId, entryId: entry.id }),
     },
+    isAuthor &&
+      !kind.isPrivate && {
+        label: 'Publish as a tip',
+        icon: 'bulb-outline',
+        onPress: () => navigation.navigate('Publish', { tripId, entryId: entry.id }),
+      },
     hasPosition(entry) && {
       label: 'Show on the trip map',
       icon: 'map-outline',

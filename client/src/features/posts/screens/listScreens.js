@@ -1,0 +1,36 @@
+import { Screen } from '../../../components/Screen';
+import { PeopleList } from '../../follows/PeopleList';
+import { useListPostsInfiniteQuery } from '../../social/socialApi';
+import { PostList } from '../components/PostList';
+
+export function PostLikesScreen({ route: { params } }) {
+  return (
+    <Screen title="Likes">
+      <PeopleList
+        input={{ list: 'likers', postId: params.postId }}
+        emptyState={{
+          icon: 'heart-outline',
+          title: 'No likes yet',
+          message: 'People who like this post appear here.',
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function SavedPostsScreen() {
+  const query = useListPostsInfiniteQuery({ list: 'saved' }, { refetchOnMountOrArgChange: true });
+  return (
+    <Screen title="Saved posts">
+      <PostList
+        query={query}
+        subject="This list"
+        emptyState={{
+          icon: 'bookmark-outline',
+          title: 'Nothing saved yet',
+          message: 'Tap the bookmark on a post to keep it here. Only you see this list.',
+        }}
+      />
+    </Screen>
+  );
+}
