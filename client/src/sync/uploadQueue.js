@@ -35,9 +35,9 @@ export function createUploadQueue(context, { deviceValues, outbox }) {
   }
 
   async function discardPhoto(key) {
+    await outbox.removePhoto(key);
     deviceValues.setValue(UPLOAD_KEY_PREFIX + key, null);
     setAttempt(key, null);
-    await outbox.removePhoto(key);
   }
 
   async function uploadPhoto(key) {

@@ -1,5 +1,4 @@
-import { getCountryName } from '../countries/index.js';
-import { getRouteDistanceKm } from '../geo/index.js';
+import { getCountryName, listCountries } from '../countries/index.js';
 import { matchesWords } from '../journal/index.js';
 import { listDatedLegs } from '../journeys/index.js';
 import { getTripStatus, listDates } from '../time/index.js';
@@ -7,29 +6,28 @@ import { getCurrentDate } from '../today/index.js';
 
 /**
  * Counts what has been travelled by `now`; a date on two trips counts once. `countries` are
- * `{ countryCode, dayCount }`, longest first. `distanceKm` is between the stops of each trip.
+ * `{ countryCode, dayCount }`, longest first.
  */
 export function getTravelTotals(trips, now) {
   const startedTrips = trips.filter((trip) => getTripStatus(trip, now) !== 'planning');
-  const routes = startedTrips.map((trip) => {
+  const stops = startedTrips.flatMap((trip) => {
     const currentDate = getCurrentDate(trip, now);
     return listDatedLegs(trip)
       .filter(({ startDate }) => startDate <= currentDate)
       .map((leg) => (leg.endDate > currentDate ? { ...leg, endDate: currentDate } : leg));
   });
   const datesByCountryCode = new Map();
-  for (const { countryCode, startDate, endDate } of routes.flat()) {
+  for (const { countryCode, startDate, endDate } of stops) {
     if (!datesByCountryCode.has(countryCode)) datesByCountryCode.set(countryCode, []);
     datesByCountryCode.get(countryCode).push(...listDates(startDate, endDate));
   }
+  const countries = listCountries().filter(({ countryCode }) => datesByCountryCode.has(countryCode));
   return {
     tripCount: startedTrips.length,
     dayCount: new Set([...datesByCountryCode.values()].flat()).size,
-    distanceKm: routes.reduce((sum, route) => sum + getRouteDistanceKm(route), 0),
-    stops: routes.flat(),
-    countries: [...datesByCountryCode]
-      .filter(([countryCode]) => getCountryName(countryCode))
-      .map(([countryCode, dates]) => ({ countryCode, dayCount: new Set(dates).size }))
+    continentCount: new Set(countries.map(({ continentCode }) => continentCode)).size,
+    stops,
+    countries: countries.map(({ countryCode }) => ({ countryCode, dayCount: new Set(datesByCountryCode.get(countryCode)).size }))
       .sort((first, second) => second.dayCount - first.dayCount),
   };
 }

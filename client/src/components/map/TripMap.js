@@ -10,7 +10,8 @@ import { useMapFrame } from './useMapFrame';
  *
  * @param {string} props.label The accessible name.
  * @param [props.markers] `{ id, lat, lng, label, number?, content? }`. `content` is an element of
- *   38 points, such as a photo. A marker with neither `number` nor `content` is a dot.
+ *   38 points, such as a photo. A marker with neither `number` nor `content` is a dot, and one
+ *   that `isMinor` is a smaller dot on the outline map only.
  * @param [props.routes] Lists of `{ lat, lng }`, each joined by great circles.
  * @param {string[]} [props.highlightedCountryCodes]
  * @param [props.focusPlaces] Positions to fit instead of the markers and routes.

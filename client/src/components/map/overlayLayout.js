@@ -65,6 +65,7 @@ export function layOutMarkers(markers, viewport, selectedMarkerId) {
     const { x, y } = getScreenPoint(viewport, marker);
     if (Math.min(x, y, viewport.width - x, viewport.height - y) < -OFFSCREEN_MARGIN) continue;
     const hasRoom =
+      !marker.isMinor &&
       pins.length < MAX_PIN_COUNT &&
       pins.every((pin) => Math.hypot(pin.x - x, pin.y - y) >= MIN_PIN_DISTANCE);
     if (hasRoom) pins.push({ marker, x, y });

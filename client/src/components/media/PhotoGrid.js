@@ -13,7 +13,7 @@ const MAX_COLLAPSED_PHOTO_COUNT = 5;
 /** The photos per row, for one to ten photos. */
 // prettier-ignore
 const ROW_LENGTHS = [[1], [2], [1, 2], [1, 3], [2, 3], [1, 2, 3], [1, 3, 3], [2, 3, 3], [3, 3, 3], [1, 3, 3, 3]];
-const ROW_ASPECT_RATIOS = { 1: 1.5, 2: 2.2, 3: 3 };
+const ROW_ASPECT_RATIOS = { 1: 1.6, 2: 2.6, 3: 3.3 };
 
 function listIndexRows(photoCount) {
   let nextIndex = 0;

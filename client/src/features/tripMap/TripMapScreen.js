@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { TripMap } from '../../components/map/TripMap';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Row } from '../../components/Stack';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { DayChips } from '../itinerary/components/DayChips';
 import { useJournal, usePageLoading } from '../journal/hooks/useJournal';
@@ -63,7 +64,7 @@ function PlanLayer({ trip, journal }) {
   const day = days.find(({ id }) => id === date) ?? days[0];
   return (
     <>
-      <DayChips tripId={trip.id} days={days} activeDayIndex={day.dayIndex} onSelect={setDate} />
+      <Row><DayChips tripId={trip.id} days={days} activeDayIndex={day.dayIndex} onSelect={setDate} /></Row>
       <StopMap
         label={`Map of day ${day.dayIndex + 1}`}
         stops={listPlanStops(day)}

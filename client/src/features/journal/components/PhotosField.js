@@ -10,7 +10,6 @@ import { Stack } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../styles/theme';
 import { PhotoSourceButtons } from '../../media/PhotoSourceButtons';
-import { useEntryPhotos } from '../hooks/useEntryPhotos';
 
 function PhotoMenu({ keys, index, onChange, onRemove, onClose }) {
   const otherKeys = keys.filter((key) => key !== keys[index]);
@@ -40,12 +39,12 @@ function PhotoMenu({ keys, index, onChange, onRemove, onClose }) {
   );
 }
 
-export function PhotosField({ form, draft }) {
+/** Takes the results of `useEntryForm` and `useEntryPhotos`. */
+export function PhotosField({ form, choosePhotos, pendingCount, problems }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control: form.control, name: 'photoKeys' });
   const { value: keys, onChange } = field;
-  const { choosePhotos, pendingCount, problems } = useEntryPhotos(form, draft);
   const [menuIndex, setMenuIndex] = useState(null);
 
   return (

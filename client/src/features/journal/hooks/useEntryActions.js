@@ -6,10 +6,13 @@ import { openInMapsApp } from '../../../services/maps';
 import { useSession } from '../../../store/SessionProvider';
 import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
 
+/** Longer than the notice that offers Undo. */
+const UNSENT_PHOTO_RETENTION_MS = 30_000;
+
 /** Returns the `ActionMenu` actions of an entry. */
 export function useEntryActions(tripId, entry) {
   const navigation = useNavigation();
-  const { userId } = useSession();
+  const { userId, context, media } = useSession();
   const editor = useTripEditor(tripId);
   const isAuthor = entry.authorId === userId;
   const kind = getJournalKind(entry.visibility);
@@ -17,7 +20,9 @@ export function useEntryActions(tripId, entry) {
   /** Activity holds no journal text, so Undo creates the entry again from this copy. */
   function deleteEntry() {
     if (!editor.deleteRecord(kind, entry)) return;
-    const restoreEntry = () => attemptEdit(() => editor.createRecord(kind, entry));
+    const discardPhotos = () => media.discardPhotos(entry.photoKeys);
+    const cancelDiscard = context.scope.setTimer(discardPhotos, UNSENT_PHOTO_RETENTION_MS);
+    const restoreEntry = () => attemptEdit(() => editor.createRecord(kind, entry)) && cancelDiscard();
     showNotice({ message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } });
   }
 

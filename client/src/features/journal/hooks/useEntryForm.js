@@ -4,6 +4,7 @@ import { dequal } from 'dequal/lite';
 import { useEffect, useRef } from 'react';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useSession } from '../../../store/SessionProvider';
+import { selectIsUploadQueued } from '../../../sync/uploadState';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { getDraftKey, getVisibilityKey } from '../drafts';
 
@@ -12,13 +13,19 @@ import { getDraftKey, getVisibilityKey } from '../drafts';
  * `isBaseDeleted`, saving an edit brings the deleted entry back.
  */
 export function useEntryForm({ trip, draft, isBaseDeleted, onFinish }) {
-  const { deviceValues, media } = useSession();
+  const { deviceValues, media, store } = useSession();
   const editor = useTripEditor(trip.id);
   const isFinishedRef = useRef(false);
   const { baseEntry } = draft;
   const draftKey = getDraftKey(draft.params);
   const baseKeys = baseEntry?.photoKeys ?? [];
   const listAddedKeys = (photoKeys) => photoKeys.filter((key) => !baseKeys.includes(key));
+
+  /** A crash can leave the draft of a saved entry behind, whose queued photos must stay. */
+  function discardPhotos(keys) {
+    const state = store.getState();
+    media.discardPhotos(listAddedKeys(keys).filter((key) => !selectIsUploadQueued(state, key)));
+  }
 
   function finishDraft() {
     isFinishedRef.current = true;
@@ -61,9 +68,9 @@ export function useEntryForm({ trip, draft, isBaseDeleted, onFinish }) {
 
   return {
     ...form,
-    discardPhoto: (key) => media.discardPhotos(listAddedKeys([key])),
+    discardPhoto: (key) => discardPhotos([key]),
     discardDraft() {
-      media.discardPhotos(listAddedKeys(form.getValues('photoKeys')));
+      discardPhotos(form.getValues('photoKeys'));
       finishDraft();
     },
   };

@@ -21,6 +21,7 @@ import { MissingEntryScreen } from '../components/MissingEntryScreen';
 import { PhotosField } from '../components/PhotosField';
 import { createDraft, getDraftKey, getVisibilityKey } from '../drafts';
 import { useEntryForm } from '../hooks/useEntryForm';
+import { useEntryPhotos } from '../hooks/useEntryPhotos';
 import { useJournalEntry } from '../hooks/useJournal';
 import { listVisibilityOptions } from '../journalTexts';
 
@@ -48,6 +49,7 @@ function EntryTextField({ control }) {
 function EntryForm({ trip, draft, isBaseDeleted, onFinish }) {
   const form = useEntryForm({ trip, draft, isBaseDeleted, onFinish });
   const { control } = form;
+  const photos = useEntryPhotos(form, draft);
   const [date, visibility] = useWatch({ control, name: ['date', 'visibility'] });
   const hasDraft = useSelector((state) => Boolean(state.deviceValues[getDraftKey(draft.params)]));
   const hasStorageFailure = useSelector(selectHasStorageFailure);
@@ -61,11 +63,11 @@ function EntryForm({ trip, draft, isBaseDeleted, onFinish }) {
       actions={
         hasDraft && <Button isCompact variant="plain" label="Discard" onPress={discardDraft} />
       }
-      footer={<SubmitButton form={form} label="Save entry" />}
+      footer={<SubmitButton form={form} label="Save entry" isDisabled={photos.pendingCount > 0} />}
     >
       <StorageBanner />
       <EntryTextField control={control} />
-      <PhotosField form={form} draft={draft} />
+      <PhotosField form={form} {...photos} />
       <EntryPlaceField control={control} near={findLegOnDate(trip, date)} />
       <Row gap="md" align="flex-start">
         <DateField control={control} name="date" label="Date" style={styles.date} />
@@ -103,7 +105,7 @@ function Composer({ tripId, entryId, itemId, navigation }) {
 export const ComposerScreen = createTripScreen('Journal entry', Composer);
 
 const styles = StyleSheet.create({
-  text: { minHeight: 150, lineHeight: 23 },
+  text: { minHeight: 150, lineHeight: 23, fieldSizing: 'content' },
   date: { flex: 3, minWidth: 0 },
   time: { flex: 2 },
 });

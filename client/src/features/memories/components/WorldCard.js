@@ -1,5 +1,4 @@
 import { getCountryFlag, getCountryName } from '@roamfold/domain/countries';
-import { formatDistance } from '@roamfold/domain/geo';
 import { formatCount } from '@roamfold/domain/text';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -10,15 +9,15 @@ import { StatRow } from '../../../components/StatRow';
 import { spacing } from '../../../styles/tokens';
 import { createCountStat } from '../createCountStat';
 
-const WHOLE_WORLD = [];
+const MIN_SPAN_KM = 3000;
 
 /** The personal map. `totals` come from `getTravelTotals`. */
-export function WorldCard({ totals: { countries, stops, tripCount, dayCount, distanceKm } }) {
+export function WorldCard({ totals: { countries, stops, tripCount, dayCount, continentCount } }) {
   const stats = [
     createCountStat(countries.length, 'country', 'countries'),
+    createCountStat(continentCount, 'continent'),
     createCountStat(tripCount, 'trip'),
     createCountStat(dayCount, 'day'),
-    distanceKm > 0 && { value: formatDistance(distanceKm), label: 'between stops' },
   ];
   return (
     <Card isPadded={false}>
@@ -26,13 +25,13 @@ export function WorldCard({ totals: { countries, stops, tripCount, dayCount, dis
         label="Map of the countries you have visited"
         isInteractive={false}
         hasLabels={false}
-        focusPlaces={WHOLE_WORLD}
-        markers={stops.map(({ lat, lng }, index) => ({ id: index, lat, lng }))}
+        minSpanKm={MIN_SPAN_KM}
+        markers={stops.map(({ lat, lng }, index) => ({ id: index, lat, lng, isMinor: true }))}
         highlightedCountryCodes={countries.map(({ countryCode }) => countryCode)}
         style={styles.map}
       />
       <Stack gap="md" style={styles.body}>
-        <StatRow stats={stats.filter(Boolean)} />
+        <StatRow stats={stats} />
         <Row gap="xs" style={styles.countries}>
           {countries.map((country) => (
             <Badge
