@@ -8,7 +8,8 @@ import { choosePhotos, createPhotoFile, listPhotoWidths } from './harness/photos
 const UPLOAD_TIMEOUT = { timeout: 30_000 };
 
 const listWidths = (count) => Array.from({ length: count }, (_, index) => 101 + index);
-const createPhotoFiles = (count) => Promise.all(listWidths(count).map((width) => createPhotoFile({ width })));
+const createPhotoFiles = (count) =>
+  Promise.all(listWidths(count).map((width) => createPhotoFile({ width })));
 const getEntry = (page) => page.getByTestId('journal-entry');
 const clickButtonMatching = (page, name) => page.getByRole('button', { name }).click();
 
@@ -29,12 +30,18 @@ async function getChunkStatus(api, { idToken }, key) {
   return (await fetch(`${documentsUrl}/media/${key}/chunks/full-0`, { headers })).status;
 }
 
-test('acceptance 7: without location permission, an entry is saved with a searched place', async ({ api, openApp }) => {
+test('acceptance 7: without location permission, an entry is saved with a searched place', async ({
+  api,
+  openApp,
+}) => {
   const { page, readEntries } = await openComposer({ api, openApp });
   await clickButton(page, 'Use my location');
   await expect(page.getByText('Location access is off')).toBeVisible();
   await getTextbox(page, 'Search places').fill('sintra');
-  await page.getByRole('button', { name: /^Sintra/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Sintra/ })
+    .first()
+    .click();
   await expectAccessible(page);
   await clickButton(page, 'Save entry');
   await expect(getEntry(page)).toContainText('Sintra');
@@ -53,7 +60,10 @@ test('acceptance 7: without location permission, an entry is saved with a search
   await expect.poll(readEntries).toEqual([]);
 });
 
-test('an entry with 10 photos, written offline across restarts, reaches members only', async ({ api, openApp }) => {
+test('an entry with 10 photos, written offline across restarts, reaches members only', async ({
+  api,
+  openApp,
+}) => {
   const [ben, stranger] = await api.createAccounts('Ben', 'Stranger');
   const { page, path, tripId, readEntries } = await openComposer({ api, openApp }, [ben]);
   await setOffline(page, true);
@@ -96,12 +106,20 @@ test('an entry with 10 photos, written offline across restarts, reaches members 
   await expectAccessible(benPage);
 });
 
-test('bad files and a failed upload cost neither the text nor the other photos', async ({ api, openApp }) => {
+test('bad files and a failed upload cost neither the text nor the other photos', async ({
+  api,
+  openApp,
+}) => {
   const { page, readEntries } = await openComposer({ api, openApp });
   const files = await createPhotoFiles(5);
   const exif = {
     IFD2: { DateTimeOriginal: '2027:01:02 07:00:00' },
-    IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 1/1 0/1', GPSLongitudeRef: 'E', GPSLongitude: '135/1 45/1 0/1' },
+    IFD3: {
+      GPSLatitudeRef: 'N',
+      GPSLatitude: '35/1 1/1 0/1',
+      GPSLongitudeRef: 'E',
+      GPSLongitude: '135/1 45/1 0/1',
+    },
   };
   files[0] = await createPhotoFile({ width: 60, height: 101, orientation: 6, exif });
   await choosePhotos(page, [
@@ -117,7 +135,9 @@ test('bad files and a failed upload cost neither the text nor the other photos',
 
   allowPageErrors(page, /ERR_TIMED_OUT/);
   let uploadCount = 0;
-  await page.route('**/uploadMedia', (route) => ((uploadCount += 1) === 3 ? route.abort('timedout') : route.continue()));
+  await page.route('**/uploadMedia', (route) =>
+    (uploadCount += 1) === 3 ? route.abort('timedout') : route.continue(),
+  );
   await clickButton(page, 'Save entry');
   const countUploads = async () => Object.keys((await readEntries())[0]?.thumbhashes ?? {}).length;
   await expect.poll(countUploads, UPLOAD_TIMEOUT).toBe(4);
@@ -134,11 +154,21 @@ test('bad files and a failed upload cost neither the text nor the other photos',
   expect(await readEntries()).toMatchObject([{ text: 'A long day', takenAt: '2027-01-02T07:00' }]);
 });
 
-test('a solo traveller goes from Today to an entry, a cover, search, a recap and a copy', async ({ api, openApp }) => {
+test('a solo traveller goes from Today to an entry, a cover, search, a recap and a copy', async ({
+  api,
+  openApp,
+}) => {
   const ana = await api.createAccount();
   const createSoloTrip = (title, dayOffset) =>
-    api.createTrip(ana, { title, type: 'solo', startDate: getRelativeDate(dayOffset, 'Europe/Lisbon') });
-  await addItineraryItems(ana, await createSoloTrip('Lisbon now', -1), [['Arrive'], ['Castle', 'Fado']]);
+    api.createTrip(ana, {
+      title,
+      type: 'solo',
+      startDate: getRelativeDate(dayOffset, 'Europe/Lisbon'),
+    });
+  await addItineraryItems(ana, await createSoloTrip('Lisbon now', -1), [
+    ['Arrive'],
+    ['Castle', 'Fado'],
+  ]);
   await addItineraryItems(ana, await createSoloTrip('First visit', -367), [['Tram']]);
   const page = await openApp(ana);
 

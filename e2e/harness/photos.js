@@ -13,11 +13,16 @@ export async function createPhotoFile({ width = 80, height = 60, orientation, ex
 }
 
 export async function choosePhotos(page, files, buttonName = 'Choose from library') {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, buttonName)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
   await chooser.setFiles(files);
 }
 
 /** Resolves to the pixel widths of the loaded photos in the locator `scope`, in order. */
 export function listPhotoWidths(scope) {
-  return scope.locator('img[src^="blob:"]').evaluateAll((images) => images.map((image) => image.naturalWidth));
+  return scope
+    .locator('img[src^="blob:"]')
+    .evaluateAll((images) => images.map((image) => image.naturalWidth));
 }

@@ -9,14 +9,18 @@ import { selectUploadKeys, uploadAttemptsSlice } from './uploadState.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
-const reduceValues = (state = {}, { type, values }) => (type === 'valuesChanged' ? { ...state, ...values } : state);
+const reduceValues = (state = {}, { type, values }) =>
+  type === 'valuesChanged' ? { ...state, ...values } : state;
 
 async function createFixture(stagedKeys) {
   const store = configureStore({
     reducer: combineSlices(syncSlice, uploadAttemptsSlice, { deviceValues: reduceValues }),
   });
   const timers = [];
-  const clock = { getNow: () => 2 * DAY_MS, setTimer: (callback) => timers.push(callback) && (() => {}) };
+  const clock = {
+    getNow: () => 2 * DAY_MS,
+    setTimer: (callback) => timers.push(callback) && (() => {}),
+  };
   const outbox = createPhotoDirectory(createMemoryDirectory(() => 0));
   for (const key of stagedKeys) await outbox.writePhoto({ key, full: 'AAAA', thumbnail: 'AAAA' });
   const failures = {};
@@ -25,7 +29,8 @@ async function createFixture(stagedKeys) {
     assertCondition(!failures[key], failures[key]);
     uploadedKeys.push(key);
   }
-  const setValue = (key, value) => store.dispatch({ type: 'valuesChanged', values: { [key]: value } });
+  const setValue = (key, value) =>
+    store.dispatch({ type: 'valuesChanged', values: { [key]: value } });
   const connectivity = { getIsOnline: () => true, subscribe: () => () => {} };
   const queue = createUploadQueue(
     { store, clock, connectivity, scope: createScope(clock), mediaStore: { put } },
@@ -56,7 +61,13 @@ test('photos of a draft or a queued or refused edit stay on the device, and an o
   const fixture = await createFixture(['key-pending', 'key-refused', 'key-draft', 'key-orphan']);
   const enqueueEntry = (sequence, key, rejection) =>
     fixture.store.dispatch(
-      syncEvents.mutationEnqueued({ tripId: 'trip', clientId: 'client', sequence, args: { photoKeys: [key] }, rejection }),
+      syncEvents.mutationEnqueued({
+        tripId: 'trip',
+        clientId: 'client',
+        sequence,
+        args: { photoKeys: [key] },
+        rejection,
+      }),
     );
   enqueueEntry(1, 'key-refused', { reason: 'record-limit' });
   enqueueEntry(2, 'key-pending');
@@ -66,7 +77,9 @@ test('photos of a draft or a queued or refused edit stay on the device, and an o
   expect(fixture.uploadedKeys).toEqual([]);
 
   const syncState = { clients: { client: { sequence: 2 } }, rejections: {} };
-  fixture.store.dispatch(syncEvents.tripSnapshotReceived({ tripId: 'trip', documents: {}, syncState }));
+  fixture.store.dispatch(
+    syncEvents.tripSnapshotReceived({ tripId: 'trip', documents: {}, syncState }),
+  );
   await flushPromises();
   expect(fixture.uploadedKeys).toEqual(['key-pending']);
 });

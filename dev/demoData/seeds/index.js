@@ -3,6 +3,7 @@ import { seedExpenses } from './seedExpenses.js';
 import { seedItineraries } from './seedItineraries.js';
 import { seedJournals } from './seedJournals.js';
 import { seedJourneys } from './seedJourneys.js';
+import { seedMemories } from './seedMemories.js';
 import { seedPacking } from './seedPacking.js';
 import { seedTrips } from './seedTrips.js';
 
@@ -13,6 +14,7 @@ export const SEEDS = [
   seedPacking,
   seedBookings,
   seedJournals,
+  seedMemories,
   seedJourneys,
   seedExpenses,
 ];

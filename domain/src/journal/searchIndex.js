@@ -53,9 +53,12 @@ export function createExcerpt(text, queryWords) {
 /** Makes the index document of the entry `id` describe `entry`, which is null once deleted. */
 export function updateJournalIndex({ documents, tripId }, { id, authorId, entry }) {
   const words = entry && listWords(`${entry.text} ${entry.placeName ?? ''}`);
+  const documentId = `${authorId}_${id}`;
+  // The server replaces or deletes only a document that the mutation has read.
+  documents.get(journalIndexCollection.name, documentId);
   documents.set(
     journalIndexCollection.name,
-    `${authorId}_${id}`,
+    documentId,
     entry && {
       authorId,
       tripId,

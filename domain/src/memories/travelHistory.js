@@ -21,13 +21,19 @@ export function getTravelTotals(trips, now) {
     if (!datesByCountryCode.has(countryCode)) datesByCountryCode.set(countryCode, []);
     datesByCountryCode.get(countryCode).push(...listDates(startDate, endDate));
   }
-  const countries = listCountries().filter(({ countryCode }) => datesByCountryCode.has(countryCode));
+  const countries = listCountries().filter(({ countryCode }) =>
+    datesByCountryCode.has(countryCode),
+  );
   return {
     tripCount: startedTrips.length,
     dayCount: new Set([...datesByCountryCode.values()].flat()).size,
     continentCount: new Set(countries.map(({ continentCode }) => continentCode)).size,
     stops,
-    countries: countries.map(({ countryCode }) => ({ countryCode, dayCount: new Set(datesByCountryCode.get(countryCode)).size }))
+    countries: countries
+      .map(({ countryCode }) => ({
+        countryCode,
+        dayCount: new Set(datesByCountryCode.get(countryCode)).size,
+      }))
       .sort((first, second) => second.dayCount - first.dayCount),
   };
 }

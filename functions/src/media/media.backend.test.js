@@ -37,7 +37,12 @@ async function pushMutation(user, name, args, targetTripId = tripId) {
 }
 
 async function createEntry(user, fields, targetTripId) {
-  const entry = { id: randomUUID(), takenAt: '2027-06-01T07:00', timezone: 'Asia/Tokyo', ...fields };
+  const entry = {
+    id: randomUUID(),
+    takenAt: '2027-06-01T07:00',
+    timezone: 'Asia/Tokyo',
+    ...fields,
+  };
   const { name, args } = getJournalKind(entry.visibility).createInsertMutation(entry);
   return { id: entry.id, reason: await pushMutation(user, name, args, targetTripId) };
 }
@@ -51,10 +56,13 @@ async function listReaders(key) {
 
 async function readVariant(key, variant) {
   const { docs } = await firestore.collection(`media/${key}/chunks`).get();
-  return Buffer.concat(docs.filter(({ id }) => id.startsWith(variant)).map((chunk) => chunk.get('bytes')));
+  return Buffer.concat(
+    docs.filter(({ id }) => id.startsWith(variant)).map((chunk) => chunk.get('bytes')),
+  );
 }
 
-const readUsage = async (user) => (await readDocument(`users/${user.id}/quotas/mediaStorage`)).byteCount;
+const readUsage = async (user) =>
+  (await readDocument(`users/${user.id}/quotas/mediaStorage`)).byteCount;
 
 test('a large rotated photo is stored upright at 2048 px in chunks, without metadata', async () => {
   const raw = { width: 2400, height: 1800, channels: 3 };
@@ -65,7 +73,12 @@ test('a large rotated photo is stored upright at 2048 px in chunks, without meta
     .toBuffer();
   const key = await uploadTestPhoto(users.author, { bytes });
   const full = await sharp(await readVariant(key, 'full')).metadata();
-  expect([full.width, full.height, full.exif, full.orientation]).toEqual([1536, 2048, undefined, undefined]);
+  expect([full.width, full.height, full.exif, full.orientation]).toEqual([
+    1536,
+    2048,
+    undefined,
+    undefined,
+  ]);
   expect((await sharp(await readVariant(key, 'thumbnail')).metadata()).height).toBe(720);
   expect((await readDocument(`media/${key}`)).chunkIds).toContain('full-1');
 }, 30_000);
@@ -140,7 +153,9 @@ test('the quota counts a repeated upload once, refuses an excess, and is refunde
   await uploadTestPhoto(user, { key });
   expect(await readUsage(user)).toBe(byteCount);
 
-  await firestore.doc(`users/${user.id}/quotas/mediaStorage`).set({ byteCount: MEDIA_QUOTA_BYTE_COUNT });
+  await firestore
+    .doc(`users/${user.id}/quotas/mediaStorage`)
+    .set({ byteCount: MEDIA_QUOTA_BYTE_COUNT });
   await expect(uploadTestPhoto(user)).rejects.toMatchObject({ reason: 'photo-quota' });
   await user.callAction('removeMedia', { key });
   await uploadTestPhoto(user);
@@ -152,7 +167,11 @@ test('bytes go when unreferenced for the retention period or with their trip; co
   const { tripId: ownTripId } = await createSharedTrip(user);
   const [attachedKey, unreferencedKey] = [await uploadTestPhoto(user), await uploadTestPhoto(user)];
   await createEntry(user, { photoKeys: [attachedKey], visibility: 'private' }, ownTripId);
-  const copyOptions = { ownerId: user.id, parentPath: `users/${user.id}`, sourceKeys: [attachedKey] };
+  const copyOptions = {
+    ownerId: user.id,
+    parentPath: `users/${user.id}`,
+    sourceKeys: [attachedKey],
+  };
   const copies = await copyMedia(dependencies, copyOptions);
   expect(await copyMedia(dependencies, copyOptions)).toEqual(copies);
   const keys = [attachedKey, unreferencedKey, copies[attachedKey].key];
@@ -180,8 +199,17 @@ test('search and anniversaries find only the caller’s entries, in trips they a
   expect(await listIds(users.author, 'searchJournal', { query: ' ZURI fond' })).toEqual([id]);
   expect(await listIds(users.author, 'searchJournal', { query: 'fondant' })).toEqual([]);
   expect(await listIds(users.member, 'searchJournal', { query: 'fondue' })).toEqual([]);
-  expect(await listIds(users.author, 'listAnniversaryEntries', { date: '2027-03-09' })).toEqual([id]);
+  expect(await listIds(users.author, 'listAnniversaryEntries', { date: '2027-03-09' })).toEqual([
+    id,
+  ]);
   expect(await listIds(users.author, 'listAnniversaryEntries', { date: '2025-03-09' })).toEqual([]);
+
+  const deleted = await createEntry(users.author, { text: 'Raclette' }, pastTripId);
+  await pushMutation(users.author, 'deleteJournalEntry', { id: deleted.id }, pastTripId);
+  const edit = { id, changes: { text: 'Fondue and raclette' }, base: { text: fields.text } };
+  await pushMutation(users.author, 'updatePrivateJournalEntry', edit, pastTripId);
+  expect(await listIds(users.author, 'searchJournal', { query: 'raclette' })).toEqual([id]);
+
   await firestore.doc(`trips/${pastTripId}`).update({ memberIds: [users.member.id] });
   expect(await listIds(users.author, 'searchJournal', { query: 'fondue' })).toEqual([]);
 }, 30_000);

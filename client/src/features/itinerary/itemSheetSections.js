@@ -1,10 +1,12 @@
 import { ItemAnswers } from '../answers/ItemAnswers';
 import { ItemDiscussionLink } from '../discussion/components/ItemDiscussionLink';
+import { ItemDayActions } from '../today/ItemDayActions';
 import { ItemDetails } from './components/ItemDetails';
 
 /** The sections of the item sheet in order. Each receives `{ tripId, day, item, onClose }`. */
 export const ITEM_SHEET_SECTIONS = {
   details: ItemDetails,
+  dayActions: ItemDayActions,
   answers: ItemAnswers,
   discussion: ItemDiscussionLink,
 };

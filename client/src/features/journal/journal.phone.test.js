@@ -14,10 +14,17 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
 }));
 jest.mock('expo-image-manipulator', () => {
-  const image = { width: 3000, height: 4000, saveAsync: async () => ({ base64: 'AAAA' }), release() {} };
+  const image = {
+    width: 3000,
+    height: 4000,
+    saveAsync: async () => ({ base64: 'AAAA' }),
+    release() {},
+  };
   return {
     SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => ({ resize: mockResize, renderAsync: async () => image }) },
+    ImageManipulator: {
+      manipulate: () => ({ resize: mockResize, renderAsync: async () => image }),
+    },
   };
 });
 jest.mock('expo-location', () => ({
@@ -31,14 +38,18 @@ async function pressControl(label) {
 
 test('a library photo is resized, dates the draft, and is queued with the entry', async () => {
   const exif = { DateTimeOriginal: '2027:06:02 07:00:00' };
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic', mimeType: 'image/heic', exif }] });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///photo.heic', mimeType: 'image/heic', exif }],
+  });
   const { session } = await renderScreen(ComposerScreen, { trip: {} });
   const { getState } = session.store;
 
   await pressControl('Use the camera');
   await screen.findByText(/can’t use the camera/);
   await pressControl('Choose from library');
-  await waitFor(() => expect(selectDrafts(getState())).toMatchObject([{ values: { time: '07:00' } }]));
+  await waitFor(() =>
+    expect(selectDrafts(getState())).toMatchObject([{ values: { time: '07:00' } }]),
+  );
   expect(mockResize.mock.calls).toEqual([[{ height: 2048 }], [{ height: 720 }]]);
 
   await pressControl('Save entry');
@@ -50,13 +61,19 @@ test('a library photo is resized, dates the draft, and is queued with the entry'
 });
 
 test('the timeline groups entries by trip day and opens the viewer', async () => {
-  const fields = { photoKeys: ['ana_1', 'ana_2'], takenAt: '2027-06-02T07:00', timezone: 'Asia/Tokyo' };
+  const fields = {
+    photoKeys: ['ana_1', 'ana_2'],
+    takenAt: '2027-06-02T07:00',
+    timezone: 'Asia/Tokyo',
+  };
   const { services } = await renderScreen(() => <JournalTab tripId={TEST_TRIP_ID} />, {
     trip: {},
     mutations: [{ name: 'createJournalEntry', args: { id: 'entry', fields } }],
   });
   const listFullPhotoKeys = () =>
-    services.mediaStore.urlFor.mock.calls.filter(([, { variant }]) => variant === 'full').map(([key]) => key);
+    services.mediaStore.urlFor.mock.calls
+      .filter(([, { variant }]) => variant === 'full')
+      .map(([key]) => key);
   await screen.findByText(/^Day 2/);
   expect(listFullPhotoKeys()).toEqual([]);
   await pressControl('Photo 1 of 2');

@@ -3,6 +3,7 @@ import { getTripStatus } from '@roamfold/domain/time';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
 import { createStyles, useTheme } from '../../styles/theme';
 import { useToday } from './useToday';
 
@@ -39,6 +40,12 @@ export function TripShortcut({ trip, style }) {
       <Icon name="chevron-forward" size={16} color={foreground} />
     </Touchable>
   );
+}
+
+/** A group's members fill the row that holds a solo trip's shortcut, so it needs one of its own. */
+export function GroupTripShortcut({ trip }) {
+  const hasStarted = getTripStatus(trip, useNow()) !== 'planning';
+  return trip.type === 'group' && hasStarted ? <TripShortcut trip={trip} /> : null;
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({

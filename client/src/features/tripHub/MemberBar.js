@@ -1,8 +1,6 @@
-import { getTripStatus } from '@roamfold/domain/time';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
-import { useNow } from '../../hooks/useNow';
 import { PresenceAvatars } from '../presence/PresenceAvatars';
 import { TripShortcut } from '../today/TripShortcut';
 import { HUB_ACTIONS } from './hubActions';
@@ -12,21 +10,17 @@ import { useTripActions } from './useTripActions';
 export function MemberBar({ trip, onJump }) {
   const actions = useTripActions(trip, HUB_ACTIONS);
   const isSolo = trip.type === 'solo';
-  const hasStarted = getTripStatus(trip, useNow()) !== 'planning';
   return (
-    <>
-      <Row>
-        {isSolo ? (
-          <TripShortcut trip={trip} style={styles.fill} />
-        ) : (
-          <PresenceAvatars trip={trip} onJump={onJump} />
-        )}
-        {actions.map((action) => (
-          <IconButton key={action.label} variant="secondary" {...action} />
-        ))}
-      </Row>
-      {!isSolo && hasStarted && <TripShortcut trip={trip} />}
-    </>
+    <Row>
+      {isSolo ? (
+        <TripShortcut trip={trip} style={styles.fill} />
+      ) : (
+        <PresenceAvatars trip={trip} onJump={onJump} />
+      )}
+      {actions.map((action) => (
+        <IconButton key={action.label} variant="secondary" {...action} />
+      ))}
+    </Row>
   );
 }
 

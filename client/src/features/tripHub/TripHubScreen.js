@@ -11,6 +11,7 @@ import { useOwnPresence } from '../presence/usePresence';
 import { StorageBanner } from '../syncStatus/banners';
 import { ReviewButton } from '../syncStatus/ReviewButton';
 import { SaveStatus } from '../syncStatus/SaveStatus';
+import { GroupTripShortcut } from '../today/TripShortcut';
 import { createTripScreen } from '../tripData/TripGate';
 import { useTrip } from '../tripData/useTrip';
 import { HUB_TABS } from './hubTabs';
@@ -64,6 +65,7 @@ function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
             value={activeTab.value}
             onChange={(value) => navigation.setParams({ tab: value })}
           />
+          {activeTab === HUB_TABS[0] && <GroupTripShortcut trip={trip} />}
         </>
       }
     >

@@ -64,7 +64,9 @@ function PlanLayer({ trip, journal }) {
   const day = days.find(({ id }) => id === date) ?? days[0];
   return (
     <>
-      <Row><DayChips tripId={trip.id} days={days} activeDayIndex={day.dayIndex} onSelect={setDate} /></Row>
+      <Row>
+        <DayChips tripId={trip.id} days={days} activeDayIndex={day.dayIndex} onSelect={setDate} />
+      </Row>
       <StopMap
         label={`Map of day ${day.dayIndex + 1}`}
         stops={listPlanStops(day)}

@@ -19,15 +19,24 @@ test.each([
   ['a browser', [33, 30, 0], [70, 45, 0]],
   ['iOS', 33.5, 70.75],
   ['Android', -33.5, -70.75],
-])('EXIF tags from %s give the local time and the position', (_platform, GPSLatitude, GPSLongitude) => {
-  const tags = { DateTimeOriginal: '2027:06:02 07:00:59', GPSLatitudeRef: 'S', GPSLongitudeRef: 'W' };
-  expect(parseExifTags({ ...tags, GPSLatitude, GPSLongitude })).toEqual({
-    takenAt: '2027-06-02T07:00',
-    position: { lat: -33.5, lng: -70.75 },
-  });
-});
+])(
+  'EXIF tags from %s give the local time and the position',
+  (_platform, GPSLatitude, GPSLongitude) => {
+    const tags = {
+      DateTimeOriginal: '2027:06:02 07:00:59',
+      GPSLatitudeRef: 'S',
+      GPSLongitudeRef: 'W',
+    };
+    expect(parseExifTags({ ...tags, GPSLatitude, GPSLongitude })).toEqual({
+      takenAt: '2027-06-02T07:00',
+      position: { lat: -33.5, lng: -70.75 },
+    });
+  },
+);
 
-test.each([undefined, { DateTimeOriginal: '0000:00:00 00:00:00', GPSLatitude: 0, GPSLongitude: 0 }])(
-  'the EXIF tags %j propose nothing',
-  (tags) => expect(parseExifTags(tags)).toEqual({ takenAt: null, position: null }),
+test.each([
+  undefined,
+  { DateTimeOriginal: '0000:00:00 00:00:00', GPSLatitude: 0, GPSLongitude: 0 },
+])('the EXIF tags %j propose nothing', (tags) =>
+  expect(parseExifTags(tags)).toEqual({ takenAt: null, position: null }),
 );

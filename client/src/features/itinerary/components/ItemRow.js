@@ -23,7 +23,7 @@ export const ItemRow = memo(function ItemRow({ tripId, item, dayIndex, itemIndex
           isIdea ? (
             <IconCircle name="bulb" tone="accent" size={30} />
           ) : (
-            <NumberCircle number={itemIndex + 1} />
+            <NumberCircle number={itemIndex + 1} isDone={item.isDone} />
           )
         }
         onSelect={onSelect}

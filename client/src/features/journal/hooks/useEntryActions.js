@@ -22,7 +22,8 @@ export function useEntryActions(tripId, entry) {
     if (!editor.deleteRecord(kind, entry)) return;
     const discardPhotos = () => media.discardPhotos(entry.photoKeys);
     const cancelDiscard = context.scope.setTimer(discardPhotos, UNSENT_PHOTO_RETENTION_MS);
-    const restoreEntry = () => attemptEdit(() => editor.createRecord(kind, entry)) && cancelDiscard();
+    const restoreEntry = () =>
+      attemptEdit(() => editor.createRecord(kind, entry)) && cancelDiscard();
     showNotice({ message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } });
   }
 

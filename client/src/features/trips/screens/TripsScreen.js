@@ -48,6 +48,7 @@ export function TripsScreen({ navigation }) {
     >
       <SectionList
         ref={listRef}
+        testID="trip-list"
         sections={sections}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
