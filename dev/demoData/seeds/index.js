@@ -1,5 +1,6 @@
 import { seedBookings } from './seedBookings.js';
 import { seedExpenses } from './seedExpenses.js';
+import { seedGroupDecisions } from './seedGroupDecisions.js';
 import { seedItineraries } from './seedItineraries.js';
 import { seedJournals } from './seedJournals.js';
 import { seedJourneys } from './seedJourneys.js';
@@ -16,5 +17,6 @@ export const SEEDS = [
   seedJournals,
   seedMemories,
   seedJourneys,
+  seedGroupDecisions,
   seedExpenses,
 ];
