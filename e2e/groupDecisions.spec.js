@@ -133,9 +133,23 @@ test('a reason, a mention and participants reach a member, until they are remove
   await addItineraryItems(ana, tripId, [['Castle', 'Surf']]);
   const benPage = await openApp(ben, { path: `/trips/${tripId}` });
 
+  // The answer is refused, because Ana deletes the item first. Restoring the item applies it.
   await clickButton(benPage, 'Surf');
+  await setOffline(benPage, true);
   await selectOption(benPage, 'Must do');
   await getTextbox(benPage, 'Reason').fill('Big waves');
+  await clickButton(benPage, 'Close');
+  const { items } = await api.getDocument(`trips/${tripId}/days/day-1`);
+  await ana.pushMutation(tripId, 'deleteItineraryItem', { id: items[1].id });
+  await setOffline(benPage, false);
+  await clickButton(benPage, 'See why');
+  await benPage
+    .getByRole('button', { name: /^Restore/ })
+    .last()
+    .click();
+  await clickButton(benPage, 'Back');
+
+  await clickButton(benPage, 'Surf, 1 Must do');
   await clickButton(benPage, 'Edit');
   await benPage.getByRole('checkbox', { name: 'Me' }).click();
   await clickButton(benPage, 'Save');

@@ -17,7 +17,7 @@ function previewEntry(state, entry) {
     // Older and larger history is only on the server, which can still undo it.
     if (error.reason !== 'history-unavailable') throw error;
   }
-  const { summary, changes } = preview;
+  const { summary, changes, shouldReplayAfterRestore } = preview;
   const [{ kind, before, after } = {}] = changes;
   const isRecordEdit = changes.length === 1 && before && after && kind.name !== 'Trip';
   return {
@@ -25,6 +25,7 @@ function previewEntry(state, entry) {
     tripTitle: overlay.get('trips', entry.tripId).title,
     recordIds: changes.map(({ id }) => id),
     restoreMutation: isRecordEdit ? kind.createInsertMutation(after, { isRestore: true }) : null,
+    ...(shouldReplayAfterRestore && { shouldReplayAfterRestore }),
   };
 }
 
@@ -94,6 +95,7 @@ export function createMutationQueue(context, { queueStorage, sender }) {
       } catch (error) {
         if (error.reason !== 'record-deleted' || !entry.restoreMutation) throw error;
         mutationId = enqueueMutation(entry.tripId, entry.restoreMutation, getMutationId(entry));
+        if (entry.shouldReplayAfterRestore) enqueueMutation(entry.tripId, entry);
       }
       removeFromQueue(entry);
       return mutationId;

@@ -17,6 +17,7 @@ export const ANSWER_CHOICES = {
  */
 const setItemAnswer = {
   isUndoable: false,
+  shouldReplayAfterRestore: true,
   schema: z.object({
     id: idSchema,
     dayId: idSchema,

@@ -10,7 +10,8 @@ import { mutationsByName } from './registry.js';
  * ReasonError and writes nothing. The caller has checked membership.
  *
  * @param {{tripId, userId, now, isAuthoritative}} context
- * @returns {{summary: string, changes: {kind, id, before, after}[]}}
+ * @returns {{summary: string, changes: {kind, id, before, after}[], shouldReplayAfterRestore}} The
+ *   last marks a mutation of fields that restoring its deleted record does not bring back.
  */
 export function applyMutation(documents, mutation, context) {
   const definition = mutationsByName.get(mutation.name);
@@ -32,5 +33,5 @@ export function applyMutation(documents, mutation, context) {
   for (const { collection, id, document } of transaction.documents.listWrites()) {
     documents.set(collection, id, document);
   }
-  return { summary, changes };
+  return { summary, changes, shouldReplayAfterRestore: definition.shouldReplayAfterRestore };
 }

@@ -1,9 +1,11 @@
 import { getAnswer, tallyAnswers } from '@roamfold/domain/answers';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { AllNamesToggle } from '../tripData/AllNamesToggle';
 import { useMemberNames } from '../tripData/useMemberNames';
 import { useTrip } from '../tripData/useTrip';
 import { ANSWER_OPTIONS } from './answerAppearance';
@@ -17,21 +19,34 @@ const GROUPS = [
 /** The item sheet's section for the user's own answer and everyone else's. */
 export function ItemAnswers({ tripId, item }) {
   const trip = useTrip(tripId);
+  const [isAbbreviated, setIsAbbreviated] = useState(true);
   if (trip.memberIds.length < 2) return null;
   const tally = tallyAnswers(item, trip.memberIds);
   return (
     <Stack gap="md">
       <OwnAnswerField tripId={tripId} item={item} />
       {GROUPS.filter(({ choice }) => tally[choice].length > 0).map(({ choice, ...group }) => (
-        <AnswerGroup key={choice} {...group} trip={trip} item={item} userIds={tally[choice]} />
+        <AnswerGroup
+          key={choice}
+          {...group}
+          trip={trip}
+          item={item}
+          userIds={tally[choice]}
+          isAbbreviated={isAbbreviated}
+        />
       ))}
+      <AllNamesToggle
+        userIdLists={Object.values(tally)}
+        isAbbreviated={isAbbreviated}
+        onChange={setIsAbbreviated}
+      />
     </Stack>
   );
 }
 
-function AnswerGroup({ trip, item, userIds, icon, tone, label }) {
+function AnswerGroup({ trip, item, userIds, isAbbreviated, icon, tone, label }) {
   const { userId: ownId } = useAccount();
-  const names = useMemberNames(trip, userIds);
+  const names = useMemberNames(trip, userIds, { isAbbreviated });
   return (
     <Row gap="sm" align="flex-start">
       <IconCircle name={icon} tone={tone} size={26} />

@@ -22,7 +22,7 @@ export function InviteCodeCard({ trip: { title, inviteCode } }) {
     <Card>
       <Stack gap="md">
         <Text color="textMuted" align="center">
-          Anyone with this code or its link can join and edit the trip.
+          Anyone with the code or link can join.
         </Text>
         <Text testID="invite-code" selectable variant="page" align="center" style={styles.code}>
           {inviteCode}

@@ -44,7 +44,7 @@ function JoinTripForm({ linkedCode, navigation }) {
         control={form.control}
         name="code"
         label="Invite code"
-        hint={`Ask someone on the trip for its ${INVITE_CODE_LENGTH}-character code.`}
+        hint={!invite && `Ask someone on the trip for its ${INVITE_CODE_LENGTH}-character code.`}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

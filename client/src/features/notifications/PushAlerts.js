@@ -1,21 +1,25 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showNotice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
-import { PROFILES_KEY } from '../../store/profileLoader';
 import { useSession } from '../../store/SessionProvider';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 import { registerPushToken } from './registerPushToken';
 
-function isShowingRoute(navigation, [name, params = {}]) {
+/** A notice would only cover what it announces. */
+function isTargetVisible(navigation, kind, [name, params]) {
   const route = navigation.getState().routes.at(-1);
-  const hasEqualParams = Object.keys(params).every((key) => route.params?.[key] === params[key]);
+  const visibleParams = { ...route.params, screen: getFocusedRouteNameFromRoute(route) };
+  const hasEqualParams = Object.keys({ ...visibleParams, ...params })
+    .filter((key) => key !== kind.highlightParamName)
+    .every((key) => visibleParams[key] === params?.[key]);
   return route.name === 'Inbox' || (route.name === name && hasEqualParams);
 }
 
 /** Registers for push, and shows each message as a notice. Takes the stack's navigation. */
 export function PushAlerts({ navigation }) {
   const services = useServices();
-  const { userId, profiles, deviceValues } = useSession();
+  const { userId } = useSession();
 
   useEffect(() => {
     // The next launch stores the token again.
@@ -27,15 +31,15 @@ export function PushAlerts({ navigation }) {
       services.pushGateway.onMessage(async (notification) => {
         const kind = NOTIFICATION_KINDS[notification.kind];
         const route = kind?.getRoute(notification);
-        if (!route || isShowingRoute(navigation, route)) return;
-        await profiles.requestProfiles([notification.actorId]);
-        const actor = deviceValues.getValue(PROFILES_KEY)?.[notification.actorId];
+        if (!route || isTargetVisible(navigation, kind, route)) return;
+        const actorPath = `users/${notification.actorId}`;
+        const actor = await services.database.getDocument(actorPath).catch(() => null);
         showNotice({
           message: `${actor?.displayName ?? 'Someone'} ${kind.describe(notification)}`,
           action: { label: 'View', onPress: () => navigation.navigate(...route) },
         });
       }),
-    [services, profiles, deviceValues, navigation],
+    [services, navigation],
   );
 
   return null;

@@ -1,4 +1,5 @@
-const TECHNICAL_KEY_PATTERN = /^(id|base|kind|type|scope|visibility)$|(Ids?|Keys?|[tT]imezone)$/;
+const TECHNICAL_KEY_PATTERN =
+  /^(id|base|kind|type|scope|choice|visibility)$|(Ids?|Keys?|[tT]imezone)$/;
 
 function listTexts(value) {
   if (typeof value === 'string') return [value];

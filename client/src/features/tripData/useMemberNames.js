@@ -1,10 +1,17 @@
 import { useAccount } from '../../hooks/useAccount';
 import { useTripMembers } from './useTripMembers';
 
+/** A list of up to this many names is never abbreviated. */
+export const MAX_FULL_NAME_LIST_LENGTH = 6;
+const ABBREVIATED_NAME_COUNT = 2;
+
 const getFirstName = ({ name }) => name.split(' ')[0];
 
-/** "You, Leo, Priya" for those of `userIds` who are members. A shared first name is given in full. */
-export function useMemberNames(trip, userIds) {
+/**
+ * "You, Leo, Priya" for those of `userIds` who are members, or with `isAbbreviated`, "You, Leo and
+ * 12 more". A member whose first name is shared is named in full.
+ */
+export function useMemberNames(trip, userIds, { isAbbreviated = false } = {}) {
   const { userId: ownId } = useAccount();
   const members = useTripMembers(trip);
   const isAmbiguous = (member) =>
@@ -12,5 +19,8 @@ export function useMemberNames(trip, userIds) {
   const otherNames = members
     .filter(({ userId }) => userId !== ownId && userIds.includes(userId))
     .map((member) => (isAmbiguous(member) ? member.name : getFirstName(member)));
-  return [...(userIds.includes(ownId) ? ['You'] : []), ...otherNames].join(', ');
+  const names = [...(userIds.includes(ownId) ? ['You'] : []), ...otherNames];
+  if (!isAbbreviated || names.length <= MAX_FULL_NAME_LIST_LENGTH) return names.join(', ');
+  const omittedNames = names.splice(ABBREVIATED_NAME_COUNT);
+  return `${names.join(', ')} and ${omittedNames.length} more`;
 }

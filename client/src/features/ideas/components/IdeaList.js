@@ -22,6 +22,7 @@ export function IdeaList({ trip, ideas, onSelectItem, onAddIdea }) {
     <>
       <FlatList
         ref={listRef}
+        testID="idea-list"
         data={items}
         windowSize={5}
         initialNumToRender={7}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAnswer } from '@roamfold/domain/answers';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
@@ -24,10 +25,12 @@ export function IdeasHeader({ trip, ideas, isExpanded, onToggle, children }) {
         style={styles.toggle}
       >
         <Icon name="bulb" size={16} color="accentText" />
-        <Text variant="label">Ideas</Text>
-        <Text variant="meta" color="accentText" numberOfLines={1} style={styles.status}>
-          {status}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="label">Ideas</Text>
+          <Text variant="meta" color="accentText" numberOfLines={1}>
+            {status}
+          </Text>
+        </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accentText" />
       </Touchable>
       {children}
@@ -71,7 +74,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: 6,
   },
-  status: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   footer: { flex: 1 },
   addButton: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
 }));

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../styles/tokens';
 import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { AllNamesToggle } from '../../tripData/AllNamesToggle';
 import { useMemberNames } from '../../tripData/useMemberNames';
 import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
 import { PollOption } from './PollOption';
@@ -23,9 +24,10 @@ export const PollCard = memo(function PollCard({ trip, poll }) {
   const { userId } = useAccount();
   const editor = useTripEditor(trip.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isAbbreviated, setIsAbbreviated] = useState(true);
   const { options, nonVoterIds } = tallyPoll(poll, trip.memberIds);
   const authorName = useMemberNames(trip, [poll.authorId]) || 'A former member';
-  const nonVoterNames = useMemberNames(trip, nonVoterIds);
+  const nonVoterNames = useMemberNames(trip, nonVoterIds, { isAbbreviated });
   const vote = getVote(poll, userId);
   const winners = options.filter(({ isLeading }) => poll.isClosed && isLeading);
   const canManage = canManagePoll(trip, poll, userId);
@@ -83,6 +85,7 @@ export const PollCard = memo(function PollCard({ trip, poll }) {
             poll={poll}
             option={option}
             isSelected={vote.includes(option.index)}
+            isAbbreviated={isAbbreviated}
             onToggle={() => toggleOption(option.index)}
           />
         ))}
@@ -92,6 +95,11 @@ export const PollCard = memo(function PollCard({ trip, poll }) {
           ? `${poll.isClosed ? 'Didn’t vote' : 'Yet to vote'}: ${nonVoterNames}`
           : 'Everyone has voted'}
       </Text>
+      <AllNamesToggle
+        userIdLists={[nonVoterIds, ...options.map(({ voterIds }) => voterIds)]}
+        isAbbreviated={isAbbreviated}
+        onChange={setIsAbbreviated}
+      />
       {winners.map((option) => (
         <PollWinnerAction key={option.index} trip={trip} poll={poll} option={option} />
       ))}

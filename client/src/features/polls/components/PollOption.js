@@ -16,10 +16,10 @@ function getIconProps({ isClosed, isMultiple }, { isLeading }, isSelected) {
 }
 
 /** `option` is an entry of `tallyPoll`. */
-export function PollOption({ trip, poll, option, isSelected, onToggle }) {
+export function PollOption({ trip, poll, option, isSelected, isAbbreviated, onToggle }) {
   const styles = useStyles();
   const { text, voterIds, isLeading } = option;
-  const voterNames = useMemberNames(trip, voterIds);
+  const voterNames = useMemberNames(trip, voterIds, { isAbbreviated });
   const label = [text, formatCount(voterIds.length, 'vote'), voterNames].filter(Boolean).join(', ');
   const content = (
     <>
