@@ -5,6 +5,15 @@ function setDayItems({ documents }, dayId, items) {
   documents.set('days', dayId, { id: dayId, formatVersion: DOCUMENT_FORMAT_VERSION, items });
 }
 
+/**
+ * Preconditions guard only written documents. Mutations that rely on an item being on no day all
+ * write this one, so that two concurrent restores cannot put the item on two days.
+ */
+function guardAbsence({ documents }) {
+  const count = documents.get('recordCounts', 'absentItems')?.count ?? 0;
+  documents.set('recordCounts', 'absentItems', { count: count + 1 });
+}
+
 /** Stores itinerary items inside their day's document, sorted by `position`. */
 export const dayStorage = {
   /** Reads only the hinted day, unless the item has moved or is gone. */
@@ -13,7 +22,9 @@ export const dayStorage = {
       listDayItems(transaction, candidateDayId).find((item) => item.id === id);
     const hintedItem = dayId && findInDay(dayId);
     if (hintedItem) return hintedItem;
-    return [...transaction.getTrip().dayIds, IDEAS_DAY_ID].map(findInDay).find(Boolean) ?? null;
+    const item = [...transaction.getTrip().dayIds, IDEAS_DAY_ID].map(findInDay).find(Boolean);
+    if (!item) guardAbsence(transaction);
+    return item ?? null;
   },
 
   write(transaction, before, after) {
