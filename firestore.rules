@@ -107,7 +107,7 @@ service cloud.firestore {
       match /{sharedCollection}/{documentId} {
         allow read: if sharedCollection in [
           'members', 'days', 'packingItems', 'bookings', 'journalEntries', 'presence',
-          'activityEntries', 'comments', 'commentThreads', 'polls', 'tasks', 'expenses'
+          'activityEntries', 'collectionHeads', 'comments', 'commentThreads', 'polls', 'tasks', 'expenses'
         ] && isTripMember(tripId);
       }
 

@@ -2,7 +2,9 @@ import { readDocument } from './fakeServer.js';
 
 function runQuery(collection = {}, { where = [], orderBy, limit }) {
   const documents = Object.values(collection).filter((document) =>
-    where.every(([field, , value]) => [document[field]].flat().includes(value)),
+    where.every(([field, operator, value]) =>
+      operator === '>' ? document[field] > value : [document[field]].flat().includes(value),
+    ),
   );
   if (orderBy) documents.sort((first, second) => second[orderBy[0][0]] - first[orderBy[0][0]]);
   return documents.slice(0, limit);

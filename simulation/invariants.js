@@ -61,7 +61,9 @@ function assertRunConverged({ collections }, run) {
   const documents = selectTripDocuments(run.store.getState(), TRIP_ID);
   const isMember = trip.memberIds.includes(run.device.userId);
   assert.deepEqual(documents.trips?.[TRIP_ID], isMember ? trip : undefined);
-  assert.deepEqual(documents.days ?? {}, isMember ? getCollection(collections, 'days') : {});
+  for (const name of ['days', 'packingItems']) {
+    assert.deepEqual(documents[name] ?? {}, isMember ? getCollection(collections, name) : {});
+  }
   const hasCachedCopy = [...run.device.storedItems.keys()].some((key) => /:tripShard:/.test(key));
   assert.equal(hasCachedCopy, isMember, `cached copy of ${run.device.userId}`);
 }

@@ -34,6 +34,16 @@ function addItems({ random, uniqueText, dayId }) {
   return { name: 'addItineraryItems', args };
 }
 
+function changePacking({ random, documents, uniqueText }) {
+  const { id } = random.pickElement(Object.values(documents.packingItems ?? {})) ?? {};
+  if (!id || random.getBoolean(0.1)) {
+    const items = Array.from({ length: 12 }, (_, index) => ({ name: `${uniqueText} ${index}` }));
+    return { name: 'addPackingItems', args: { items } };
+  }
+  if (random.getBoolean(0.15)) return { name: 'deletePackingItem', args: { id } };
+  return { name: 'setPackingItemPacked', args: { id, isPacked: random.getBoolean(0.7) } };
+}
+
 function changeDates({ random, trip }) {
   const startDate = addDaysToDate(trip.startDate, random.getInteger(-2, 2));
   return {
@@ -55,7 +65,7 @@ const restoreOverwrittenValue = ({ random, documents }) =>
   random.pickElement(Object.values(documents.conflictNotices ?? {}))?.restoreMutation;
 
 const WEIGHTED_MUTATION_BUILDERS = [
-  ...Array(3).fill([createItem, updateItem, moveItem]).flat(),
+  ...Array(3).fill([createItem, updateItem, moveItem, changePacking]).flat(),
   deleteItem,
   addItems,
   changeDates,

@@ -1,9 +1,11 @@
 import { collectionsByName } from '@roamfold/domain/mutations';
+import { isMatchingHead } from '@roamfold/domain/records';
 import { listenWithRetry } from './listenWithRetry.js';
 import { describePage } from './pageBoundary.js';
 import { createScope } from './scope.js';
 
 const SYNC_STATE = 'syncState';
+const MIN_INCREMENTAL_RECORD_COUNT = 10;
 
 export function indexById(documents) {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
@@ -12,18 +14,23 @@ export function indexById(documents) {
 /**
  * Listens to one trip. `onSnapshot({ documents, syncState })` receives only states in which every
  * listener is current, so the sync state says exactly which mutations the documents contain.
- * Content is listened to only while the sync state grants membership.
+ * Content is listened to only while the sync state grants membership. `getKnownDocuments()`
+ * returns the documents on the device, which spare reading the unchanged ones again.
  */
-export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
+export function listenToTrip(
+  { database, clock, userId },
+  tripId,
+  { onSnapshot, getKnownDocuments },
+) {
   const scope = createScope(clock);
-  /** Name to `{ value, isCurrent, limit, stop }`. */
+  /** Name to `{ value, isCurrent, stop, limit?, isIncremental?, canBeIncremental? }`. */
   const sources = new Map();
   let hasChanged = false;
   let pages = {};
 
-  function startSource(name, { listen, convertData, onValue, limit }) {
+  function startSource(name, { listen, convertData, onValue, ...properties }) {
     sources.get(name)?.stop();
-    const source = { isCurrent: false, limit };
+    const source = { ...properties, isCurrent: false };
     sources.set(name, source);
     const observer = {
       onStale: () => (source.isCurrent = false),
@@ -47,13 +54,42 @@ export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
     startSource(name, { listen, convertData: indexById, limit, onValue: paging && updatePage });
   }
 
+  /** Listens only for records saved after `knownRecords`, if these are many. Returns whether it does. */
+  function startIncrementally({ name, getPath }, knownRecords = {}) {
+    const savedTimes = Object.values(knownRecords).map(({ savedAt }) => savedAt);
+    if (savedTimes.length < MIN_INCREMENTAL_RECORD_COUNT) return false;
+    const query = { path: getPath({ tripId }), where: [['savedAt', '>', Math.max(...savedTimes)]] };
+    startSource(name, {
+      listen: (observer) => database.listenToQuery(query, observer),
+      convertData: (records) => ({ ...knownRecords, ...indexById(records) }),
+      isIncremental: true,
+    });
+    return true;
+  }
+
+  /** A deletion, a commit out of time order or a damaged cache shows as a mismatch with the head. */
+  function restartMismatchedSources() {
+    for (const [name, { isIncremental, value }] of sources) {
+      if (!isIncremental) continue;
+      const head = sources.get('collectionHeads').value[name];
+      if (!isMatchingHead(head, Object.values(value))) startCollection(collectionsByName[name]);
+    }
+  }
+
   function startContent() {
     startSource('trips', {
       listen: (observer) => database.listenToDocument(`trips/${tripId}`, observer),
       convertData: (trip) => indexById(trip ? [trip] : []),
     });
     for (const collection of Object.values(collectionsByName)) {
-      if (collection.isListened) startCollection(collection);
+      const { name, isListened, isIncremental } = collection;
+      if (
+        !isListened ||
+        (isIncremental && startIncrementally(collection, getKnownDocuments()?.[name]))
+      )
+        continue;
+      startCollection(collection);
+      sources.get(name).canBeIncremental = isIncremental;
     }
   }
 
@@ -65,13 +101,20 @@ export function listenToTrip({ database, clock, userId }, tripId, onSnapshot) {
     }
   }
 
+  const areSourcesCurrent = () => [...sources.values()].every(({ isCurrent }) => isCurrent);
+
   function emitSnapshot() {
-    if (!hasChanged || [...sources.values()].some(({ isCurrent }) => !isCurrent)) return;
+    if (!hasChanged || !areSourcesCurrent()) return;
+    restartMismatchedSources();
+    if (!areSourcesCurrent()) return;
     hasChanged = false;
     const { syncState, ...documents } = Object.fromEntries(
       [...sources].map(([name, { value }]) => [name, value]),
     );
     onSnapshot({ documents: { ...documents, pages }, syncState });
+    for (const [name, { canBeIncremental, value }] of sources) {
+      if (canBeIncremental) startIncrementally(collectionsByName[name], value);
+    }
   }
 
   startSource(SYNC_STATE, {

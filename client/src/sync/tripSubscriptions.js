@@ -44,11 +44,14 @@ export function createTripSubscriptions(context, { tripCaches, cacheStorage, onS
 
   function startListener(tripId) {
     tripCaches.restoreTrip(tripId);
-    const listener = listenToTrip(context, tripId, (snapshot) => {
-      receivedTimes.set(tripId, clock.getNow());
-      store.dispatch(syncEvents.tripSnapshotReceived({ tripId, ...snapshot }));
-      onSnapshot(tripId);
-      scheduleUpdate();
+    const listener = listenToTrip(context, tripId, {
+      getKnownDocuments: () => store.getState().sync.caches[tripId]?.documents,
+      onSnapshot(snapshot) {
+        receivedTimes.set(tripId, clock.getNow());
+        store.dispatch(syncEvents.tripSnapshotReceived({ tripId, ...snapshot }));
+        onSnapshot(tripId);
+        scheduleUpdate();
+      },
     });
     listeners.set(tripId, { ...listener, stop: scope.addCleanup(listener.stop) });
   }

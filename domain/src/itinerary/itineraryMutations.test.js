@@ -60,3 +60,11 @@ test('a bulk addition that overfills one day adds nothing', () => {
   expect(getThrownReason(() => trip.runMutation('addItineraryItems', { days }))).toBe('day-full');
   expect(listIds().flat()).toEqual([]);
 });
+
+test('moving an item that a damaged cache has on two days leaves one copy', () => {
+  addItem('a');
+  const [item] = trip.listDays()[0].items;
+  trip.documents.set('days', 'day-2', { id: 'day-2', items: [{ ...item, dayId: 'day-2' }] });
+  moveItem('a', 'day-2', null);
+  expect(listIds()).toEqual([[], ['a'], []]);
+});

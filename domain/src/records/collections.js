@@ -5,6 +5,7 @@
  * @param [options.getPath] `({ tripId, userId }) => path`; the default is under the trip.
  * @param [options.getFilters] `({ tripId, userId }) => where` for a member's listener.
  * @param {boolean} [options.isListened] False for documents that only the server reads.
+ * @param {boolean} [options.isIncremental] It has a head, so a client can fetch only its changes.
  * @param {{field, size}} [options.paging] Listen to the `size` highest values of `field` only.
  */
 export function defineCollection(name, options = {}) {
@@ -16,6 +17,7 @@ export const systemCollections = [
   defineCollection('conflictNotices', {
     getFilters: ({ userId }) => [['recipientId', '==', userId]],
   }),
+  defineCollection('collectionHeads'),
   defineCollection('changeChunks', { isListened: false }),
   defineCollection('recordCounts', { isListened: false }),
   defineCollection('members', { isListened: false }),

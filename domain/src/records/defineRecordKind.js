@@ -2,11 +2,12 @@ import { defineCollection } from './collections.js';
 import { createDocumentStorage } from './documentStorage.js';
 import { createRecordMutations } from './recordMutations.js';
 
-function defineKindCollection({ collectionName, privateCollectionName, paging }) {
+function defineKindCollection({ collectionName, privateCollectionName, paging, storage }) {
   const getPrivatePath = ({ tripId, userId }) =>
     `trips/${tripId}/members/${userId}/${privateCollectionName}`;
   return defineCollection(collectionName, {
     paging,
+    isIncremental: !privateCollectionName && !paging && !storage,
     ...(privateCollectionName && { getPath: getPrivatePath }),
   });
 }

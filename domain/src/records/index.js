@@ -1,7 +1,7 @@
+export { computeCollectionHead, getHeadLocation, isMatchingHead } from './collectionHeads.js';
 export { defineCollection, systemCollections } from './collections.js';
 export { defineRecordKind } from './defineRecordKind.js';
 export { createDocumentOverlay } from './documentOverlay.js';
-export { getRecordCountId } from './documentStorage.js';
 export { getFieldChanges, pickFields } from './fields.js';
 export { resolveFieldChanges } from './resolveFieldChanges.js';
 export { createTransaction, DOCUMENT_FORMAT_VERSION, listChangedFields } from './transaction.js';

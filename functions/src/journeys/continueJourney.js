@@ -1,7 +1,7 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { MAX_JOURNEY_PART_COUNT } from '@roamfold/domain/journeys';
 import { packingItemKind, privatePackingItemKind } from '@roamfold/domain/packing';
-import { getRecordCountId, pickFields } from '@roamfold/domain/records';
+import { computeCollectionHead, getHeadLocation, pickFields } from '@roamfold/domain/records';
 import { addDaysToDate } from '@roamfold/domain/time';
 import { createInitialSchedule, legSchema, MAX_TRIP_DAY_COUNT } from '@roamfold/domain/trips';
 import { idSchema } from '@roamfold/domain/validation';
@@ -28,13 +28,16 @@ async function copyContent({ firestore }, batch, { id: tripId, memberIds }, next
     const { docs } = await firestore.collection(getPath({ tripId, userId })).get();
     const target = firestore.collection(getPath({ tripId: nextTripId, userId }));
     docs.forEach((snapshot) => batch.create(target.doc(snapshot.id), snapshot.data()));
-    return docs.length;
+    return docs.map((snapshot) => snapshot.data());
   }
 
   async function copyRecords(kind, userId) {
-    const count = await copyCollection(kind.collection.getPath, userId);
-    const countPath = `trips/${nextTripId}/recordCounts/${getRecordCountId(kind, userId)}`;
-    if (count > 0) batch.create(firestore.doc(countPath), { count });
+    const records = await copyCollection(kind.collection.getPath, userId);
+    const [collection, id] = getHeadLocation(kind, userId);
+    batch.create(firestore.doc(`trips/${nextTripId}/${collection}/${id}`), {
+      ...computeCollectionHead(records),
+      id,
+    });
   }
 
   await Promise.all([

@@ -63,6 +63,18 @@ describe('pushMutations', () => {
     },
   );
 
+  test('two concurrent restores to different days bring an item back once', async () => {
+    const restoreItem = (user, dayId) =>
+      user.pushMutations(tripId, [
+        {
+          name: 'createItineraryItem',
+          args: { ...createItem('tram').args, dayId, isRestore: true },
+        },
+      ]);
+    const results = await Promise.all([restoreItem(owner, 'day-1'), restoreItem(member, 'day-2')]);
+    expect(results.flatMap(listReasons)).toEqual(['record-exists']);
+  });
+
   test('a non-member can neither edit a trip nor take its id', async () => {
     const result = await stranger.pushMutations(tripId, [createTrip(), createItem('tram')]);
     expect(listReasons(result)).toEqual(['record-exists', 'not-a-member']);
