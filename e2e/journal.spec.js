@@ -202,3 +202,22 @@ test('a solo traveller goes from Today to an entry, a cover, search, a recap and
   await expect(getDayTitles(page, 1)).toHaveText(['Tram']);
   await expect(page.getByTestId('save-status')).toContainText('Saved');
 });
+
+test('a long journal loads older pages as it is scrolled', async ({ api, openApp }) => {
+  const ana = await api.createAccount();
+  const tripId = await api.createTrip(ana);
+  const edits = Array.from({ length: 65 }, (_, index) => {
+    const takenAt = `${getRelativeDate(-index)}T12:00`;
+    const fields = { text: `Note ${index + 1}`, takenAt, timezone: 'Europe/Lisbon' };
+    return { name: 'createJournalEntry', args: { id: `entry-${index}`, fields } };
+  });
+  await ana.pushMutations(tripId, edits);
+  const page = await openApp(ana, { path: `/trips/${tripId}?tab=journal` });
+  const scrollToEnd = () =>
+    page.getByTestId('journal-timeline').evaluate((list) => {
+      list.scrollTop = list.scrollHeight;
+      return list.textContent;
+    });
+  await expect.poll(scrollToEnd, { intervals: [50], timeout: 20_000 }).toContain('Note 65');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+});

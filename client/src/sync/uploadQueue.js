@@ -26,9 +26,9 @@ export function createUploadQueue(context, { deviceValues, outbox }) {
   const setAttempt = (key, attempt) =>
     store.dispatch(uploadAttemptsSlice.actions.attemptChanged({ key, attempt }));
 
-  function findNextKey() {
+  function findNextKey(attemptedKeys) {
     const state = store.getState();
-    const keys = selectUploadKeys(state).filter((key) => !getError(key));
+    const keys = selectUploadKeys(state).filter((key) => !getError(key) && !attemptedKeys.has(key));
     if (keys.length === 0 || !connectivity.getIsOnline() || scope.isClosed) return null;
     const queuedText = JSON.stringify(state.sync.queues);
     return keys.find((key) => !queuedText.includes(key));
@@ -53,8 +53,13 @@ export function createUploadQueue(context, { deviceValues, outbox }) {
     }
   }
 
+  /** A retry waits for the next run, so a photo that keeps timing out cannot starve the others. */
   async function uploadPhotos() {
-    for (let key = findNextKey(); key; key = findNextKey()) await uploadPhoto(key);
+    const attemptedKeys = new Set();
+    for (let key = findNextKey(attemptedKeys); key; key = findNextKey(attemptedKeys)) {
+      attemptedKeys.add(key);
+      await uploadPhoto(key);
+    }
   }
   const task = createRetryingTask(scope, uploadPhotos, () => {});
 

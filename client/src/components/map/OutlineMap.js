@@ -95,6 +95,7 @@ export function OutlineMap({
         <Path
           d={buildDotPath(dots, 4.5)}
           fill={colors.route}
+          fillRule="nonzero"
           stroke={colors.routeCasing}
           strokeWidth={1.5}
         />

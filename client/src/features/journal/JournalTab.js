@@ -7,7 +7,9 @@ import { ScreenFooter } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { EmptyState } from '../../components/States';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { spacing } from '../../styles/tokens';
 import { selectQueueSummary } from '../../sync/selectors';
+import { UnsentPhotosBanner } from '../media/UnsentPhotosBanner';
 import { StillPublicBanner } from '../publishing/StillPublicBanner';
 import { ALL_AUTHORS, AuthorFilter } from './components/AuthorFilter';
 import { DraftList } from './components/DraftList';
@@ -62,6 +64,7 @@ export function JournalTab({ tripId }) {
         ListHeaderComponent={
           <>
             <AuthorFilter journal={journal} value={authorId} onChange={setAuthorId} />
+            <UnsentPhotosBanner style={styles.banner} />
             <DraftList parts={journal.parts} />
           </>
         }
@@ -91,4 +94,7 @@ export function JournalTab({ tripId }) {
   );
 }
 
-const styles = StyleSheet.create({ mainAction: { flex: 1 } });
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  mainAction: { flex: 1 },
+});

@@ -37,7 +37,14 @@ export function ItemDayActions({ tripId, day, item, onClose }) {
           />
         </>
       )}
-      {item.placeName && <Chip icon="navigate-outline" label="Open in Maps" onPress={openPlace} />}
+      {item.placeName && (
+        <Chip
+          icon="navigate-outline"
+          label="Maps"
+          accessibilityLabel="Open in Maps"
+          onPress={openPlace}
+        />
+      )}
     </Row>
   );
 }

@@ -23,7 +23,8 @@ export async function preparePhoto(asset) {
   );
   const edgeLengths = [PHOTO_EDGE_LENGTHS.full, PHOTO_EDGE_LENGTHS.thumbnail];
   const [full, thumbnail] = await encodeJpegs(asset, edgeLengths, JPEG_QUALITY).catch((error) => {
-    throw new ReasonError('photo-corrupt', `the image cannot be decoded: ${error.message}`);
+    const reason = mimeType ? 'photo-corrupt' : 'not-a-photo';
+    throw new ReasonError(reason, `the image cannot be decoded: ${error.message}`);
   });
   return { full, thumbnail, ...parseExifTags(await readExifTags(asset).catch(() => null)) };
 }

@@ -4,6 +4,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/useProfiles';
 import { ParticipantsLine } from '../../participants/ParticipantsLine';
+import { useTrip } from '../../tripData/useTrip';
 
 /** An answer is not a change to the item. */
 function getLastEditorId({ fieldVersions = {} }) {
@@ -13,6 +14,7 @@ function getLastEditorId({ fieldVersions = {} }) {
 }
 
 export function ItemDetails({ tripId, item }) {
+  const isGroup = useTrip(tripId).type === 'group';
   const author = useProfile(item.authorId);
   const lastEditor = useProfile(getLastEditorId(item));
   return (
@@ -21,10 +23,12 @@ export function ItemDetails({ tripId, item }) {
       <DetailRow icon="location-outline" text={item.placeName} />
       <ParticipantsLine tripId={tripId} record={item} />
       <DetailRow icon="document-text-outline" text={item.note} />
-      <Text variant="meta" color="textMuted">
-        Added by {author.displayName}
-        {lastEditor && ` · Last changed by ${lastEditor.displayName}`}
-      </Text>
+      {isGroup && (
+        <Text variant="meta" color="textMuted">
+          Added by {author.displayName}
+          {lastEditor && ` · Last changed by ${lastEditor.displayName}`}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { listEntryPhotos } from '@roamfold/domain/journalViews';
+import { dequal } from 'dequal/lite';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '../../../components/ActionMenu';
@@ -27,7 +28,10 @@ function EntryMenu({ tripId, entry, onClose }) {
   );
 }
 
-/** `author` holds Avatar props, and is omitted on a solo trip. */
+/**
+ * `author` holds Avatar props, and is omitted on a solo trip. Props are compared by value, because
+ * loading a page gives every entry a new identity.
+ */
 export const EntryCard = memo(function EntryCard({ tripId, entry, author, isInitiallyExpanded }) {
   const { userId } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -86,7 +90,7 @@ export const EntryCard = memo(function EntryCard({ tripId, entry, author, isInit
       )}
     </View>
   );
-});
+}, dequal);
 
 const styles = StyleSheet.create({
   header: {

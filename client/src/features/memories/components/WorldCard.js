@@ -19,6 +19,11 @@ export function WorldCard({ totals: { countries, stops, tripCount, dayCount, con
     createCountStat(tripCount, 'trip'),
     createCountStat(dayCount, 'day'),
   ];
+  const markers = countries.map(({ countryCode }) => ({
+    ...stops.find((stop) => stop.countryCode === countryCode),
+    id: countryCode,
+    isMinor: true,
+  }));
   return (
     <Card isPadded={false}>
       <TripMap
@@ -26,7 +31,7 @@ export function WorldCard({ totals: { countries, stops, tripCount, dayCount, con
         isInteractive={false}
         hasLabels={false}
         minSpanKm={MIN_SPAN_KM}
-        markers={stops.map(({ lat, lng }, index) => ({ id: index, lat, lng, isMinor: true }))}
+        markers={markers}
         highlightedCountryCodes={countries.map(({ countryCode }) => countryCode)}
         style={styles.map}
       />
