@@ -31,7 +31,7 @@ export const tripCommentKind = defineRecordKind({
   name: 'TripComment',
   collectionName: 'comments',
   fieldsSchema: z.object({ text: commentTextSchema }),
-  paging: { field: 'postedAt', size: 20 },
+  paging: { field: 'postedAt', size: 15 },
   maxCount: 3000,
   pluralNoun: 'comments',
   isAuthorOnly: true,

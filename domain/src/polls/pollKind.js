@@ -30,7 +30,7 @@ export const pollKind = defineRecordKind({
   name: 'Poll',
   collectionName: 'polls',
   fieldsSchema: pollSchema,
-  paging: { field: 'createdAt', size: 10 },
+  paging: { field: 'createdAt', size: 6 },
   maxCount: 100,
   pluralNoun: 'polls',
   isAuthorOnly: true,

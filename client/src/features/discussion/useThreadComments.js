@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { getThreadId } from '@roamfold/domain/discussion';
+import { getThreadId, tripCommentKind } from '@roamfold/domain/discussion';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
@@ -8,7 +8,7 @@ import { useTripRecords } from '../tripData/useTrip';
 import { attemptEdit, useTripEditor } from '../tripData/useTripEditor';
 import { useThread } from './useThreads';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = tripCommentKind.paging.size;
 
 /** The engine ignores a request for a page while its listener is catching up. */
 const PAGE_RETRY_INTERVAL_MS = 1000;

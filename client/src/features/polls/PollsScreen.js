@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -20,6 +20,10 @@ function Polls({ tripId, pollId }) {
     const getSortKey = ({ id, createdAt }) => (id === pollId ? Infinity : createdAt);
     return [...polls].sort((first, second) => getSortKey(second) - getSortKey(first));
   }, [polls, pollId]);
+
+  useEffect(() => {
+    if (pollId && !polls.some(({ id }) => id === pollId)) engine.loadNextPage(tripId, 'polls');
+  }, [engine, tripId, polls, pollId]);
 
   return (
     <Screen

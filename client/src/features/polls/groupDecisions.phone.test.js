@@ -1,13 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/renderScreen';
 import { DiscussionScreen } from '../discussion/DiscussionScreen';
 import { IdeasScreen } from '../ideas/IdeasScreen';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { PollsScreen } from './PollsScreen';
 
-const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/** Forms validate asynchronously, so the event's promises are flushed too. */
+async function fireLabelEvent(label, ...event) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent(element, ...event);
+  });
+}
+
+const pressLabel = (label) => fireLabelEvent(label, 'press');
+const typeText = (label, text) => fireLabelEvent(label, 'changeText', text);
 
 test('a poll is started, voted on and closed, and its winner is added', async () => {
   await renderScreen(PollsScreen, { trip: {} });

@@ -26,6 +26,7 @@ export function IdeaList({ trip, ideas, onSelectItem, onAddIdea }) {
         data={items}
         windowSize={5}
         initialNumToRender={7}
+        maxToRenderPerBatch={2}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <IdeaCard tripId={trip.id} item={item} hasPicker={isGroup} onSelect={onSelectItem} />
