@@ -190,4 +190,10 @@ test('a reason, a mention and participants reach a member, until they are remove
   await expect(anaPage.getByRole('radio')).toHaveText([/Everyone/, /My plan/, /Cleo/]);
   await selectOption(anaPage, 'Everyone');
   await expect(anaPage.getByRole('button', { name: 'Surf', exact: true })).toBeVisible();
+
+  await openMenuEntry(anaPage, 'Members');
+  for (const name of ['Manage Cleo', 'Make owner', 'Transfer ownership', 'Leave trip', 'Leave']) {
+    await clickButton(anaPage, name);
+  }
+  await expect(anaPage.getByText('Plan your first trip')).toBeVisible();
 });

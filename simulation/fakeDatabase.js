@@ -1,3 +1,4 @@
+import { ReasonError } from '@roamfold/domain/errors';
 import { readDocument } from './fakeServer.js';
 
 function runQuery(collection = {}, { where = [], orderBy, limit }) {
@@ -28,7 +29,7 @@ export function createFakeDatabase({ server, random, clock, connectivity, userId
   function deliverToListener(listener, collections) {
     if (!isReadable(collections, listener.path, userId)) {
       listeners.delete(listener);
-      listener.observer.onError(new Error('permission-denied'));
+      listener.observer.onError(new ReasonError('permission-denied'));
       return;
     }
     const source = listener.getSource(collections);

@@ -1,7 +1,7 @@
 import { getRetryDelayMs } from './retryingTask.js';
 
 /** An error ends a Firestore listener for good, so `listen(observer)` is called again after one. */
-export function listenWithRetry(clock, listen, { onData, onStale }) {
+export function listenWithRetry(clock, listen, { onData, onStale, onError }) {
   let failureCount = 0;
   let cancelCurrent;
 
@@ -12,11 +12,12 @@ export function listenWithRetry(clock, listen, { onData, onStale }) {
         failureCount = 0;
         onData(data);
       },
-      onError() {
+      onError(error) {
         cancelCurrent();
         cancelCurrent = clock.setTimer(startListener, getRetryDelayMs(failureCount));
         failureCount += 1;
         onStale?.();
+        onError?.(error);
       },
     });
   }

@@ -34,6 +34,10 @@ export function listenToTrip(
     sources.set(name, source);
     const observer = {
       onStale: () => (source.isCurrent = false),
+      // A denial can arrive without the change that explains it, so the sync state is read again.
+      onError({ reason }) {
+        if (reason === 'permission-denied' && sources.get(SYNC_STATE).isCurrent) startSyncState();
+      },
       onData(data) {
         Object.assign(source, { value: convertData(data), isCurrent: true });
         hasChanged = true;
@@ -117,15 +121,19 @@ export function listenToTrip(
     }
   }
 
-  startSource(SYNC_STATE, {
-    listen: (observer) =>
-      database.listenToDocument(`trips/${tripId}/syncStates/${userId}`, observer),
-    convertData: (syncState) => syncState,
-    onValue(syncState) {
-      if (!syncState?.isMember) stopContent();
-      else if (!sources.has('trips')) startContent();
-    },
-  });
+  function startSyncState() {
+    startSource(SYNC_STATE, {
+      listen: (observer) =>
+        database.listenToDocument(`trips/${tripId}/syncStates/${userId}`, observer),
+      convertData: (syncState) => syncState,
+      onValue(syncState) {
+        if (!syncState?.isMember) stopContent();
+        else if (!sources.has('trips')) startContent();
+      },
+    });
+  }
+
+  startSyncState();
   scope.addCleanup(database.listenToConsistency(emitSnapshot));
 
   return {
