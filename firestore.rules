@@ -41,6 +41,17 @@ service cloud.firestore {
       return canReadPost(get(/databases/$(database)/documents/posts/$(postId)).data);
     }
 
+    function canReadTemplate(template) {
+      return isUser(template.ownerId) || (isSignedIn()
+        && template.visibility == 'public'
+        && !hasBlocked(template.ownerId, request.auth.uid)
+        && !hasBlocked(request.auth.uid, template.ownerId));
+    }
+
+    function canReadTemplateId(templateId) {
+      return canReadTemplate(get(/databases/$(database)/documents/templates/$(templateId)).data);
+    }
+
     function isOptionalText(value, maxLength) {
       return value == null || (value is string && value.size() <= maxLength);
     }
@@ -171,6 +182,15 @@ service cloud.firestore {
       allow read: if isUser(resource.data.authorId);
     }
 
+    match /templates/{templateId} {
+      allow get: if canReadTemplate(resource.data);
+      allow list: if isUser(resource.data.ownerId);
+
+      match /snapshotChunks/{chunkId} {
+        allow get: if canReadTemplateId(templateId);
+      }
+    }
+
     match /follows/{followId} {
       allow get: if isSignedIn();
     }
@@ -180,6 +200,7 @@ service cloud.firestore {
       function canReadParent(segments) {
         return (segments[0] == 'users' && isSignedIn())
           || (segments[0] == 'posts' && canReadPostId(segments[1]))
+          || (segments[0] == 'templates' && canReadTemplateId(segments[1]))
           || (segments[0] == 'trips' && canReadTripParent(segments));
       }
 

@@ -10,8 +10,8 @@ import {
 const USAGE = `Usage: GCLOUD_PROJECT=PROJECT_ID npm run moderate -- COMMAND
 
   list               Print the ${MAX_LISTED_REPORT_COUNT} oldest open reports, one JSON object a line
-  remove REPORT_ID   Delete the reported post or comment. For an account: disable its sign-in,
-                     blank its profile, and delete its posts and comments
+  remove REPORT_ID   Delete the reported post, comment, template or guide. For an account: disable
+                     its sign-in, blank its profile, and delete all of those
   dismiss REPORT_ID  Close the reports on that content and keep it`;
 
 async function printReports() {

@@ -13,3 +13,5 @@ export { listPeople } from './profiles/listPeople.js';
 export { getProfile, updateProfile } from './profiles/profileActions.js';
 export { listHiddenUsers, setBlock } from './safety/blockActions.js';
 export { reportContent } from './safety/reportContent.js';
+export { searchLibrary } from './templates/searchLibrary.js';
+export * from './templates/templateActions.js';

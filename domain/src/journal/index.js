@@ -13,6 +13,7 @@ export {
   createExcerpt,
   getLookupTerm,
   journalIndexCollection,
+  listTerms,
   listWords,
   matchesWords,
   MAX_SEARCH_QUERY_LENGTH,

@@ -21,7 +21,8 @@ export function listWords(text) {
   );
 }
 
-function listTerms(word) {
+/** Returns the index terms of one word. */
+export function listTerms(word) {
   const characters = [...word].slice(0, MAX_TERM_LENGTH);
   const prefixes = characters.map((_, index) => characters.slice(0, index + 1).join(''));
   return [...prefixes, ...(word.match(UNSPACED_CHARACTER_PATTERN) ?? [])];

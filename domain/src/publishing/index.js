@@ -9,4 +9,9 @@ export {
 } from './postSchemas.js';
 export { createRedactor } from './redaction.js';
 export { getSnapshotChunkId, splitSections } from './snapshotChunks.js';
-export { buildStoryContent, buildTipContent, pickPublicItem } from './tripContent.js';
+export {
+  buildStoryContent,
+  buildTipContent,
+  pickPublicItem,
+  pickPublicLeg,
+} from './tripContent.js';

@@ -5,7 +5,7 @@ import { canPublishEntry, resolveHighlights } from './highlights.js';
 
 // The `pickPublic` functions are the allowlist: a field that they do not name is never published.
 
-function pickPublicLeg(leg, redactText) {
+export function pickPublicLeg(leg, redactText) {
   return {
     destinationName: redactText(leg.destinationName),
     countryCode: leg.countryCode ?? null,

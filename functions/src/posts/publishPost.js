@@ -48,7 +48,7 @@ export const publishPost = defineCallable({
   }),
   rateLimit: SOCIAL_RATE_LIMITS.publish,
   async handle(dependencies, { userId, input }) {
-    const { draftSchema, loadSource, buildContent } = POST_KINDS[input.kind];
+    const { draftSchema, loadSource, buildContent, onPublished } = POST_KINDS[input.kind];
     const draft = parseInput(draftSchema, input.draft);
     const source = await loadSource(dependencies, { userId, draft });
     const now = new Date(dependencies.getNow());
@@ -65,6 +65,7 @@ export const publishPost = defineCallable({
     const postId = (await findExistingPostId(dependencies, origin)) ?? input.postId;
     const entries = source.entries.map(({ tripId, id, authorId }) => ({ tripId, id, authorId }));
     await storePublication(dependencies, { postId, origin, draft, entries, publication });
+    await onPublished?.(dependencies, { userId, draft });
     return { postId };
   },
 });

@@ -3,6 +3,7 @@ import { forEachPage } from '../platform/paging.js';
 import { removeComment } from '../postComments/commentStorage.js';
 import { removePost } from '../posts/removePost.js';
 import { changeProfile } from '../profiles/profileActions.js';
+import { deleteUserTemplates, removeTemplate } from '../templates/removeTemplates.js';
 
 export const MAX_LISTED_REPORT_COUNT = 200;
 
@@ -24,11 +25,13 @@ export async function removeAuthoredContent(dependencies, userId) {
 const TARGET_REMOVERS = {
   post: (dependencies, { postId }) => removePost(dependencies, postId),
   comment: removeComment,
+  template: (dependencies, { templateId }) => removeTemplate(dependencies, templateId),
   async person(dependencies, { userId }) {
     await dependencies.auth.updateUser(userId, { disabled: true });
     const blankProfile = { displayName: 'Suspended account', bio: '', avatarKey: null };
     await changeProfile(dependencies, userId, blankProfile);
     await removeAuthoredContent(dependencies, userId);
+    await deleteUserTemplates(dependencies, userId);
   },
 };
 

@@ -13,9 +13,11 @@ const targetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('post'), postId: idSchema }),
   z.object({ type: z.literal('comment'), postId: idSchema, commentId: idSchema }),
   z.object({ type: z.literal('person'), userId: idSchema }),
+  z.object({ type: z.literal('template'), templateId: idSchema }),
 ]);
 
-function getTargetPath({ type, postId, commentId, userId }) {
+function getTargetPath({ type, postId, commentId, userId, templateId }) {
+  if (type === 'template') return `templates/${templateId}`;
   if (type === 'person') return `users/${userId}`;
   return type === 'post' ? `posts/${postId}` : `posts/${postId}/postComments/${commentId}`;
 }
@@ -32,7 +34,7 @@ export const reportContent = defineCallable({
     const targetPath = getTargetPath(input.target);
     const content = (await firestore.doc(targetPath).get()).data();
     assertCondition(content, `${input.target.type}-unavailable`, `${targetPath} does not exist`);
-    const reportedUserId = content.authorId ?? input.target.userId;
+    const reportedUserId = content.authorId ?? content.ownerId ?? input.target.userId;
     assertCondition(reportedUserId !== userId, 'own-account', `${targetPath} is the reporter's`);
     const digest = createHash('sha256').update(`${userId}\n${targetPath}`).digest('hex');
     await firestore.doc(`reports/${digest.slice(0, REPORT_ID_LENGTH)}`).set({

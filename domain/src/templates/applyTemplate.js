@@ -1,0 +1,21 @@
+import { IDEAS_DAY_ID, MAX_IDEA_COUNT } from '../itinerary/index.js';
+import { listDuplicateMutations } from '../memories/duplicateTrip.js';
+import { convertTemplateToValues, getTemplateDayId, listUnplacedItems } from './templateForms.js';
+
+export function listTemplateDayIds(dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => getTemplateDayId(index + 1));
+}
+
+/**
+ * Returns the mutations that create the trip of `tripArguments` and fill it from `template`.
+ * `dayIds` names the template day of each trip day. Items of other days become ideas.
+ */
+export function listNewTripMutations(template, tripArguments, dayIds) {
+  const { dayDocuments, items } = convertTemplateToValues(template);
+  const ideas = listUnplacedItems(dayDocuments, dayIds).slice(0, MAX_IDEA_COUNT);
+  const documents = {
+    days: { ...dayDocuments, [IDEAS_DAY_ID]: { items: ideas } },
+    packingItems: items.map((item) => ({ ...item, scope: 'shared' })),
+  };
+  return listDuplicateMutations({ ...tripArguments, dayIds }, documents, tripArguments);
+}

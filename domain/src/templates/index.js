@@ -1,0 +1,26 @@
+export { listNewTripMutations, listTemplateDayIds } from './applyTemplate.js';
+export {
+  buildTemplateContent,
+  convertTripToTemplate,
+  getSearchText,
+  getTemplateTotals,
+  pickTemplateContent,
+  templateDraftSchema,
+} from './templateContent.js';
+export {
+  convertTemplateToValues,
+  convertValuesToTemplate,
+  EDITOR_SCHEMAS,
+  EMPTY_GUIDE_SECTION,
+  listUnplacedItems,
+  templateFieldsSchema,
+} from './templateForms.js';
+export {
+  listTemplateItems,
+  MAX_GUIDE_SECTION_COUNT,
+  MAX_SECTION_PHOTO_COUNT,
+  MAX_TEMPLATE_COUNT,
+  templateContentSchema,
+  templateKindSchema,
+  visibilitySchema,
+} from './templateSchemas.js';
