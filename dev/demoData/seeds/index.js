@@ -6,6 +6,7 @@ import { seedJournals } from './seedJournals.js';
 import { seedJourneys } from './seedJourneys.js';
 import { seedMemories } from './seedMemories.js';
 import { seedPacking } from './seedPacking.js';
+import { seedSocial } from './seedSocial.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
@@ -19,4 +20,5 @@ export const SEEDS = [
   seedJourneys,
   seedGroupDecisions,
   seedExpenses,
+  seedSocial,
 ];
