@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { createLazyComponent, usePreload } from '../components/createLazyComponent';
+import { RetainedPage } from '../components/RetainedPage';
 import { PushAlerts } from '../features/notifications/PushAlerts';
 import { SyncAlerts } from '../features/syncStatus/SyncAlerts';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
@@ -25,6 +27,13 @@ const lazyComponents = [...tabScreens, ...stackScreens, ...HUB_TABS].map(
 const rootScreens = [{ name: TABS_ROUTE_NAME, component: TabNavigator }, ...stackScreens];
 const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
 
+/** On the web, the navigator leaves the controls of a covered tab in the keyboard order. */
+function TabPage({ children }) {
+  const { key } = useRoute();
+  const isActive = useNavigationState(({ routes, index }) => routes[index].key === key);
+  return <RetainedPage isActive={isActive}>{children}</RetainedPage>;
+}
+
 function TabNavigator({ navigation }) {
   return (
     <>
@@ -33,7 +42,7 @@ function TabNavigator({ navigation }) {
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={renderScreenLayout}
+        screenLayout={(props) => <TabPage>{renderScreenLayout(props)}</TabPage>}
       >
         {tabScreens.map(({ name, component }) => (
           <Tab.Screen key={name} name={name} component={component} />

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { Platform } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { RetainedPage } from '../../components/RetainedPage';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { InboxButton } from '../notifications/InboxButton';
@@ -11,17 +12,6 @@ const TAB_OPTIONS = [
   { value: 'following', label: 'Following' },
   { value: 'discover', label: 'Discover' },
 ];
-
-/** An inactive page keeps its layout, and so its scroll position. */
-function FeedPage({ isActive, children }) {
-  const [wasActive, setWasActive] = useState(isActive);
-  if (isActive && !wasActive) setWasActive(true);
-  return (
-    <View aria-hidden={!isActive} style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}>
-      {wasActive && children}
-    </View>
-  );
-}
 
 export function FeedScreen({ route, navigation }) {
   const followingRef = useRef(null);
@@ -54,13 +44,14 @@ export function FeedScreen({ route, navigation }) {
       headerContent={
         <SegmentedControl
           label="Feeds"
+          variant="header"
           options={TAB_OPTIONS}
           value={isDiscover ? 'discover' : 'following'}
           onChange={selectTab}
         />
       }
     >
-      <FeedPage isActive={!isDiscover}>
+      <RetainedPage isActive={!isDiscover}>
         <FeedList
           ref={followingRef}
           input={{ list: 'following' }}
@@ -72,17 +63,10 @@ export function FeedScreen({ route, navigation }) {
             action: { label: 'Open Discover', onPress: () => selectTab('discover') },
           }}
         />
-      </FeedPage>
-      <FeedPage isActive={isDiscover}>
+      </RetainedPage>
+      <RetainedPage isActive={isDiscover}>
         <DiscoverFeed ref={discoverRef} isActive={isDiscover} />
-      </FeedPage>
+      </RetainedPage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  inactive: Platform.select({
-    web: { visibility: 'hidden' },
-    default: { opacity: 0, pointerEvents: 'none' },
-  }),
-});
