@@ -121,13 +121,10 @@ export async function storePublication(dependencies, request) {
   const chunkCollection = dependencies.firestore.collection(
     `posts/${request.postId}/snapshotChunks`,
   );
-  await Promise.all(
-    chunks.map((sections, index) =>
-      chunkCollection
-        .doc(getSnapshotChunkId(revision, index))
-        .set({ formatVersion: DOCUMENT_FORMAT_VERSION, revision, sections }),
-    ),
-  );
+  for (const [index, sections] of chunks.entries()) {
+    const chunk = { formatVersion: DOCUMENT_FORMAT_VERSION, revision, sections };
+    await chunkCollection.doc(getSnapshotChunkId(revision, index)).set(chunk);
+  }
   await retryOnContention(() =>
     commitRevision(dependencies, request, { revision, chunkCount: chunks.length, publication }),
   );
