@@ -57,7 +57,7 @@ export const listPosts = defineCallable({
       addViewerState(dependencies, userId, page.posts),
       readLiveUsers(dependencies, authorIds),
     ]);
-    return { posts, authors: authors.map(pickPublicProfile), cursor: page.cursor, listedAt };
+    return { listedAt, ...page, posts, authors: authors.map(pickPublicProfile) };
   },
 });
 

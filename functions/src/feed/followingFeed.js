@@ -42,10 +42,12 @@ export async function readFollowingPage({ firestore }, { userId, cursor }) {
     .flatMap((page) => page.docs)
     .sort(compareNewestFirst)
     .slice(0, PAGE_SIZE);
-  // A page is short of `minTime`'s promise only while a deletion has not reached the index.
+  // A page before the last is short only while a deletion has not reached the index.
   const boundaryCursor = minTime > 0 ? { value: minTime, id: null } : null;
   return {
     posts: docs.map((snapshot) => snapshot.data()),
     cursor: getNextCursor(docs, 'createdAt') ?? boundaryCursor,
+    // The index's time, not the clock's, so that a post whose job is still running counts as new.
+    listedAt: authors[0]?.time ?? 0,
   };
 }

@@ -21,7 +21,7 @@ export function FeedList({ ref, input, isActive, ...listProps }) {
   const { currentData: check } = useCheckNewPostsQuery(
     { ...input, since },
     {
-      skip: !(since && isActive && isFocused && isOnline),
+      skip: since === undefined || !(isActive && isFocused && isOnline),
       pollingInterval: NEW_POST_CHECK_INTERVAL_MS,
       refetchOnMountOrArgChange: true,
     },
