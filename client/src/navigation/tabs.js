@@ -1,5 +1,5 @@
-import { feedTab, profileTab } from '../features/social/routes';
+import { feedTab, libraryTab, profileTab } from '../features/social/routes';
 import { tripsTab } from '../features/trips/routes';
 
 /** The tabs in order, as `{ name, path, icon, loadScreen }`. `name` is also the label. */
-export const TAB_ROUTES = [tripsTab, feedTab, profileTab];
+export const TAB_ROUTES = [tripsTab, feedTab, libraryTab, profileTab];

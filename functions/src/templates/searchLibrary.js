@@ -8,7 +8,8 @@ import {
 import { getSearchText, templateKindSchema } from '@roamfold/domain/templates';
 import { z } from 'zod/v3';
 import { defineCallable } from '../platform/defineCallable.js';
-import { cursorSchema, readPage } from '../platform/paging.js';
+import { cursorSchema } from '../platform/paging.js';
+import { readPinnedPage } from '../platform/readPinnedPage.js';
 import { readHiddenUserIds } from '../safety/hiddenUsers.js';
 import { createReadRateLimit } from '../safety/socialRateLimits.js';
 
@@ -36,15 +37,18 @@ export const searchLibrary = defineCallable({
       .collection('templates')
       .where('terms', 'array-contains', term);
     if (input.kind) query = query.where('kind', '==', input.kind);
-    const { docs, cursor } = await readPage(query, input.sortField, input.cursor);
-    const matches = docs
+    const page = await readPinnedPage(dependencies, query, input.sortField, input.cursor);
+    const matches = (await page.readCurrentSnapshots())
       .map((snapshot) => snapshot.data())
-      .filter((template) => matchesWords(getSearchText(template), words));
+      .filter(
+        (template) =>
+          template?.visibility === 'public' && matchesWords(getSearchText(template), words),
+      );
     const ownerIds = matches.map(({ ownerId }) => ownerId);
     const hiddenUserIds = await readHiddenUserIds(dependencies, userId, ownerIds);
     const templates = matches
       .filter(({ ownerId }) => !hiddenUserIds.has(ownerId))
       .map(({ terms, photoKeys, ...card }) => card);
-    return { templates, cursor };
+    return { templates, cursor: page.cursor };
   },
 });

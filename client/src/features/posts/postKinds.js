@@ -9,4 +9,10 @@ export const POST_KINDS = {
     getEditRoute: getTripEditRoute,
   },
   tip: { label: 'Tip', filterLabel: 'Tips', icon: 'bulb-outline', getEditRoute: getTripEditRoute },
+  template: {
+    label: 'Template',
+    filterLabel: 'Templates',
+    icon: 'albums-outline',
+    getEditRoute: ({ draft: { templateId } }) => ['PublishTemplate', { templateId }],
+  },
 };

@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { GuideSection } from '../guides/GuideSection';
 import { showFailure } from '../social/useSocialAction';
+import { PackingSection, TemplateSection } from '../templates/components/sectionViews';
 import { ListHeading } from './components/ElementList';
 import { DaySection, EntrySection, RouteSection } from './components/sectionViews';
 
 /** The snapshot's section types in reading order. Each component takes `{ post, section }`. */
 const SECTION_TYPES = [
+  { type: 'template', component: TemplateSection },
   { type: 'route', component: RouteSection },
   { type: 'day', component: DaySection, heading: 'Day by day', collapsedCount: 3 },
+  { type: 'packing', component: PackingSection },
+  { type: 'guide', component: GuideSection },
   { type: 'entry', component: EntrySection, heading: 'From the journal' },
 ];
 

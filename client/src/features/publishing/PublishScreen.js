@@ -4,6 +4,7 @@ import { useSession } from '../../store/SessionProvider';
 import { useJourneyParts } from '../journeys/useJourneyParts';
 import { POST_KINDS } from '../posts/postKinds';
 import { LoadState } from '../social/LoadState';
+import { SaveTemplateForm } from '../templates/screens/SaveTemplateScreen';
 import { createTripScreen } from '../tripData/TripGate';
 import { StoryForm, TipForm } from './tripForms';
 import { usePostSources } from './usePostSources';
@@ -16,6 +17,7 @@ import { useTripSource } from './useTripSource';
 const PUBLISH_KINDS = [
   { kind: 'trip', component: StoryForm, isOwnerOnly: true, isOnePerTrip: true },
   { kind: 'tip', component: TipForm },
+  { kind: 'template', component: SaveTemplateForm },
 ];
 
 /** `postId` republishes that post, and `entryId` starts a tip from that journal entry. */

@@ -5,7 +5,7 @@ import { useSession } from '../../store/SessionProvider';
 import { useSocialAction } from '../social/useSocialAction';
 import { ReportSheet } from './ReportSheet';
 
-const TARGET_NOUNS = { post: 'post', comment: 'comment', person: 'account' };
+const TARGET_NOUNS = { post: 'post', comment: 'comment', person: 'account', template: 'template' };
 
 /** A menu of `actions`, followed by Report and Block when `author` is someone else. */
 export function ContentMenuButton({ label, color, target, author, actions = [], onBlocked }) {

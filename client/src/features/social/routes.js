@@ -5,6 +5,11 @@ function createLoader(routeName) {
 
 const PATHS_BY_ROUTE_NAME = {
   Publish: 'trips/:tripId/publish',
+  Templates: 'templates',
+  Template: 'templates/:templateId',
+  PublishTemplate: 'templates/:templateId/publish',
+  TemplateEditor: 'template-editor/:templateId',
+  SaveTemplate: 'trips/:tripId/template',
   Post: 'posts/:postId',
   PostComments: 'posts/:postId/comments',
   PostLikes: 'posts/:postId/likes',
@@ -29,4 +34,7 @@ function createTab(name, icon) {
 }
 
 export const feedTab = createTab('Feed', 'compass');
+export const libraryTab = createTab('Library', 'library');
 export const profileTab = createTab('Profile', 'person');
+
+export const loadTemplateField = async () => (await import('./screens')).TemplateField;

@@ -3,11 +3,15 @@ import { backendApi, convertToQueryResult } from '../../store/backendApi';
 import { recordsReceived } from './socialSlice';
 
 const TAG_TYPE = 'Social';
-const CURSOR_PAGING = { initialPageParam: null, getNextPageParam: ({ cursor }) => cursor };
+export const CURSOR_PAGING = { initialPageParam: null, getNextPageParam: ({ cursor }) => cursor };
 
 /** The tags whose data an action changes. A tag with no id stands for all of them. */
 const TAG_IDS_BY_ACTION = {
-  publishPost: () => ['posts', 'profiles'],
+  saveTemplate: () => ['templates'],
+  setTemplateVisibility: () => ['templates'],
+  recordTemplateCopy: () => ['templates'],
+  deleteTemplate: () => ['templates', 'posts', 'profiles'],
+  publishPost: () => ['templates', 'posts', 'profiles'],
   deletePost: () => ['posts', 'profiles'],
   setFollow: ({ userId }) => ['posts:following', `person:${userId}`],
   approveFollower: ({ userId }) => ['people', `person:${userId}`],
@@ -16,7 +20,7 @@ const TAG_IDS_BY_ACTION = {
   setBlock: () => [undefined],
 };
 
-const createTags = (...ids) => ids.map((id) => ({ type: TAG_TYPE, id }));
+export const createTags = (...ids) => ids.map((id) => ({ type: TAG_TYPE, id }));
 
 /** Moves the response's posts or people to the slice, and leaves their `ids` in the query's data. */
 function fetchRecords({ extra: services, dispatch }, action, input) {
@@ -38,7 +42,7 @@ function createPageFetcher(action) {
     fetchRecords(api, action, { ...queryArg, cursor: pageParam });
 }
 
-const socialApi = backendApi.enhanceEndpoints({ addTagTypes: [TAG_TYPE] }).injectEndpoints({
+export const socialApi = backendApi.enhanceEndpoints({ addTagTypes: [TAG_TYPE] }).injectEndpoints({
   endpoints: (builder) => ({
     listPosts: builder.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -2,4 +2,5 @@
 export const HUB_ACTIONS = [
   { label: 'Invite', icon: 'person-add-outline', routeName: 'Invite' },
   { label: 'Publish', icon: 'paper-plane-outline', routeName: 'Publish' },
+  { label: 'Save as template', icon: 'albums-outline', routeName: 'SaveTemplate' },
 ];

@@ -5,6 +5,7 @@ import { groupMessages } from './groups';
 import { journeyMessages } from './journeys';
 import { mediaMessages } from './media';
 import { socialMessages } from './social';
+import { templateMessages } from './templates';
 import { tripMessages } from './trips';
 
 /** Reason code to text, or to a function of the error's details. */
@@ -16,6 +17,7 @@ const MESSAGES = {
   ...generationMessages,
   ...accountMessages,
   ...socialMessages,
+  ...templateMessages,
   ...mediaMessages,
 };
 

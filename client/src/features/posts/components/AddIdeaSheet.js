@@ -27,34 +27,41 @@ function IdeaAddition({ trip, item, onDone }) {
   return <LoadState query={{}} subject="This trip" rowCount={2} rowHeight={56} />;
 }
 
-export function AddIdeaSheet({ item, onClose }) {
+/** The user's trips that are not past, soonest first. */
+export function UpcomingTripList({ onSelect, emptyMessage }) {
   const now = useNow();
-  const [chosenTrip, setChosenTrip] = useState(null);
   const trips = useTrips()
     .trips.filter((trip) => getTripStatus(trip, now) !== 'past')
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
   return (
+    <Stack gap="xs">
+      {trips.map((trip) => (
+        <ListRow
+          key={trip.id}
+          icon="briefcase-outline"
+          title={trip.title}
+          subtitle={formatDateRange(trip.startDate, trip.endDate)}
+          onPress={() => onSelect(trip)}
+        />
+      ))}
+      {trips.length === 0 && (
+        <EmptyState icon="briefcase-outline" title="No trip coming up" message={emptyMessage} />
+      )}
+    </Stack>
+  );
+}
+
+export function AddIdeaSheet({ item, onClose }) {
+  const [chosenTrip, setChosenTrip] = useState(null);
+  return (
     <Sheet title="Add to a trip’s ideas" subtitle={item.title} onClose={onClose}>
-      {chosenTrip && <IdeaAddition trip={chosenTrip} item={item} onDone={onClose} />}
-      {!chosenTrip && (
-        <Stack gap="xs">
-          {trips.map((trip) => (
-            <ListRow
-              key={trip.id}
-              icon="briefcase-outline"
-              title={trip.title}
-              subtitle={formatDateRange(trip.startDate, trip.endDate)}
-              onPress={() => setChosenTrip(trip)}
-            />
-          ))}
-          {trips.length === 0 && (
-            <EmptyState
-              icon="briefcase-outline"
-              title="No trip coming up"
-              message="Save this post for now, and add its ideas once you’ve planned a trip."
-            />
-          )}
-        </Stack>
+      {chosenTrip ? (
+        <IdeaAddition trip={chosenTrip} item={item} onDone={onClose} />
+      ) : (
+        <UpcomingTripList
+          onSelect={setChosenTrip}
+          emptyMessage="Save this post for now, and add its ideas once you’ve planned a trip."
+        />
       )}
     </Sheet>
   );

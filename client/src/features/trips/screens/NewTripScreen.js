@@ -4,17 +4,20 @@ import {
   newTripFormSchema,
   suggestTripTitle,
 } from '@roamfold/domain/tripForms';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipGroup } from '../../../components/Chip';
+import { createLazyComponent } from '../../../components/createLazyComponent';
 import { Field } from '../../../components/form/Field';
 import { ChoiceField, TextField } from '../../../components/form/fields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { PlaceField } from '../../../components/places/PlaceField';
+import { Skeleton } from '../../../components/States';
 import { getDeviceTimezone } from '../../../services/deviceTimezone';
 import { createId } from '../../../services/ids';
 import { RouteFields } from '../../journeys/components/RouteFields';
+import { loadTemplateField } from '../../social/routes';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { DateRangeFields, StyleTagsField } from '../components/tripFields';
 
@@ -39,7 +42,13 @@ const DEFAULT_VALUES = {
   stops: [],
 };
 
-export function NewTripScreen({ navigation }) {
+const TemplateField = createLazyComponent(loadTemplateField, {
+  fallback: <Skeleton height={74} />,
+});
+
+/** The route's `templateId`, with a `postId` when it comes from a post, prefills the form. */
+export function NewTripScreen({ route, navigation }) {
+  const templateRef = useRef(null);
   const [tripId] = useState(createId);
   const editor = useTripEditor(tripId);
   const [isJourney, setIsJourney] = useState(false);
@@ -48,7 +57,11 @@ export function NewTripScreen({ navigation }) {
     defaultValues: DEFAULT_VALUES,
     onSubmit(values) {
       const createArguments = isJourney ? createJourneyArguments : createTripArguments;
-      editor.runMutation('createTrip', createArguments(values, getDeviceTimezone()));
+      const tripArguments = createArguments(values, getDeviceTimezone());
+      const mutations = templateRef.current?.listMutations(tripArguments) ?? [
+        { name: 'createTrip', args: tripArguments },
+      ];
+      for (const { name, args } of mutations) editor.runMutation(name, args);
       navigation.replace('TripHub', { tripId });
     },
   });
@@ -91,6 +104,13 @@ export function NewTripScreen({ navigation }) {
           <DateRangeFields form={form} />
         </>
       )}
+      <TemplateField
+        ref={templateRef}
+        form={form}
+        initialLocator={route.params}
+        isJourney={isJourney}
+        onJourneyChange={setIsJourney}
+      />
       <TextField
         control={control}
         name="title"

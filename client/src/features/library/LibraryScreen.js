@@ -1,0 +1,150 @@
+import { MAX_SEARCH_QUERY_LENGTH } from '@roamfold/domain/journal';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { Button, IconButton } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { TextInput } from '../../components/form/TextInput';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { createId } from '../../services/ids';
+import { createStyles } from '../../styles/theme';
+import { PagedList } from '../social/PagedList';
+import { TemplateCard } from '../templates/components/TemplateCard';
+import { TEMPLATE_KINDS } from '../templates/templateKinds';
+import { useSearchLibraryInfiniteQuery } from '../templates/templatesApi';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+function KindFilter({ value, onChange }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {Object.entries(TEMPLATE_KINDS).map(([kind, { filterLabel, icon }]) => (
+        <Chip
+          key={kind}
+          role="checkbox"
+          aria-checked={value === kind}
+          label={filterLabel}
+          icon={icon}
+          isSelected={value === kind}
+          onPress={() => onChange(value === kind ? null : kind)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function LibraryScreen({ navigation }) {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const [kind, setKind] = useState(null);
+  const [isNewestFirst, setIsNewestFirst] = useState(false);
+  const [searchText] = useDebounce(text.trim(), DEBOUNCE_DELAY_MS);
+  const sortField = isNewestFirst ? 'createdAt' : 'copiedCount';
+  const sortLabel = isNewestFirst ? 'Newest' : 'Most used';
+  const query = useSearchLibraryInfiniteQuery({ query: searchText, kind, sortField });
+  const templatesById = new Map(
+    query.currentData?.pages
+      .flatMap((page) => page.templates)
+      .map((template) => [template.id, template]),
+  );
+  const isFiltered = Boolean(searchText || kind);
+  const guideAction = {
+    label: 'Write a guide',
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('TemplateEditor', { templateId: createId(), kind: 'guide' }),
+  };
+
+  return (
+    <Screen
+      header="hero"
+      title="Library"
+      actions={
+        <>
+          <Button
+            variant="header"
+            icon="albums-outline"
+            label="Yours"
+            accessibilityLabel="Your templates"
+            isCompact
+            onPress={() => navigation.navigate('Templates')}
+          />
+          <IconButton variant="header" {...guideAction} />
+        </>
+      }
+      headerContent={
+        <TextInput
+          label="Search the Library"
+          placeholder="Title, town or country"
+          icon="search"
+          value={text}
+          onChangeText={setText}
+          maxLength={MAX_SEARCH_QUERY_LENGTH}
+          autoCorrect={false}
+          returnKeyType="search"
+          trailing={
+            text ? (
+              <IconButton icon="close" label="Clear search" onPress={() => setText('')} />
+            ) : null
+          }
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        subject="The Library"
+        rowHeight={108}
+        header={
+          <>
+            <KindFilter value={kind} onChange={setKind} />
+            <Row style={styles.listHeading}>
+              <Text role="heading" aria-level={2} variant="card">
+                {isFiltered ? 'Results' : 'From travellers'}
+              </Text>
+              <Button
+                variant="plain"
+                icon="swap-vertical"
+                label={sortLabel}
+                accessibilityLabel={`Sorted by: ${sortLabel}`}
+                isCompact
+                onPress={() => setIsNewestFirst(!isNewestFirst)}
+              />
+            </Row>
+          </>
+        }
+        renderItem={({ item: id }) => (
+          <View style={styles.row}>
+            <TemplateCard template={templatesById.get(id)} />
+          </View>
+        )}
+        emptyState={{
+          icon: isFiltered ? 'search-outline' : 'library-outline',
+          title: isFiltered ? 'Nothing found' : 'Nothing here yet',
+          message: isFiltered
+            ? 'Try fewer words or a whole country.'
+            : 'Be the first to share what you know.',
+          action: guideAction,
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  scroller: { marginHorizontal: -spacing.lg },
+  chips: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  listHeading: {
+    marginVertical: spacing.xs,
+    marginRight: -spacing.md,
+    justifyContent: 'space-between',
+  },
+  row: { paddingBottom: spacing.md },
+}));

@@ -1,0 +1,142 @@
+import { itineraryItemSchema, MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
+import {
+  MAX_PACKING_ITEM_COUNT,
+  MAX_PACKING_QUANTITY,
+  PACKING_CATEGORIES,
+  packingContentSchema,
+} from '@roamfold/domain/packing';
+import { listUnplacedItems } from '@roamfold/domain/templates';
+import { formatCount } from '@roamfold/domain/text';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { Banner } from '../../../components/Banner';
+import { Field } from '../../../components/form/Field';
+import {
+  ControlledField,
+  StepperField,
+  TextField,
+  TimeField,
+} from '../../../components/form/fields';
+import { PlaceField } from '../../../components/places/PlaceField';
+import { RouteInput } from '../../journeys/components/RouteInput';
+import { CategoryInput } from '../../packing/components/CategoryInput';
+import { ItemListEditor } from './ItemListEditor';
+
+const ITINERARY_ITEM_TYPE = {
+  schema: z.preprocess(
+    ({ place, ...fields }) => ({
+      ...fields,
+      placeName: place?.name,
+      lat: place?.lat,
+      lng: place?.lng,
+    }),
+    itineraryItemSchema,
+  ),
+  getValues: (item) => ({
+    title: '',
+    ...item,
+    place: item?.placeName ? { ...item, name: item.placeName } : null,
+  }),
+  describeItem: ({ title, time, placeName }) => ({
+    title,
+    subtitle: [time, placeName].filter(Boolean).join(' · '),
+  }),
+  Fields: ({ control, stop }) => (
+    <>
+      <TextField control={control} name="title" label="Title" placeholder="What’s the plan?" />
+      <TimeField control={control} name="time" label="Time (optional)" />
+      <PlaceField control={control} name="place" label="Place (optional)" near={stop} isClearable />
+      <TextField control={control} name="note" label="Note (optional)" multiline />
+    </>
+  ),
+};
+
+const PACKING_ITEM_TYPE = {
+  schema: packingContentSchema,
+  getValues: (item) => ({ name: '', category: PACKING_CATEGORIES.at(-1), quantity: 1, ...item }),
+  describeItem: ({ name, category, quantity }) => ({
+    title: quantity > 1 ? `${name} ×${quantity}` : name,
+    subtitle: category,
+  }),
+  Fields: ({ control, categories }) => (
+    <>
+      <TextField control={control} name="name" label="Name" placeholder="What do you need?" />
+      <StepperField
+        control={control}
+        name="quantity"
+        label="Quantity"
+        min={1}
+        max={MAX_PACKING_QUANTITY}
+      />
+      <ControlledField
+        as={CategoryInput}
+        control={control}
+        name="category"
+        label="Category"
+        categories={categories}
+      />
+    </>
+  ),
+};
+
+export function ItineraryFields({ control }) {
+  const stops = useWatch({ control, name: 'stops' });
+  const [savedStops] = useState(stops);
+  const { value: dayDocuments, onChange } = useController({ control, name: 'dayDocuments' }).field;
+  const days = stops.flatMap((stop) => stop.dayIds.map((dayId) => ({ dayId, stop })));
+  const unplacedItems = listUnplacedItems(
+    dayDocuments,
+    days.map(({ dayId }) => dayId),
+  );
+  return (
+    <>
+      <ControlledField
+        as={RouteInput}
+        control={control}
+        name="stops"
+        label="Stops and days"
+        savedStops={savedStops}
+      />
+      {unplacedItems.length > 0 && (
+        <Banner
+          tone="accent"
+          message={`Saving drops ${formatCount(unplacedItems.length, 'item')} of the days you removed.`}
+        />
+      )}
+      {days.map(({ dayId, stop }, index) => (
+        <ItemListEditor
+          key={dayId}
+          heading={`Day ${index + 1} · ${stop.destinationName}`}
+          itemType={ITINERARY_ITEM_TYPE}
+          context={{ stop }}
+          items={dayDocuments[dayId]?.items ?? []}
+          maxCount={MAX_DAY_ITEM_COUNT}
+          onChange={(items) => onChange({ ...dayDocuments, [dayId]: { items } })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function PackingFields({ control }) {
+  const {
+    field: { value: items, onChange },
+    fieldState,
+  } = useController({ control, name: 'items' });
+  const categories = [
+    ...new Set([...PACKING_CATEGORIES, ...items.map(({ category }) => category)]),
+  ];
+  return (
+    <Field error={fieldState.error?.message}>
+      <ItemListEditor
+        heading="Things to pack"
+        itemType={PACKING_ITEM_TYPE}
+        context={{ categories }}
+        items={items}
+        maxCount={MAX_PACKING_ITEM_COUNT}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,51 @@
+import { buildTemplateContent, templateDraftSchema } from '@roamfold/domain/templates';
+import { TextField } from '../../../components/form/fields';
+import { Screen } from '../../../components/Screen';
+import { CoverField } from '../../publishing/CoverField';
+import { PublishForm } from '../../publishing/PublishForm';
+import { usePostSources } from '../../publishing/usePostSources';
+import { LoadState } from '../../social/LoadState';
+import { useGetTemplateSourceQuery } from '../templatesApi';
+
+export function PublishTemplateScreen({ route }) {
+  const { templateId } = route.params;
+  const query = useGetTemplateSourceQuery(templateId);
+  const postSources = usePostSources([templateId]);
+  const source = query.currentData;
+  if (!source || !postSources) {
+    return (
+      <Screen title="Publish">
+        <LoadState query={query} subject="Publishing" />
+      </Screen>
+    );
+  }
+
+  const { photoKeys } = source.template;
+  const listCoverKeys = ({ uploadedCoverKey }) => [uploadedCoverKey, ...photoKeys].filter(Boolean);
+  const resolveDraft = (draft) =>
+    listCoverKeys(draft).includes(draft.coverKey) ? draft : { ...draft, coverKey: null };
+  return (
+    <PublishForm
+      kind="template"
+      schema={templateDraftSchema}
+      buildContent={buildTemplateContent}
+      source={source}
+      postSource={postSources[0]}
+      resolveDraft={resolveDraft}
+      newDraft={{ templateId, coverKey: photoKeys[0] ?? null }}
+      privacyNote="Shares the template as it is now, without booking codes. Posting to everyone also lists it in the Library."
+      renderFields={(control) => (
+        <>
+          <TextField
+            control={control}
+            name="caption"
+            label="Caption"
+            placeholder="Who is this good for?"
+            multiline
+          />
+          <CoverField control={control} listCoverKeys={listCoverKeys} />
+        </>
+      )}
+    />
+  );
+}
