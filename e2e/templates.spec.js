@@ -7,7 +7,10 @@ import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 const getButton = (page, name) => page.getByRole('button', { name });
 
-test('acceptance 9: Use template opens New Trip prefilled, and counts once', async ({ api, openApp }) => {
+test('acceptance 9: Use template opens New Trip prefilled, and counts once', async ({
+  api,
+  openApp,
+}) => {
   const [ana, ben] = await api.createAccounts('Ana Silva', 'Ben Okafor');
   const templateId = await saveTemplate(ana, {
     kind: 'itinerary',
@@ -36,11 +39,19 @@ test('acceptance 9: Use template opens New Trip prefilled, and counts once', asy
   await clickButton(page, 'Create trip');
   await expect(page.getByTestId('save-status')).toHaveText('Saved');
   const tripPath = new URL(page.url()).pathname.slice(1);
-  expect((await api.getDocument(tripPath)).legs).toMatchObject([{ destinationName: 'Reykjavík' }, { destinationName: 'Vík', transport: 'car' }]);
-  expect((await api.getDocument(`${tripPath}/days/day-3`)).items).toMatchObject([{ title: 'Skógafoss' }]);
+  expect((await api.getDocument(tripPath)).legs).toMatchObject([
+    { destinationName: 'Reykjavík' },
+    { destinationName: 'Vík', transport: 'car' },
+  ]);
+  expect((await api.getDocument(`${tripPath}/days/day-3`)).items).toMatchObject([
+    { title: 'Skógafoss' },
+  ]);
 });
 
-test('a saved trip is posted without its code, added to another trip, and used offline', async ({ api, openApp }) => {
+test('a saved trip is posted without its code, added to another trip, and used offline', async ({
+  api,
+  openApp,
+}) => {
   const [ana, ben] = await api.createAccounts('Ana Silva', 'Ben Okafor');
   const tripId = await api.createTrip(ana, { title: 'Tiles and trams', dayCount: 3, type: 'solo' });
   const shortTripId = await api.createTrip(ben, { title: 'A weekend away', dayCount: 2 });
@@ -83,7 +94,9 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(benPage.getByText(/leaves out 1 activity/)).toBeVisible();
   await expectAccessible(benPage);
   await clickButton(benPage, 'Add to what’s there');
-  await expect.poll(() => api.getDocument(`trips/${shortTripId}/days/day-2`)).toMatchObject({ items: [{ title: 'Ferry •••' }] });
+  await expect
+    .poll(() => api.getDocument(`trips/${shortTripId}/days/day-2`))
+    .toMatchObject({ items: [{ title: 'Ferry •••' }] });
   await clickButton(benPage, 'Use template');
   await expect(getButton(benPage, 'Destination: Lisbon')).toBeVisible();
 
@@ -100,15 +113,25 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(getButton(page, /Ferry •••/).first()).toBeVisible();
 });
 
-test('a guide with a photo survives a reload as a draft, and reaches the Library', async ({ api, openApp }) => {
+test('a guide with a photo survives a reload as a draft, and reaches the Library', async ({
+  api,
+  openApp,
+}) => {
   const page = await openApp(await api.createAccount(), { path: '/library' });
   await getButton(page, 'Write a guide').first().click();
   await getTextbox(page, 'Title').fill('Miradouros at dusk');
   await clickButton(page, 'Save');
   await expect(page.getByText('Write something or add a photo.')).toBeVisible();
   await getTextbox(page, 'Text').fill('Start at Graça.');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Add photo')]);
-  await chooser.setFiles({ name: 'dusk.jpg', mimeType: 'image/jpeg', buffer: await drawPicture('sunset houses') });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Add photo'),
+  ]);
+  await chooser.setFiles({
+    name: 'dusk.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawPicture('sunset houses'),
+  });
   await expect(getButton(page, 'Remove photo 1')).toBeEnabled();
   await expectAccessible(page);
   await clickButton(page, 'Back');

@@ -16,6 +16,8 @@ import {
 export const MAX_TEMPLATE_COUNT = 200;
 export const MAX_GUIDE_SECTION_COUNT = 20;
 export const MAX_SECTION_PHOTO_COUNT = 5;
+/** A template is written in one commit. */
+const MAX_TEMPLATE_BYTE_COUNT = 3_000_000;
 
 export const templateKindSchema = z.enum(['itinerary', 'packing', 'guide']);
 export const visibilitySchema = z.enum(['private', 'public']);
@@ -83,4 +85,9 @@ export const templateContentSchema = z
     (content) =>
       content.kind !== 'packing' || listTemplateItems(content).length <= MAX_PACKING_ITEM_COUNT,
     `A packing list can have up to ${MAX_PACKING_ITEM_COUNT} items.`,
+  )
+  .refine(
+    (content) =>
+      new TextEncoder().encode(JSON.stringify(content)).length <= MAX_TEMPLATE_BYTE_COUNT,
+    'This is too much text for one template. Shorten its notes.',
   );
