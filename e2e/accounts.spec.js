@@ -32,6 +32,7 @@ test('a new user signs up, picks a free handle, stays signed in and signs out', 
   await page.reload();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByText(`@${handle}`)).toBeVisible();
+  await clickButton(page, 'Settings');
   await clickButton(page, 'Sign out');
   await clickButton(page.getByRole('dialog'), 'Sign out');
   await expect(page).toHaveURL(/\/sign-in$/);

@@ -84,7 +84,7 @@ test('full storage is reported, and signing out warns of unsent edits and erases
   await page.evaluate(() => localStorage.removeItem('filler'));
   await expect(storageWarning).toBeHidden();
 
-  await page.goto('/profile');
+  await page.goto('/settings');
   await clickButton(page, 'Sign out');
   await expect(page.getByRole('dialog')).toContainText('2 changes not saved yet');
   await clickButton(page, 'Delete and sign out');

@@ -1,7 +1,11 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
 import { defineInt } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { deleteAccount as runDeleteAccount } from './src/accounts/deleteAccount.js';
 import { routeAction } from './src/actions.js';
+import { applePrivateKey } from './src/apple/appleService.js';
+import { relayAppleSignIn as runRelayAppleSignIn } from './src/apple/relayAppleSignIn.js';
 import { aiApiKey } from './src/generation/aiService.js';
 import { runGeneration } from './src/generation/runGeneration.js';
 import { runJob } from './src/jobs/runJob.js';
@@ -20,6 +24,10 @@ export const pushMutations = serveCallable(runPushMutations, {
 });
 
 export const uploadMedia = serveCallable(runUploadMedia, { memory: '1GiB', concurrency: 4 });
+
+export const deleteAccount = serveCallable(runDeleteAccount, { secrets: [applePrivateKey] });
+
+export const relayAppleSignIn = onRequest(runRelayAppleSignIn);
 
 export const collectMedia = onSchedule({ schedule: 'every 24 hours', timeoutSeconds: 1800 }, () =>
   deleteUnreferencedMedia(getDependencies()),

@@ -6,6 +6,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { firebaseConfig, getPorts } from '../stackConfig';
+import { fakeAppleSignIn } from './fakeAppleSignIn';
 import { createSwitchableMediaStore } from './fakeMediaStore';
 import { createFakePushGateway } from './fakePushGateway';
 import { createSwitchableConnectivity } from './switchableConnectivity';
@@ -24,6 +25,7 @@ function connectEmulators({ auth, firestore, functions }) {
 export function createDevServices() {
   const services = createServices({
     firebaseConfig,
+    supportEmail: 'support@example.com',
     onFirebaseInitialized: connectEmulators,
     endpoints: {
       firestoreUrl: `http://${host}:${ports.firestore}`,
@@ -33,6 +35,7 @@ export function createDevServices() {
   });
   return {
     ...services,
+    appleSignIn: fakeAppleSignIn,
     pushGateway: createFakePushGateway(services.pushGateway),
     mediaStore: createSwitchableMediaStore(services.mediaStore),
   };

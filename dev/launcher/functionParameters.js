@@ -15,5 +15,5 @@ export function getFunctionParameters(ports) {
 
 /** The emulator asks Secret Manager for any secret that is empty here. */
 export function getFunctionSecrets() {
-  return { AI_API_KEY: process.env.AI_API_KEY || 'unused' };
+  return { AI_API_KEY: process.env.AI_API_KEY || 'unused', APPLE_PRIVATE_KEY: 'unused' };
 }

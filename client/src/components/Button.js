@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { background: 'surfaceMuted', foreground: 'primary' },
   plain: { background: 'transparent', foreground: 'primary' },
   danger: { background: 'dangerTint', foreground: 'danger' },
+  apple: { background: 'appleButton', foreground: 'onAppleButton' },
   header: { background: 'headerControl', foreground: 'onHeader' },
 };
 

@@ -1,3 +1,4 @@
+import { APPLE_RETURN_PATH } from '@roamfold/domain/appleSignIn';
 import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
@@ -27,7 +28,10 @@ export function RootNavigator() {
 
   useEffect(() => {
     if (status === 'ready') return undefined;
-    const subscription = Linking.addEventListener('url', ({ url }) => setPendingUrl(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // Android also reports the end of Apple sign-in as a link.
+      if (!url.includes(APPLE_RETURN_PATH)) setPendingUrl(url);
+    });
     return () => subscription.remove();
   }, [status]);
 

@@ -9,6 +9,7 @@ import { memoryRoutes } from '../features/memories/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { pollRoutes } from '../features/polls/routes';
 import { readinessRoutes } from '../features/readiness/routes';
+import { settingsRoutes } from '../features/settings/routes';
 import { socialRoutes } from '../features/social/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { tripHubRoutes } from '../features/tripHub/routes';
@@ -34,4 +35,5 @@ export const STACK_ROUTES = [
   ...readinessRoutes,
   ...expenseRoutes,
   ...socialRoutes,
+  ...settingsRoutes,
 ];

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { createAppleSignIn } from './appleSignIn';
 import { appState } from './appState';
 import { createAuthService } from './auth';
 import { createBackend } from './backend';
@@ -26,6 +27,8 @@ function getCloudEndpoints({ projectId }) {
  */
 export function createServices({
   firebaseConfig,
+  appleServiceId,
+  supportEmail,
   onFirebaseInitialized,
   endpoints = getCloudEndpoints(firebaseConfig),
   connectivity = createConnectivity(),
@@ -39,9 +42,12 @@ export function createServices({
   const authService = createAuthService(auth);
   const database = createDatabase(firestore, connectivity);
   const { projectId } = firebaseConfig;
+  const relayUrl = `${endpoints.functionsUrl}/relayAppleSignIn`;
 
   return {
     auth: authService,
+    appleSignIn: appleServiceId ? createAppleSignIn({ serviceId: appleServiceId, relayUrl }) : null,
+    supportEmail,
     database,
     backend,
     pushGateway: createPushGateway({ auth: authService, database }),

@@ -7,6 +7,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_AUTHORIZATION_CODE_LENGTH = 512;
 
 const HANDLE_LENGTH_MESSAGE = `A handle has ${MIN_HANDLE_LENGTH} to ${MAX_HANDLE_LENGTH} characters.`;
 
@@ -66,3 +67,17 @@ export const signUpSchema = z.object({
 export const passwordResetSchema = z.object({ email: emailSchema });
 
 export const newProfileSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
+
+export const passwordConfirmationSchema = signInSchema.pick({ password: true });
+
+export const passwordChangeSchema = passwordConfirmationSchema
+  .extend({ newPassword: signUpSchema.shape.password })
+  .refine(({ password, newPassword }) => password !== newPassword, {
+    path: ['newPassword'],
+    message: 'Choose a password that differs from your current one.',
+  });
+
+export const accountDeletionSchema = z.object({
+  shouldDeleteJournalEntries: z.boolean(),
+  appleAuthorizationCode: z.string().max(MAX_AUTHORIZATION_CODE_LENGTH).nullish(),
+});

@@ -1,3 +1,4 @@
+import { deleteAccountData } from '../accounts/deleteAccountData.js';
 import { updateFollowerFeeds } from '../feed/feedIndex.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { sendNotification } from '../notifications/sendNotification.js';
@@ -8,6 +9,7 @@ import { deleteTripContent } from '../trips/deleteTrip.js';
 
 /** Job name to `(dependencies, input) => Promise`. */
 const JOB_HANDLERS = {
+  deleteAccountData,
   deleteCommentContent,
   deleteParentMedia,
   deleteTripContent,

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getConfiguredAppleService } from '../apple/appleService.js';
 import { getConfiguredAiService } from '../generation/aiService.js';
 
 let dependencies;
@@ -15,6 +16,7 @@ export function getDependencies() {
       firestore,
       auth: getAuth(app),
       aiService: getConfiguredAiService(),
+      appleService: getConfiguredAppleService(),
       getNow: Date.now,
     };
   }

@@ -41,6 +41,13 @@ export async function forEachPage(query, handlePage) {
   }
 }
 
+/** Awaits `handleMatch(snapshot)` for every document of `query`, one at a time. */
+export function forEachMatch(query, handleMatch) {
+  return forEachPage(query, async (docs) => {
+    for (const snapshot of docs) await handleMatch(snapshot);
+  });
+}
+
 export function deleteMatches(query) {
   return forEachPage(query, (docs) =>
     docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit(),

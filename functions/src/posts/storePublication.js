@@ -98,6 +98,7 @@ async function commitRevision(dependencies, request, { revision, chunkCount, pub
       revision,
       entries,
       entryIds: entries.map(({ id }) => id),
+      entryAuthorIds: [...new Set(entries.map(({ authorId }) => authorId))],
       staleEntryIds: [],
       mediaKeys: listPublicationPhotoKeys(publication),
     };

@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { SwitchField, TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { useAccount } from '../../hooks/useAccount';
 import { useSession } from '../../store/SessionProvider';
@@ -75,11 +74,6 @@ export function EditProfileScreen({ navigation }) {
           name="shouldApproveFollowers"
           label="Approve followers"
           hint="New followers need your approval. Posts for everyone stay public."
-        />
-        <ListRow
-          title="Blocked accounts"
-          hasChevron
-          onPress={() => navigation.navigate('BlockedAccounts')}
         />
       </Card>
     </FormScreen>

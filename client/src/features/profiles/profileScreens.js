@@ -4,7 +4,6 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../styles/tokens';
-import { useSignOut } from '../accounts/useSignOut';
 import { FollowButton } from '../follows/FollowButton';
 import { PostList } from '../posts/components/PostList';
 import { ContentMenuButton } from '../safety/ContentMenuButton';
@@ -54,16 +53,20 @@ function OwnProfile() {
   );
 }
 
-export function OwnProfileScreen() {
+export function OwnProfileScreen({ navigation }) {
   const { email } = useAccount();
-  const signOut = useSignOut();
   return (
     <Screen
       header="hero"
       title="Profile"
       subtitle={email}
       actions={
-        <IconButton variant="header" icon="log-out-outline" label="Sign out" onPress={signOut} />
+        <IconButton
+          variant="header"
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       }
     >
       <OwnProfile />

@@ -4,6 +4,7 @@ import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../hooks/useServices';
+import { AppleSignInButton } from '../components/AppleSignInButton';
 import { AuthLayout } from '../components/AuthLayout';
 import { EmailField, PasswordField } from '../components/credentialFields';
 
@@ -28,6 +29,7 @@ export function SignInScreen({ navigation }) {
       />
       <Stack gap="sm">
         <SubmitButton form={form} label="Sign in" />
+        <AppleSignInButton />
         <Button
           label="Create an account"
           variant="secondary"

@@ -4,6 +4,7 @@ import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../hooks/useServices';
+import { AppleSignInButton } from '../components/AppleSignInButton';
 import { AuthLayout } from '../components/AuthLayout';
 import { EmailField, PasswordField } from '../components/credentialFields';
 
@@ -30,6 +31,7 @@ export function SignUpScreen({ navigation }) {
       />
       <Stack gap="sm">
         <SubmitButton form={form} label="Create account" />
+        <AppleSignInButton />
         <Button
           label="I already have an account"
           variant="plain"

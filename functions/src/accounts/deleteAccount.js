@@ -1,0 +1,50 @@
+import { accountDeletionSchema, getHandleKey } from '@roamfold/domain/accounts';
+import { assertCondition } from '@roamfold/domain/errors';
+import { FieldValue } from 'firebase-admin/firestore';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { retryOnContention } from '../platform/contention.js';
+import { defineCallable } from '../platform/defineCallable.js';
+import { HOUR_MS, MINUTE_MS } from '../platform/rateLimit.js';
+
+const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
+const RETAINED_FIELDS = ['formatVersion', 'id', 'postCount', 'followerCount', 'followingCount'];
+
+/** Erases the profile, frees the handle and enqueues the deletion of everything else, atomically. */
+function markAccountDeleted({ firestore }, jobInput) {
+  return retryOnContention(async () => {
+    const user = await firestore.doc(`users/${jobInput.userId}`).get();
+    if (user.get('isDeleted')) return;
+    const deletions = Object.keys(user.data())
+      .filter((field) => !RETAINED_FIELDS.includes(field))
+      .map((field) => [field, FieldValue.delete()]);
+    const fields = { ...Object.fromEntries(deletions), isDeleted: true };
+    const batch = firestore
+      .batch()
+      .update(user.ref, fields, { lastUpdateTime: user.updateTime })
+      .delete(firestore.doc(`handles/${getHandleKey(user.get('handle'))}`));
+    enqueueJob(firestore, batch, 'deleteAccountData', jobInput);
+    await batch.commit();
+  });
+}
+
+export const deleteAccount = defineCallable({
+  access: 'account',
+  schema: accountDeletionSchema,
+  rateLimit: { name: 'deleteAccount', maxCallCount: 10, windowMs: HOUR_MS },
+  async handle(dependencies, { userId, token, input }) {
+    const { appleService, getNow } = dependencies;
+    const { appleAuthorizationCode, shouldDeleteJournalEntries } = input;
+    const signInAgeMs = getNow() - token.auth_time * 1000;
+    assertCondition(
+      signInAgeMs <= MAX_SIGN_IN_AGE_MS,
+      'recent-sign-in-required',
+      `signInAgeMs must be <= ${MAX_SIGN_IN_AGE_MS}, got ${signInAgeMs}`,
+    );
+    // The code expires within minutes, so it cannot wait for a job.
+    if (appleService && token.firebase?.identities['apple.com']) {
+      assertCondition(appleAuthorizationCode, 'apple-failed', 'appleAuthorizationCode is required');
+      await appleService.revokeAuthorization(appleAuthorizationCode);
+    }
+    await markAccountDeleted(dependencies, { userId, shouldDeleteJournalEntries });
+  },
+});

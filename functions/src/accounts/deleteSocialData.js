@@ -1,0 +1,54 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { removeFollow } from '../follows/followStorage.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+import { removeCommentLike } from '../likes/commentLikes.js';
+import { removePostLike } from '../likes/postLikes.js';
+import { deleteMatches, forEachMatch } from '../platform/paging.js';
+
+/** Takes the user's journal entries out of other people's posts. */
+export function withdrawPublishedEntries({ firestore }, { userId }) {
+  const sources = firestore.collection('postSources');
+  return forEachMatch(sources.where('entryAuthorIds', 'array-contains', userId), async (source) => {
+    const entries = source.get('entries').filter(({ authorId }) => authorId === userId);
+    if (entries.length === 0) return;
+    const withdrawnEntryIds = FieldValue.arrayUnion(...entries.map(({ id }) => id));
+    const batch = firestore.batch();
+    batch.update(source.ref, { withdrawnEntryIds }, { lastUpdateTime: source.updateTime });
+    enqueueJob(firestore, batch, 'reconcilePost', { postId: source.id });
+    await batch.commit();
+  });
+}
+
+export async function removeLikes(dependencies, { userId }) {
+  const removers = { likes: removePostLike, commentLikes: removeCommentLike };
+  for (const [collectionName, removeLike] of Object.entries(removers)) {
+    await forEachMatch(
+      dependencies.firestore.collectionGroup(collectionName).where('userId', '==', userId),
+      (like) => removeLike(dependencies, like.data()),
+    );
+  }
+}
+
+export async function removeFollows(dependencies, { userId }) {
+  const { firestore } = dependencies;
+  const queries = [
+    firestore.collection('follows').where('followerId', '==', userId),
+    firestore.collection('follows').where('followeeId', '==', userId),
+    firestore.collectionGroup('followRequests').where('followerId', '==', userId),
+  ];
+  for (const query of queries) {
+    await forEachMatch(query, (follow) => removeFollow(dependencies, follow.data()));
+  }
+}
+
+/** Deletes the documents that name the user and that no count depends on. */
+export function deleteReferences({ firestore }, { userId }) {
+  const queries = [
+    firestore.collection('invitations').where('recipientId', '==', userId),
+    firestore.collection('invitations').where('inviterId', '==', userId),
+    firestore.collectionGroup('notifications').where('actorId', '==', userId),
+    firestore.collectionGroup('userBlocks').where('userIds', 'array-contains', userId),
+    firestore.collection('reports').where('reportedUserId', '==', userId),
+  ];
+  return Promise.all(queries.map(deleteMatches));
+}
