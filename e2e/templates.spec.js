@@ -107,7 +107,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await page.getByLabel('Start date').fill('2038-06-01');
   await expect(page.getByLabel('End date')).toHaveValue('2038-06-03');
   await page.getByLabel('End date').fill('2038-06-02');
-  await expect(page.getByText(/their 1 activity in Ideas/)).toBeVisible();
+  await expect(page.getByText(/1 activity will go to Ideas/)).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Create trip');
   await expect(getButton(page, /Ferry •••/).first()).toBeVisible();

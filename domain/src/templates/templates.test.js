@@ -124,7 +124,7 @@ const guide = {
 };
 
 test.each([createItinerary({ 'day-2': 'Tram' }), packingList, guide])(
-  'the editor returns a $kind unchanged',
+  'the editor returns content of kind $kind unchanged',
   (input) => {
     const content = templateContentSchema.parse(input);
     const editedContent = convertValuesToTemplate(convertTemplateToValues(content), 'UTC');

@@ -1,5 +1,5 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@roamfold/domain/journal';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, IconButton } from '../../components/Button';
@@ -51,6 +51,9 @@ export function LibraryScreen({ navigation }) {
   const sortField = isNewestFirst ? 'createdAt' : 'copiedCount';
   const sortLabel = isNewestFirst ? 'Newest' : 'Most used';
   const query = useSearchLibraryInfiniteQuery({ query: searchText, kind, sortField });
+  const { refetch } = query;
+  // The tab stays mounted, and a browser has no pull to refresh.
+  useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
   const templatesById = new Map(
     query.currentData?.pages
       .flatMap((page) => page.templates)

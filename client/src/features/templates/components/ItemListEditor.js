@@ -46,6 +46,7 @@ export function ItemListEditor({ heading, items, maxCount, onChange, ...sheetPro
       <ListRow
         key={index}
         {...texts}
+        icon="create-outline"
         onPress={() => setEditedIndex(index)}
         trailing={
           index > 0 && (

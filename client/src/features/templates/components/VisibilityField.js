@@ -11,7 +11,7 @@ export function VisibilityField({ control, privateLabel = 'Only me' }) {
       name="visibility"
       label="Who can see it"
       options={options}
-      hint="What everyone can see is listed in the Library, under your name."
+      hint="Choose Everyone to list it in the Library under your name."
     />
   );
 }

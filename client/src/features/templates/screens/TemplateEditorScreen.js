@@ -66,7 +66,7 @@ function TemplateEditor({ templateId, defaultValues }) {
   return (
     <Screen
       isScrollable
-      title={TEMPLATE_KINDS[kind].label}
+      title={`Edit ${TEMPLATE_KINDS[kind].label.toLowerCase()}`}
       subtitle={hasDraft ? 'Draft kept on this device' : undefined}
       actions={
         hasDraft && (
