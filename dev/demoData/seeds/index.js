@@ -7,6 +7,7 @@ import { seedJourneys } from './seedJourneys.js';
 import { seedMemories } from './seedMemories.js';
 import { seedPacking } from './seedPacking.js';
 import { seedSocial } from './seedSocial.js';
+import { seedTemplates } from './seedTemplates.js';
 import { seedTrips } from './seedTrips.js';
 
 /** In running order. Each is `async function seedName({ api, accounts })`, one per feature. */
@@ -21,4 +22,5 @@ export const SEEDS = [
   seedGroupDecisions,
   seedExpenses,
   seedSocial,
+  seedTemplates,
 ];
