@@ -1,4 +1,5 @@
 import { createProfile } from './accounts/createProfile.js';
+import { exportAccountData } from './accounts/exportAccountData.js';
 import { startGeneration } from './generation/startGeneration.js';
 import {
   acceptInvitation,
@@ -20,6 +21,7 @@ export const actions = {
   claimInviteCode,
   continueJourney,
   deleteTrip,
+  exportAccountData,
   joinTrip,
 
   acceptInvitation,

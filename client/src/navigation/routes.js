@@ -2,6 +2,7 @@ import { activityRoutes } from '../features/activity/routes';
 import { discussionRoutes } from '../features/discussion/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { ideaRoutes } from '../features/ideas/routes';
+import { fileRoutes } from '../features/files/routes';
 import { inviteRoutes } from '../features/invites/routes';
 import { journeyRoutes } from '../features/journeys/routes';
 import { memberRoutes } from '../features/members/routes';
@@ -36,4 +37,5 @@ export const STACK_ROUTES = [
   ...expenseRoutes,
   ...socialRoutes,
   ...settingsRoutes,
+  ...fileRoutes,
 ];

@@ -1,10 +1,11 @@
+export { addBookings } from './addBookings.js';
 export {
   createBookingFormSchema,
   findLegOnDate,
   getBookingFormValues,
   resolveFormSchedule,
 } from './bookingForm.js';
-export { bookingKind, bookingSchema, MAX_BOOKING_COUNT } from './bookingKind.js';
+export { bookingKind, bookingSchema, getBookingProblem, MAX_BOOKING_COUNT } from './bookingKind.js';
 export { BOOKING_TYPES, getBookingType, hasTwoEnds, TRANSPORT_MODES } from './bookingTypes.js';
 export { getBookingEntriesByDate } from './dayEntries.js';
 export { cleanLink, getLinkHost } from './links.js';

@@ -1,5 +1,5 @@
 import { answerMutations } from '../answers/index.js';
-import { bookingKind } from '../bookings/index.js';
+import { addBookings, bookingKind } from '../bookings/index.js';
 import {
   discussionCollections,
   discussionMutations,
@@ -41,6 +41,7 @@ const customMutations = {
   ...tripMutations,
   ...itineraryMutations,
   ...packingMutations,
+  addBookings,
   ...journeyMutations,
   ...readinessMutations,
   ...answerMutations,

@@ -1,14 +1,12 @@
+import { hashText } from '../text/index.js';
+
 const hashesByRecord = new WeakMap();
 
 function hashVersion(record) {
   if (!record) return 0;
   if (!hashesByRecord.has(record)) {
     const version = `${record.id} ${record.updatedBy} ${record.updatedAt} ${record.savedAt}`;
-    let hash = 0;
-    for (let index = 0; index < version.length; index += 1) {
-      hash = Math.imul(hash ^ version.charCodeAt(index), 0x01000193) >>> 0;
-    }
-    hashesByRecord.set(record, hash);
+    hashesByRecord.set(record, hashText(version));
   }
   return hashesByRecord.get(record);
 }

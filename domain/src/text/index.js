@@ -2,3 +2,12 @@
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+/** A 32-bit FNV hash. Stored checksums and ids depend on its values; it is not for secrets. */
+export function hashText(text) {
+  let hash = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193) >>> 0;
+  }
+  return hash;
+}

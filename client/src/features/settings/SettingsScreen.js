@@ -25,6 +25,7 @@ export function SettingsScreen({ navigation }) {
         {providerIds?.includes('password') &&
           renderLink('Change password', 'key-outline', 'ChangePassword')}
         {renderLink('Blocked accounts', 'ban-outline', 'BlockedAccounts')}
+        {renderLink('Export my data', 'download-outline', 'ExportAccount')}
       </SettingsGroup>
       <SettingsGroup title="About Roamfold">
         {renderLink('Privacy', 'lock-closed-outline', 'Privacy')}

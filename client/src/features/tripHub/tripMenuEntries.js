@@ -38,6 +38,7 @@ export const TRIP_MENU_ENTRIES = [
   { label: 'Route and days', icon: 'git-commit-outline', routeName: 'RouteEditor' },
   { label: 'Get ready', icon: 'checkmark-done-outline', routeName: 'Readiness' },
   { label: 'Expenses', icon: 'wallet-outline', routeName: 'Expenses' },
+  { label: 'Import, export', icon: 'swap-vertical-outline', routeName: 'TripFiles' },
   { label: 'Duplicate', icon: 'copy-outline', routeName: 'DuplicateTrip', section: 'manage' },
   { label: 'Activity', icon: 'time-outline', routeName: 'Activity', section: 'manage' },
   {

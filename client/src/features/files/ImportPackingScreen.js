@@ -1,0 +1,90 @@
+import { parsePackingList } from '@roamfold/domain/formats';
+import { planPackingAddition } from '@roamfold/domain/packing';
+import { useState } from 'react';
+import { z } from 'zod/v3';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/fields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { pickTextFile } from '../../services/documentPicker';
+import { usePackingEditor } from '../packing/hooks/usePackingEditor';
+import { createTripScreen } from '../tripData/TripGate';
+import { useTripRecords } from '../tripData/useTrip';
+import { attemptEdit } from '../tripData/useTripEditor';
+import { ImportPreview } from './ImportPreview';
+import { useFileTask } from './useFileTask';
+
+const TITLE = 'Import a packing list';
+const formSchema = z.object({ text: z.string().trim().min(1, 'Paste a list, or choose a file.') });
+
+function listPreviewRows(existingItems, items) {
+  const plan = planPackingAddition(
+    existingItems,
+    items.filter(({ problem }) => !problem),
+  );
+  const problems = new Map([
+    ...plan.duplicateItems.map((item) => [item, 'It’s on the list already.']),
+    ...plan.overflowItems.map((item) => [item, 'The list is full.']),
+  ]);
+  return items.map((item) => ({
+    title: item.quantity > 1 ? `${item.name} ×${item.quantity}` : item.name,
+    details: item.category,
+    problem: item.problem ?? problems.get(item),
+  }));
+}
+
+function ImportPacking({ tripId, navigation }) {
+  const existingItems = useTripRecords(tripId, 'packingItems');
+  const editor = usePackingEditor(tripId);
+  const [items, setItems] = useState(null);
+  const { errorMessage, isRunning, runTask } = useFileTask();
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: { text: '' },
+    onSubmit: ({ text }) => setItems(parsePackingList(text)),
+  });
+
+  async function chooseFile() {
+    const text = await pickTextFile();
+    if (text !== null) setItems(parsePackingList(text));
+  }
+
+  function addItems() {
+    editor.addItems(items.filter(({ problem }) => !problem));
+    navigation.popTo('TripHub', { tripId, tab: 'packing' });
+  }
+
+  if (items) {
+    return (
+      <ImportPreview
+        noun="item"
+        rows={listPreviewRows(existingItems, items)}
+        onAccept={() => attemptEdit(addItems)}
+        onCancel={() => setItems(null)}
+      />
+    );
+  }
+  return (
+    <FormScreen form={form} title={TITLE} submitLabel="Preview">
+      <TextField
+        control={form.control}
+        name="text"
+        label="Your list"
+        hint="Paste from notes or a spreadsheet. Headings become categories."
+        placeholder={'Clothes:\n5 x Socks\nRain jacket'}
+        multiline
+      />
+      <Button
+        variant="secondary"
+        icon="document-outline"
+        label="Choose a CSV or text file"
+        isLoading={isRunning}
+        onPress={() => runTask(chooseFile)}
+      />
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+    </FormScreen>
+  );
+}
+
+export const ImportPackingScreen = createTripScreen(TITLE, ImportPacking);

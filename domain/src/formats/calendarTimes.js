@@ -1,0 +1,66 @@
+import {
+  addDaysToDate,
+  convertToInstant,
+  getLocalDateTime,
+  isCalendarDate,
+  isLocalDateTime,
+  isValidTimezone,
+} from '../time/index.js';
+import { assertImportable } from './importLimits.js';
+
+/** Some calendar apps put a vendor path before the IANA name. */
+function findIanaName(timezoneId) {
+  const segments = timezoneId.split('/');
+  return segments.map((_, index) => segments.slice(index).join('/')).find(isValidTimezone);
+}
+
+/** Returns `{ localTime, timezone }`. A time with no IANA zone is expressed in `defaultTimezone`. */
+function readTime(property, defaultTimezone) {
+  const text = property.toJSON()[3];
+  const localTime = /T\d/.test(text) ? text.slice(0, 16) : text.slice(0, 10);
+  assertImportable(
+    isCalendarDate(localTime) || isLocalDateTime(localTime),
+    'Its date can’t be read.',
+  );
+  const timezoneId = text.endsWith('Z') ? 'UTC' : property.getParameter('tzid');
+  if (!timezoneId || isCalendarDate(localTime)) return { localTime, timezone: defaultTimezone };
+
+  const timezone = findIanaName(timezoneId);
+  if (timezone && timezone !== 'UTC') return { localTime, timezone };
+  const time = property.getFirstValue();
+  assertImportable(time.zone.tzid !== 'floating', `Its time zone “${timezoneId}” isn’t known.`);
+  return {
+    localTime: getLocalDateTime(time.toUnixTime() * 1000, defaultTimezone),
+    timezone: defaultTimezone,
+  };
+}
+
+function readEnd(event, start, defaultTimezone) {
+  const endProperty = event.getFirstProperty('dtend');
+  const duration = event.getFirstPropertyValue('duration');
+  if (endProperty) return readTime(endProperty, defaultTimezone);
+  if (!duration) return null;
+  const durationMs = duration.toSeconds() * 1000;
+  const localTime = isCalendarDate(start.localTime)
+    ? addDaysToDate(start.localTime, duration.weeks * 7 + duration.days)
+    : getLocalDateTime(
+        convertToInstant(start.localTime, start.timezone).getTime() + durationMs,
+        defaultTimezone,
+      );
+  return { localTime, timezone: defaultTimezone };
+}
+
+/** Returns a booking's four schedule fields from an ical.js event component. */
+export function readSchedule(event, { startTimezone, endTimezone }) {
+  assertImportable(event.hasProperty('dtstart'), 'It has no date.');
+  const start = readTime(event.getFirstProperty('dtstart'), startTimezone);
+  const end = readEnd(event, start, endTimezone ?? start.timezone);
+  // An all-day event's end is the day after its last.
+  const isExclusive = isCalendarDate(end?.localTime) && end.localTime > start.localTime;
+  return {
+    startAt: start.localTime,
+    startTimezone: start.timezone,
+    endAt: isExclusive ? addDaysToDate(end.localTime, -1) : (end?.localTime ?? null),
+    endTimezone: end?.timezone ?? endTimezone ?? null,
+  };
+}

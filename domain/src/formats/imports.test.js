@@ -1,0 +1,156 @@
+import { getDurationMinutes } from '../bookings/index.js';
+import { createTestTrip } from '../testing/index.js';
+import { parseCalendarBookings, parsePackingList, planBookingImport } from './index.js';
+
+const wrapLines = (name, lines) => [`BEGIN:${name}`, ...lines, `END:${name}`];
+const parseEvents = (events, otherLines = []) =>
+  parseCalendarBookings(
+    `\ufeff${wrapLines('VCALENDAR', [...otherLines, ...events.flatMap((lines) => wrapLines('VEVENT', lines))]).join('\r\n')}`,
+    'Europe/Lisbon',
+  );
+
+describe('calendar files', () => {
+  test('a flight keeps a zone at each end, its number and its code', () => {
+    const [flight] = parseEvents([
+      [
+        'SUMMARY:Flight A3 650 from ATH to FCO',
+        'DESCRIPTION:Booking reference: QW12ER',
+        'DTSTART;TZID=Europe/Athens:20270601T083500',
+        'DTEND;TZID=Europe/Rome:20270601T093000',
+      ],
+    ]);
+    expect(flight).toMatchObject({
+      kind: 'flight',
+      iataCode: 'ATH',
+      endIataCode: 'FCO',
+      serviceNumber: 'A3650',
+      confirmationCode: 'QW12ER',
+    });
+    expect(getDurationMinutes(flight)).toBe(115);
+  });
+
+  test.each([
+    [['DTSTART;VALUE=DATE:20270919', 'DTEND;VALUE=DATE:20270921'], '2027-09-19', '2027-09-20'],
+    [['DTSTART:20270919'], '2027-09-19', null],
+    [['DTSTART:20270610T130000Z', 'DURATION:PT90M'], '2027-06-10T14:00', '2027-06-10T15:30'],
+    [['DTSTART:20270610T130000'], '2027-06-10T13:00', null],
+    [['DTSTART;TZID=/vendor/1/Asia/Tokyo:20270610T130000'], '2027-06-10T13:00', null],
+    [['DTSTART;TZID=Tokyo Standard Time:20270610T130000'], '2027-06-10T05:00', null],
+  ])('%j starts at %s and ends at %s', (lines, startAt, endAt) => {
+    const offsets = wrapLines('STANDARD', [
+      'DTSTART:16010101T000000',
+      'TZOFFSETFROM:+0900',
+      'TZOFFSETTO:+0900',
+    ]);
+    const timezone = wrapLines('VTIMEZONE', ['TZID:Tokyo Standard Time', ...offsets]);
+    expect(parseEvents([lines], timezone)).toMatchObject([{ startAt, endAt }]);
+  });
+
+  test('an unreadable event is reported and spoils no other', () => {
+    const bookings = parseEvents([
+      ['SUMMARY:No date'],
+      ['DTSTART:20270230T100000'],
+      ['DTSTART;TZID=Mars:20270610T100000'],
+      ['DTSTART:20270610T100000', 'STATUS:CANCELLED'],
+      ['DTSTART:20270610T100000', 'RRULE:FREQ=DAILY'],
+    ]);
+    expect(bookings.map(({ problem, warning }) => problem ?? warning)).toEqual(
+      [/no date/, /can’t be read/, /“Mars”/, /cancelled/, /repeats/].map((text) =>
+        expect.stringMatching(text),
+      ),
+    );
+  });
+
+  test('importing twice adds nothing, and one undo removes the import', () => {
+    const trip = createTestTrip();
+    const parsedBookings = parseEvents(
+      ['Fado', 'Boat'].map((title) => [`SUMMARY:${title}`, 'DTSTART:20270601T100000']),
+    );
+    const args = { bookings: planBookingImport([], parsedBookings) };
+    const activityId = trip.runMutation('addBookings', args);
+    trip.runMutation('addBookings', args, { userId: 'ben' });
+    const bookings = trip.listDocuments('bookings');
+    expect(bookings).toHaveLength(2);
+    expect(planBookingImport(bookings, parsedBookings).filter(({ problem }) => !problem)).toEqual(
+      [],
+    );
+    trip.runMutation('undoActivity', { activityId });
+    expect(trip.listDocuments('bookings')).toEqual([]);
+  });
+
+  test.each([
+    ['Socks', /isn’t a calendar/],
+    ['BEGIN:VCALENDAR\nBEGIN:VEVENT', /damaged/],
+    ['x'.repeat(1_000_001), /up to 1 MB/],
+  ])('a wrong file is refused (%#)', (text, expectedMessage) => {
+    expect(() => parseCalendarBookings(text, 'UTC')).toThrow(expectedMessage);
+  });
+});
+
+describe('packing lists', () => {
+  const describeItems = (text) =>
+    parsePackingList(text).map(({ name, quantity, category }) => `${category}/${name}/${quantity}`);
+
+  test.each([
+    '5 x Socks',
+    '5x Socks',
+    '5 Socks',
+    '5 pairs of Socks',
+    'Socks x 5',
+    'Socks (5)',
+    'Socks - 5',
+    'Socks: 5',
+    'Socks, 5',
+    'Socks\t5',
+    'Socks 5',
+    '- [x] Socks ×5',
+    '1. 5 Socks',
+    ' ☐  Socks 5x ',
+  ])('%j is five socks', (text) => {
+    expect(parsePackingList(text)).toEqual([{ name: 'Socks', category: 'Clothes', quantity: 5 }]);
+  });
+
+  test.each([
+    '35 mm film',
+    'Sunscreen SPF 15',
+    '2-in-1 shampoo',
+    'Packing cubes',
+    'Plugs (EU, UK)',
+    '1,5 l bottle',
+  ])('%j is one name', (name) => {
+    expect(parsePackingList(name)).toMatchObject([{ name, quantity: 1 }]);
+  });
+
+  test.each([
+    '# Lisbon packing list\n\n## Clothes\n- [ ] 5 x Socks\n\n## Beach\n* Towel',
+    'CLOTHES\r\nSocks x5\r\nBeach:\r\nTowel',
+    'Clothes\n• Socks (5)\nBeach\n• Towel',
+    'Summer,,\n,,\nQTY,Category,Item\n5,clothes,Socks\n,,\n,Beach,"Towel"\n',
+    '\ufeffname ; quantity ; category\nSocks;5,0;Clothes\nTowel;1;Beach',
+    '| Item | Qty | Section |\n|---|---|---|\n| Socks | 5 | Clothes |\n| Towel | 1 | Beach |',
+    'Socks\t5\tClothes\nTowel\t1\tBeach',
+  ])('%j gives the clean list', (text) => {
+    expect(describeItems(text)).toEqual(['Clothes/Socks/5', 'Beach/Towel/1']);
+  });
+
+  test('one line can hold several items', () => {
+    expect(describeItems('Beach: towel, 2 hats; ball')).toEqual([
+      'Beach/towel/1',
+      'Beach/hats/2',
+      'Beach/ball/1',
+    ]);
+  });
+
+  test('unreadable rows are returned with their problem', () => {
+    const rows = parsePackingList('Item,Qty\nSocks,lots\nPegs,150\n,3\nHat,1');
+    expect(rows.map(({ problem }) => Boolean(problem))).toEqual([true, true, true, false]);
+  });
+
+  test.each([
+    ['PK\u0003\u0004\0', /UTF-8/],
+    ['BEGIN:VCALENDAR', /isn’t a text list/],
+    ['Hat\n'.repeat(1001), /1000 rows/],
+  ])('a wrong file is refused (%#)', (text, expectedMessage) => {
+    expect(() => parsePackingList(text)).toThrow(expectedMessage);
+  });
+});

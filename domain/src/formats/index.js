@@ -1,0 +1,10 @@
+export { createCalendar } from './createCalendar.js';
+export { createExpensesCsv } from './createExpensesCsv.js';
+export { createGpx } from './createGpx.js';
+export { createPrintableHtml } from './createPrintableHtml.js';
+export { createFileName } from './exportedText.js';
+export { assertImportSize } from './importLimits.js';
+export { parseCalendarBookings } from './parseCalendarBookings.js';
+export { parsePackingList } from './parsePackingList.js';
+export { planBookingImport } from './planBookingImport.js';
+export { prepareTripExport } from './prepareTripExport.js';

@@ -1,0 +1,50 @@
+const KINDS_BY_PATTERN = [
+  [/\b(flight|flug|vuelo|voo|volo)\b|✈/i, { kind: 'flight' }],
+  [
+    /\b(hotel|hostel|airbnb|apartment|guesthouse|accommodation|lodging|stay at)\b/i,
+    { kind: 'lodging' },
+  ],
+  [
+    /\b(train|zug|eurostar|amtrak|(ice|tgv|ave) ?\d+)\b|\bHbf\b/i,
+    { kind: 'reservation', transportMode: 'train' },
+  ],
+  [/\b(bus|flixbus|coach)\b/i, { kind: 'reservation', transportMode: 'bus' }],
+  [/\bferry\b/i, { kind: 'reservation', transportMode: 'ferry' }],
+];
+const AIRPORTS_PATTERN = /\b([A-Z]{3})\)? ?(?:to|->|[-–→]) ?(?:[^()]{1,40}\()?([A-Z]{3})\b/;
+const FLIGHT_NUMBER_PATTERN = /\b(?:[A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/;
+const CODE_PATTERN =
+  /\b(?:(?:booking|confirmation|reservation) (?:reference|code|number|no\.?)|confirmation|PNR) ?[:#] {0,3}([a-z\d][a-z\d.-]{2,38}[a-z\d])/i;
+
+/** Guesses a booking's kind, code, flight number and airports from an event's text. */
+export function inferBookingFields(title, description, findAirport) {
+  const [, startCode, endCode] = AIRPORTS_PATTERN.exec(title) ?? [];
+  const [, kindFields] = KINDS_BY_PATTERN.find(([pattern]) => pattern.test(title)) ?? [];
+  const fields = {
+    kind: startCode && FLIGHT_NUMBER_PATTERN.test(title) ? 'flight' : 'reservation',
+    ...kindFields,
+    confirmationCode: CODE_PATTERN.exec(`${title}\n${description}`)?.[1],
+  };
+  if (fields.kind !== 'flight') return fields;
+
+  const labelledNumber = /flight(?: number)?:?(.{1,10})/i.exec(description)?.[1];
+  const [start, end] = [startCode, endCode].map(
+    (code) => code && { name: code, ...findAirport?.(code) },
+  );
+  return {
+    ...fields,
+    serviceNumber: FLIGHT_NUMBER_PATTERN.exec(`${title} ${labelledNumber}`)?.[0].replace(' ', ''),
+    ...(start && {
+      placeName: start.name,
+      lat: start.lat,
+      lng: start.lng,
+      iataCode: startCode,
+      startTimezone: start.timezone,
+      endPlaceName: end.name,
+      endLat: end.lat,
+      endLng: end.lng,
+      endIataCode: endCode,
+      endTimezone: end.timezone,
+    }),
+  };
+}
