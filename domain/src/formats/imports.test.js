@@ -128,6 +128,7 @@ describe('packing lists', () => {
     'Summer,,\n,,\nQTY,Category,Item\n5,clothes,Socks\n,,\n,Beach,"Towel"\n',
     '\ufeffname ; quantity ; category\nSocks;5,0;Clothes\nTowel;1;Beach',
     '| Item | Qty | Section |\n|---|---|---|\n| Socks | 5 | Clothes |\n| Towel | 1 | Beach |',
+    '```\nClothes:\nSocks ×５\nBeach:\nTowel\n```',
     'Socks\t5\tClothes\nTowel\t1\tBeach',
   ])('%j gives the clean list', (text) => {
     expect(describeItems(text)).toEqual(['Clothes/Socks/5', 'Beach/Towel/1']);

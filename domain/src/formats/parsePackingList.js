@@ -4,7 +4,8 @@ import { parsePackingOutline } from './packingOutline.js';
 import { parsePackingTable } from './packingTable.js';
 
 const MAX_LINE_LENGTH = 5000;
-const TITLE_PATTERN = /^.*\b(packing ?list|checklist|to pack|packing for|packing(?=\W*$))\b.*$/i;
+const TITLE_PATTERN =
+  /\b(packing ?list|checklist|to pack|packing for)\b|\bpacking\W*$|^\W*(items?|name)\W*$/i;
 
 /**
  * Returns `{ name, category, quantity }` for each item of a pasted list or CSV text. A row that
@@ -12,9 +13,9 @@ const TITLE_PATTERN = /^.*\b(packing ?list|checklist|to pack|packing for|packing
  */
 export function parsePackingList(text) {
   const lines = cleanImportedText(text)
-    .normalize()
+    .normalize('NFKC')
     .split('\n')
-    .filter((line) => line.trim());
+    .filter((line) => line.trim() && !line.startsWith('```'));
   assertImportRowCount(lines.length);
   const isOtherFormat = /^\s*(BEGIN:V|<[?!a-z]|\{|\[\s*[{"]|%PDF)/i.test(lines[0] ?? '');
   assertImportable(
