@@ -3,6 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { createLazyComponent } from '../components/createLazyComponent';
+import { DeletedAccountSignOut } from '../features/accounts/DeletedAccountSignOut';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { ProfileLoadingScreen } from '../features/accounts/screens/ProfileLoadingScreen';
 import { useAccount } from '../hooks/useAccount';
@@ -43,7 +44,11 @@ export function RootNavigator() {
   if (status === 'needsProfile') return <ProfileSetupScreen />;
   return (
     <SessionProvider key={userId} services={services} userId={userId}>
-      <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+      {status === 'deleted' ? (
+        <DeletedAccountSignOut />
+      ) : (
+        <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+      )}
     </SessionProvider>
   );
 }

@@ -20,14 +20,6 @@ export function SessionProvider({ services, userId, fallback = null, children })
     return nextSession.stop;
   }, [services, userId]);
 
-  // Every device of a deleted account erases its copy, not only the one that deleted it.
-  useEffect(() => {
-    if (!session) return undefined;
-    return services.database.listenToDocument(`users/${session.userId}`, {
-      onData: (profile) => profile?.isDeleted && session.eraseDeviceData(),
-    });
-  }, [services, session]);
-
   if (session?.userId !== userId) return fallback;
   return (
     <SessionContext value={session}>

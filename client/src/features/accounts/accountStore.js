@@ -2,7 +2,7 @@ const STORAGE_KEY = 'roamfold/v1/account';
 
 /**
  * Follows the signed-in user and their profile. `status` is `restoring`, `signedOut`,
- * `loadingProfile`, `needsProfile` or `ready`.
+ * `loadingProfile`, `needsProfile`, `ready` or `deleted`.
  *
  * Firebase Auth reports a restored user only after a request that can hang on a weak connection,
  * so the last ready account is kept on the device and used until Auth answers.
@@ -44,7 +44,7 @@ export function createAccountStore({ auth, database, storage }) {
       if (user.userId !== account.userId) setAccount({ ...user, status: 'loadingProfile' });
       stopProfileListener = database.listenToDocument(`users/${user.userId}`, {
         onData(profile) {
-          if (profile?.isDeleted) auth.signOut();
+          if (profile?.isDeleted) setAccount({ ...user, status: 'deleted' });
           else saveAccount({ ...user, profile, status: profile ? 'ready' : 'needsProfile' });
         },
       });

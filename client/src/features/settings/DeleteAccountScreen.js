@@ -31,7 +31,7 @@ export function DeleteAccountScreen({ navigation }) {
             <ListRow
               key={id}
               title={title}
-              subtitle={`${formatCount(memberIds.length, 'member')} · Choose a new owner to keep it`}
+              subtitle={`${formatCount(memberIds.length, 'member')} · Choose a new owner`}
               hasChevron
               onPress={() => navigation.navigate('Members', { tripId: id })}
             />
