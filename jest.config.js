@@ -64,7 +64,10 @@ function createNativeProject(platform) {
 export default {
   projects: [
     createNodeProject('node', ['**/*.test.js'], ['/node_modules/', '\\.(phone|backend)\\.test']),
-    createNodeProject('backend', ['**/*.backend.test.js']),
+    {
+      ...createNodeProject('backend', ['**/*.backend.test.js']),
+      setupFilesAfterEnv: ['<rootDir>/functions/src/testing/setUpQueryChecks.js'],
+    },
     createNativeProject('ios'),
     createNativeProject('android'),
   ],

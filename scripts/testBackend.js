@@ -1,13 +1,33 @@
-import { getEmulatorVariables } from '../dev/launcher/environment.js';
-import { runCommand, runProcess } from '../dev/launcher/processes.js';
+import { mkdir, writeFile } from 'node:fs/promises';
+
+import { getEmulatorVariables, resolvePath } from '../dev/launcher/environment.js';
+import { LaunchError, runCommand, runProcess } from '../dev/launcher/processes.js';
 import { startTestEmulators } from '../dev/launcher/testStack.js';
 import { PROJECT_ID } from '../dev/stackConfig.js';
+import { listQueryCoverageGaps } from './coverage/queryCoverage.js';
+import { listRuleCoverageGaps, loadRules } from './coverage/ruleCoverage.js';
 
 await runCommand(async () => {
   const ports = await startTestEmulators({ shouldStartFunctions: false });
-  const args = ['--selectProjects', 'backend', '--runInBand', '--testTimeout=30000'];
-  return runProcess('jest', [...args, ...process.argv.slice(2)], {
-    // A separate project keeps the tests away from the demo data of a reused dev stack.
-    env: getEmulatorVariables(ports, `${PROJECT_ID}-test`),
+  // A separate project keeps the tests away from the demo data of a reused dev stack.
+  const projectId = `${PROJECT_ID}-test`;
+  const queryLogPath = resolvePath('.cache', `queries-${ports.app}.log`);
+  await mkdir(resolvePath('.cache'), { recursive: true });
+  await writeFile(queryLogPath, '');
+  await loadRules({ ports, projectId });
+
+  const extraArgs = process.argv.slice(2);
+  const args = ['--selectProjects', 'backend', '--runInBand', '--testTimeout=30000', ...extraArgs];
+  const exitCode = await runProcess('jest', args, {
+    env: { ...getEmulatorVariables(ports, projectId), ROAMFOLD_QUERY_LOG: queryLogPath },
   });
+  if (extraArgs.length > 0) return exitCode;
+
+  const gaps = [
+    ...(await listRuleCoverageGaps({ ports, projectId })),
+    ...listQueryCoverageGaps(queryLogPath),
+  ];
+  if (gaps.length > 0) throw new LaunchError(gaps.join('\n'));
+  console.log('Every rule both allowed and denied a request, and every server query ran.');
+  return exitCode;
 });

@@ -62,3 +62,13 @@ test('handles are readable by exact id when signed in, and written by no client'
   await assertFails(firestore.doc('handles/unclaimed').set({ userId: user.id }));
   await assertFails(firestore.doc(`users/${user.id}`).update({ handle: 'unclaimed' }));
 });
+
+test('a profile is readable by id when signed in, and its saved posts only by its user', async () => {
+  const user = await createTestUser();
+  const otherFirestore = getClientFirestore(createTestCaller());
+  await assertSucceeds(otherFirestore.doc(`users/${user.id}`).get());
+  await assertFails(getClientFirestore(null).doc(`users/${user.id}`).get());
+  await assertFails(otherFirestore.collection('users').get());
+  await assertSucceeds(getClientFirestore(user).collection(`users/${user.id}/savedPosts`).get());
+  await assertFails(otherFirestore.collection(`users/${user.id}/savedPosts`).get());
+});

@@ -39,9 +39,13 @@ test('Following is complete and newest first with many authors, equal times and 
 test('a new post reaches followers and raises the marker', async () => {
   const [reader, author] = await createTestUsers(2);
   await followUser(reader, author);
-  const { listedAt: since } = await reader.callAction('listPosts', { list: 'following' });
+  const listedTimes = {};
+  for (const list of ['following', 'discover']) {
+    listedTimes[list] = (await reader.callAction('listPosts', { list })).listedAt;
+  }
   const checkNewPosts = async (list, kind) =>
-    (await reader.callAction('checkNewPosts', { list, kind, since })).hasNewPosts;
+    (await reader.callAction('checkNewPosts', { list, kind, since: listedTimes[list] }))
+      .hasNewPosts;
   expect(await checkNewPosts('following')).toBe(false);
   const postId = await publishTestTip(author);
   expect(await listPostIds(author, { list: 'following' })).toEqual([postId]);

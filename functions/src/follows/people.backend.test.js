@@ -80,3 +80,12 @@ test('a profile takes only its owner’s photo and a bio of 160 characters', asy
   const { people } = await ben.callAction('getProfile', { userId: ana.id });
   expect(people).toMatchObject([{ ...fields, followerCount: 0 }]);
 });
+
+test('suggestions are authors of public posts, and never the viewer', async () => {
+  const [author, viewer] = await createTestUsers(2);
+  await Promise.all([publishTestTip(author), publishTestTip(viewer)]);
+  const suggestedIds = await listPersonIds(viewer, { list: 'suggested' });
+  expect(suggestedIds).not.toContain(viewer.id);
+  const postIds = await listPostIds(viewer, { list: 'author', authorId: suggestedIds[0] });
+  expect([suggestedIds.length, postIds.length]).not.toContain(0);
+});

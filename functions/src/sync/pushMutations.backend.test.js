@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createTripArguments } from '@roamfold/domain/testing';
+import { INVITE_CODE_RATE_LIMIT } from '../invites/inviteCodes.js';
 import {
   createSharedTrip,
   createTestCaller,
@@ -157,7 +158,7 @@ describe('invite codes', () => {
     const getReason = (action, data) =>
       guesser.callAction(action, data).catch(({ reason }) => reason);
     expect(await getReason('claimInviteCode', input)).toBe('invite-code-taken');
-    for (let callCount = 2; callCount < 30; callCount += 1) {
+    for (let callCount = 2; callCount < INVITE_CODE_RATE_LIMIT.maxCallCount; callCount += 1) {
       expect(await getReason('joinTrip', { code: 'ZZZZZZZZ' })).toBe('invite-code-unknown');
     }
     expect(await getReason('joinTrip', { code })).toBe('rate-limited');

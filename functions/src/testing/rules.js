@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -7,9 +6,7 @@ let environment;
 beforeAll(async () => {
   // The SDK logs each denied write, and these tests deny on purpose.
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
+  environment = await initializeTestEnvironment({});
 });
 
 afterAll(() => environment.cleanup());
