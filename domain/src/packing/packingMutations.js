@@ -46,12 +46,13 @@ function defineCreateMutation(kind) {
   };
 }
 
-function listPackers({ userId, updatedAt }, item, isPacked) {
+function listPackers({ userId, updatedAt, isAuthoritative }, item, isPacked) {
   if (item.scope === 'everyone') {
     if (!isPacked) return item.packedUserIds.filter((packerId) => packerId !== userId);
     return [...new Set([...item.packedUserIds, userId])];
   }
-  const isSuperseded = item.fieldVersions?.packed?.updatedAt > updatedAt;
+  // On a client, `updatedAt` is uncorrected device time and is not comparable with a stored one.
+  const isSuperseded = isAuthoritative && item.fieldVersions?.packed?.updatedAt > updatedAt;
   if (isSuperseded || item.packed === isPacked) return item.packedUserIds;
   return isPacked ? [userId] : [];
 }

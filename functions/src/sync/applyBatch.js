@@ -15,7 +15,12 @@ export function applyBatch({ documents, previousSyncState, request, userId, rece
 
   request.mutations.forEach((mutation, index) => {
     if (isMutationProcessed(syncState, mutation)) return;
-    syncState.clients[mutation.clientId] = { sequence: mutation.sequence, usedAt: receivedAt };
+    const { clientId, sequence } = mutation;
+    // `clockOffsetMs` includes the request's latency, so alone it can reorder one client's edits.
+    const minUpdatedAt = (syncState.clients[clientId]?.updatedAt ?? 0) + 1;
+    const correctedUpdatedAt = Math.max(mutation.updatedAt + clockOffsetMs, minUpdatedAt);
+    const updatedAt = Math.min(correctedUpdatedAt, receivedAt);
+    syncState.clients[clientId] = { sequence, updatedAt, usedAt: receivedAt };
     try {
       assertCondition(
         syncState.isMember || mutation.name === 'createTrip',
@@ -23,7 +28,7 @@ export function applyBatch({ documents, previousSyncState, request, userId, rece
       );
       applyMutation(
         documents,
-        { ...mutation, updatedAt: Math.min(mutation.updatedAt + clockOffsetMs, receivedAt) },
+        { ...mutation, updatedAt },
         // The fraction keeps one batch's activity entries in order.
         { tripId: request.tripId, userId, now: receivedAt + index / 1000, isAuthoritative: true },
       );
