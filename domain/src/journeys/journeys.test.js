@@ -76,6 +76,24 @@ test('a removed day’s items stay in their leg, as the preview says', () => {
   expect(describeDays(trip)[2]).toBe('Auckland day-3 day-4');
 });
 
+test('a preview spans the parts: later ones shift, and their misfit bookings are listed', () => {
+  const firstPart = createJourney().getTrip();
+  const secondPart = createTestTrip({ startDate: '2027-04-07', legs: LEGS }).getTrip();
+  const bookings = ['2027-04-07', '2027-04-08'].map((startAt) => ({ startAt }));
+  const plan = { parts: [firstPart, secondPart], dayDocuments: {}, bookings };
+  const previewShift = (trip, startDate) =>
+    previewReplan({ ...plan, trip }, { ...trip, startDate });
+  expect(previewShift(firstPart, '2027-04-02')).toMatchObject({
+    partShifts: [{ part: secondPart, schedule: { startDate: '2027-04-08' } }],
+    misfitBookings: [bookings[0]],
+    isDetached: false,
+  });
+  expect(previewShift(secondPart, '2027-04-09')).toMatchObject({
+    partShifts: [],
+    isDetached: true,
+  });
+});
+
 test('of two concurrent replans the later wins, and the other can be restored', () => {
   const trip = createJourney();
   const base = trip.getTrip();

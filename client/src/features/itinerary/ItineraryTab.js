@@ -18,7 +18,7 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
     ideasDay,
     ...days,
   ]);
-  const [selectedBookingId, setSelectedBookingId] = useState(null);
+  const [bookingLocator, setBookingLocator] = useState(null);
 
   return (
     <>
@@ -39,16 +39,12 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
         selectedItemId={openItemId}
         onDayChange={onDayChange}
         onSelectItem={openItem}
-        onSelectBooking={setSelectedBookingId}
+        onSelectBooking={setBookingLocator}
         onAddItem={openNewItemForm}
       />
       {sheets}
-      {selectedBookingId && (
-        <LazyBookingSheet
-          tripId={tripId}
-          bookingId={selectedBookingId}
-          onClose={() => setSelectedBookingId(null)}
-        />
+      {bookingLocator && (
+        <LazyBookingSheet {...bookingLocator} onClose={() => setBookingLocator(null)} />
       )}
     </>
   );

@@ -2,6 +2,8 @@ import { formatDistance, getRouteDistanceKm } from '@roamfold/domain/geo';
 import { formatCount } from '@roamfold/domain/text';
 import { formatDateRange, getDayCount } from '@roamfold/domain/time';
 
+const MAX_LISTED_BOOKING_COUNT = 20;
+
 export const TRANSPORT_OPTIONS = [
   { value: 'flight', label: 'Flight', icon: 'airplane-outline' },
   { value: 'train', label: 'Train', icon: 'train-outline' },
@@ -34,10 +36,12 @@ export function describeProgress({ status, daysUntilStart, dayNumber, dayCount }
   return status === 'ongoing' ? `Day ${dayNumber} of ${dayCount}` : null;
 }
 
-/** Takes `previewReplan`'s result, with the new `startDate` and the `shiftedPartCount`. */
+/** Takes `previewReplan`'s result, with the new `startDate`. */
 export function describeReplan(preview) {
-  const { redatedItemCount, merges, misfitBookings, shiftedPartCount } = preview;
+  const { redatedItemCount, merges, misfitBookings, partShifts, isDetached } = preview;
   const bookingLines = misfitBookings.map(({ title }) => `• ${title}`);
+  const omittedLines = bookingLines.splice(MAX_LISTED_BOOKING_COUNT);
+  if (omittedLines.length > 0) bookingLines.push(`and ${omittedLines.length} more`);
   return [
     describeDates(preview),
     redatedItemCount > 0 && `${formatCount(redatedItemCount, 'item')} will get a new date.`,
@@ -45,8 +49,9 @@ export function describeReplan(preview) {
       ({ itemCount, targetDay: { dayIndex, leg } }) =>
         `${formatCount(itemCount, 'item')} from removed days will move to Day ${dayIndex + 1} in ${leg.destinationName}.`,
     ),
-    shiftedPartCount > 0 &&
-      `${formatCount(shiftedPartCount, 'later part')} will move to follow on.`,
+    isDetached && 'This part won’t start the day after the previous one ends.',
+    partShifts.length > 0 &&
+      `${formatCount(partShifts.length, 'later part')} will move to follow on.`,
     bookingLines.length > 0 &&
       ['These bookings keep their dates and no longer fit:', ...bookingLines].join('\n'),
   ]

@@ -1,15 +1,14 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { previewReplan } from '@roamfold/domain/journeys';
-import { getFieldChanges, pickFields } from '@roamfold/domain/records';
-import { addDaysToDate, getDayDifference } from '@roamfold/domain/time';
+import { getFieldChanges } from '@roamfold/domain/records';
 import { tripKind } from '@roamfold/domain/trips';
 import { confirmAction } from '../../components/Dialog';
 import { showNotice } from '../../components/Notice';
 import { useSession } from '../../store/SessionProvider';
-import { useTrip, useTripDocuments, useTripRecords } from '../tripData/useTrip';
+import { useTrip, useTripDocuments } from '../tripData/useTrip';
 import { attemptEdit } from '../tripData/useTripEditor';
 import { describeReplan } from './journeyTexts';
-import { useJourneyParts, useOpenParts } from './useJourneyParts';
+import { useJourneyParts, useOpenParts, usePartRecords } from './useJourneyParts';
 
 /**
  * Returns `confirmReplan(baseTrip, schedule)`, which previews the schedule, applies it and offers
@@ -19,9 +18,9 @@ export function useReplan(tripId) {
   const { engine } = useSession();
   const trip = useTrip(tripId);
   const dayDocuments = useTripDocuments(tripId, 'days');
-  const bookings = useTripRecords(tripId, 'bookings');
   const parts = useJourneyParts(tripId);
   const arePartsAvailable = useOpenParts(parts);
+  const bookings = usePartRecords(parts, 'bookings').flat();
 
   /** Returns the function that undoes it. */
   function replanPart(part, schedule) {
@@ -30,28 +29,21 @@ export function useReplan(tripId) {
     return () => engine.enqueueMutation(part.id, { name: 'undoActivity', args: { activityId } });
   }
 
-  const shiftPart = (part, dayCount) =>
-    replanPart(part, {
-      ...pickFields(part, ['legs', 'dayIds']),
-      startDate: addDaysToDate(part.startDate, dayCount),
-    });
-
   return async function confirmReplan(baseTrip, schedule) {
     if (!getFieldChanges(tripKind, baseTrip, schedule)) return true;
-    const preview = previewReplan({ trip, dayDocuments, bookings }, schedule);
-    const shiftDayCount = getDayDifference(trip.endDate, preview.endDate);
-    const shiftedParts = shiftDayCount === 0 ? [] : parts.slice(parts.indexOf(trip) + 1);
-    assertCondition(shiftedParts.length === 0 || arePartsAvailable, 'journey-part-unavailable');
+    const preview = previewReplan({ trip, parts, dayDocuments, bookings }, schedule);
+    const { partShifts } = preview;
+    assertCondition(partShifts.length === 0 || arePartsAvailable, 'journey-part-unavailable');
     const isConfirmed = await confirmAction({
       title: 'Replan the trip?',
-      message: describeReplan({ ...schedule, ...preview, shiftedPartCount: shiftedParts.length }),
+      message: describeReplan({ ...schedule, ...preview }),
       confirmLabel: 'Replan',
     });
     if (!isConfirmed) return false;
 
     const undoSteps = [
       replanPart(baseTrip, schedule),
-      ...shiftedParts.map((part) => shiftPart(part, shiftDayCount)),
+      ...partShifts.map((shift) => replanPart(shift.part, shift.schedule)),
     ];
     const undoReplan = () => attemptEdit(() => undoSteps.forEach((undoStep) => undoStep()));
     showNotice({ message: 'Trip replanned', action: { label: 'Undo', onPress: undoReplan } });

@@ -1,6 +1,9 @@
 import { taskKind, taskSchema } from '@roamfold/domain/readiness';
 import { pickFields } from '@roamfold/domain/records';
-import { ChoiceField, DateField, TextField } from '../../components/form/fields';
+import { useWatch } from 'react-hook-form';
+import { ChipGroup } from '../../components/Chip';
+import { Field } from '../../components/form/Field';
+import { DateField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { EditingPresence } from '../presence/EditingPresence';
@@ -29,6 +32,7 @@ export function TaskFormSheet({ task, onClose }) {
     },
   });
   const { control } = form;
+  const title = useWatch({ control, name: 'title' });
 
   return (
     <FormSheet
@@ -44,15 +48,19 @@ export function TaskFormSheet({ task, onClose }) {
       {id && <EditingPresence tripId={tripId} recordId={id} />}
       <TextField control={control} name="title" label="Task" placeholder="What needs doing?" />
       {!id && (
-        <ChoiceField
-          control={control}
-          name="title"
-          label="Often needed"
-          options={COMMON_TASK_OPTIONS}
-        />
+        <Field label="Often needed">
+          <ChipGroup
+            label="Often needed"
+            options={COMMON_TASK_OPTIONS}
+            value={title}
+            onChange={(value) =>
+              form.setValue('title', value, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </Field>
       )}
-      <DateField control={control} name="dueDate" label="Due date (optional)" />
-      {trip.type === 'group' && <AssigneeField control={control} trip={trip} />}
+      <DateField control={control} name="dueDate" label="Due date (optional)" isClearable />
+      {trip?.type === 'group' && <AssigneeField control={control} trip={trip} />}
     </FormSheet>
   );
 }

@@ -24,7 +24,7 @@ import { useToday } from './useToday';
 
 function TodayBookings({ tripId, date }) {
   const entries = useBookingEntries(tripId).get(date);
-  const [bookingId, setBookingId] = useState(null);
+  const [bookingLocator, setBookingLocator] = useState(null);
   if (!entries) return null;
   return (
     <TitledSection title="Bookings">
@@ -32,15 +32,11 @@ function TodayBookings({ tripId, date }) {
         <BookingDayRow
           key={`${entry.booking.id}/${entry.role}`}
           entry={entry}
-          onSelect={setBookingId}
+          onSelect={setBookingLocator}
         />
       ))}
-      {bookingId && (
-        <LazyBookingSheet
-          tripId={tripId}
-          bookingId={bookingId}
-          onClose={() => setBookingId(null)}
-        />
+      {bookingLocator && (
+        <LazyBookingSheet {...bookingLocator} onClose={() => setBookingLocator(null)} />
       )}
     </TitledSection>
   );

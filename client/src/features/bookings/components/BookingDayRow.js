@@ -15,7 +15,7 @@ export const BookingDayRow = memo(function BookingDayRow({ entry, onSelect }) {
     <Touchable
       testID={`booking-on-${entry.date}`}
       label={`${booking.title}, ${details}`}
-      onPress={() => onSelect(booking.id)}
+      onPress={() => onSelect({ tripId: booking.tripId, bookingId: booking.id })}
       style={styles.row}
     >
       <Icon name={getBookingAppearance(booking).icon} color="teal" style={styles.icon} />

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Row } from '../../../components/Stack';
 import { ParticipantsLine } from '../../participants/ParticipantsLine';
-import { useTripDocuments } from '../../tripData/useTrip';
+import { useTrip, useTripDocuments } from '../../tripData/useTrip';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatBookingSummary } from '../bookingTexts';
 import { BookingDetails } from './BookingDetails';
@@ -13,11 +13,12 @@ import { BookingFormSheet } from './BookingFormSheet';
 
 /** Shows the live booking `bookingId` and its form. It closes when the booking is deleted. */
 export function BookingSheet({ tripId, bookingId, onClose }) {
+  const trip = useTrip(tripId);
   const editor = useTripEditor(tripId);
   const booking = useTripDocuments(tripId, 'bookings')[bookingId];
   // The booking as it was when the form opened, which is the base of the edit.
   const [editedBooking, setEditedBooking] = useState(null);
-  const isMissing = !booking && !editedBooking;
+  const isMissing = !trip || (!booking && !editedBooking);
 
   useEffect(() => {
     if (isMissing) onClose();

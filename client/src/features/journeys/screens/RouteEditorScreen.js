@@ -28,7 +28,7 @@ function RouteEditor({ tripId, navigation }) {
     >
       <RouteFields
         control={form.control}
-        dateHint="A new start date shifts the whole plan."
+        dateHint={`A new start date shifts ${baseTrip.partIndex ? 'this part and any later ones' : 'the whole plan'}.`}
         savedStops={savedStops}
         dayDocuments={dayDocuments}
       />
