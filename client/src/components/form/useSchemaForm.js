@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../services/errorMessages';
+
+/** A function that receives the changed text fields of each form that unmounts with any. */
+export const ChangedTextContext = createContext(null);
 
 /**
  * react-hook-form with a zod `schema`. `submit()` validates and calls `onSubmit(parsedValues)`,
@@ -12,6 +15,16 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, errorFields = {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const isSubmittingRef = useRef(false);
   const { errors, isDirty, isSubmitting } = form.formState;
+
+  const onChangedText = useContext(ChangedTextContext);
+  const reportChangedText = useEffectEvent(() => {
+    const changedEntries = Object.entries(form.getValues()).filter(
+      ([name, value]) =>
+        typeof value === 'string' && value !== form.formState.defaultValues?.[name],
+    );
+    if (changedEntries.length > 0) onChangedText?.(Object.fromEntries(changedEntries));
+  });
+  useEffect(() => () => reportChangedText(), []);
 
   async function submitValues(values) {
     try {

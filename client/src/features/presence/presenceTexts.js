@@ -7,7 +7,8 @@ export function describeEditors([{ name }, ...otherEditors]) {
 }
 
 export function describePresence(trip, presence, now) {
-  if (!presence) return 'Hasn’t opened this trip yet';
+  // Presence is unknown offline, and is not written while a trip has one member.
+  if (!presence) return 'Not here now';
   if (!presence.isPresent) return `Last seen ${formatTimeAgo(presence.lastSeenAt, now)}`;
   const dayIndex = trip.dayIds.indexOf(presence.dayId);
   return `Here now · ${dayIndex < 0 ? (presence.tab ?? 'trip') : `Day ${dayIndex + 1}`}`;

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { showDialog } from '../../components/Dialog';
@@ -24,19 +25,25 @@ function useDepartureAlert(navigation) {
   const tripId = useSelector(({ sync: { departures } }) =>
     Object.keys(departures).find((id) => departures[id].reason),
   );
+  // The parts of a journey depart one after another, and share one alert.
+  const shownAlertRef = useRef(null);
 
   useEffect(() => {
-    if (!tripId) return;
+    if (!tripId) {
+      shownAlertRef.current = null;
+      return;
+    }
     const { departures, queues } = store.getState().sync;
     const alert = describeDeparture(departures[tripId], userId);
     const dismissDeparture = () => dispatch(syncEvents.departureDismissed(tripId));
     if (navigation.getState().routes.some(({ params }) => params?.tripId === tripId)) {
       navigation.dispatch(StackActions.popToTop());
     }
-    if (!alert) {
+    if (!alert || dequal(alert, shownAlertRef.current)) {
       dismissDeparture();
       return;
     }
+    shownAlertRef.current = alert;
     const message = alert.message + (queues[tripId] ? UNSENT_EDITS_TEXT : '');
     showDialog({ ...alert, message, cancelLabel: 'OK' }).then(dismissDeparture);
   }, [tripId, store, userId, dispatch, navigation]);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { ChangedTextContext } from '../../components/form/useSchemaForm';
 import { Screen } from '../../components/Screen';
 import { EmptyState, OfflineState, SkeletonList } from '../../components/States';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTextRecovery } from './useTextRecovery';
 import { useOpenTrip } from './useTrip';
 
 function MissingTripState({ availability }) {
@@ -27,7 +29,10 @@ function MissingTripState({ availability }) {
 /** Keeps a trip live, and renders `children` only while its content is available. */
 export function TripGate({ tripId, title = 'Trip', children }) {
   const availability = useOpenTrip(tripId);
-  if (availability === 'ready') return children;
+  const recoverText = useTextRecovery(tripId);
+  if (availability === 'ready') {
+    return <ChangedTextContext value={recoverText}>{children}</ChangedTextContext>;
+  }
   return (
     <Screen title={title}>
       <MissingTripState availability={availability} />

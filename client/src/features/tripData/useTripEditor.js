@@ -22,15 +22,29 @@ function createTripEditor(engine, tripId) {
   const offerUndo = (mutationId, message) =>
     showNotice({ message, action: { label: 'Undo', onPress: () => undoMutation(mutationId) } });
 
+  function restoreRecord(kind, record) {
+    const mutationId = enqueueMutation(kind.createInsertMutation(record, { isRestore: true }));
+    showNotice({ message: 'This was deleted while you edited it. Saving brought it back.' });
+    return mutationId;
+  }
+
   return {
     runMutation: (name, args) => enqueueMutation({ name, args }),
     /** An itinerary item's `fields` include its `dayId`. */
     createRecord: (kind, fields) =>
       enqueueMutation(kind.createInsertMutation({ id: createId(), ...fields })),
-    /** Sends only the `values` that differ from `baseRecord`, the record as its form opened. */
+    /**
+     * Sends only the `values` that differ from `baseRecord`, the record as its form opened. A record
+     * that was deleted since then is restored with `values`.
+     */
     updateRecord(kind, baseRecord, values) {
       const fieldChanges = getFieldChanges(kind, baseRecord, values);
-      return fieldChanges && enqueueMutation(kind.createUpdateMutation(baseRecord, fieldChanges));
+      try {
+        return fieldChanges && enqueueMutation(kind.createUpdateMutation(baseRecord, fieldChanges));
+      } catch (error) {
+        if (error.reason !== 'record-deleted' || !kind.isUndoable) throw error;
+        return restoreRecord(kind, { ...baseRecord, ...values });
+      }
     },
     /** Shows the outcome, with Undo where the kind allows it. */
     deleteRecord(kind, record) {

@@ -1,5 +1,5 @@
 import { formatDateRange } from '@roamfold/domain/time';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -19,10 +19,14 @@ import { MemberBar } from './MemberBar';
 import { TripMenuButton } from './TripMenuButton';
 import { useVisibleDayId } from './useVisibleDayId';
 
+/** In a shorter window the list needs the row's height, and the trip menu has its destinations. */
+const MIN_HEIGHT_FOR_SHORTCUT_ROW = 640;
+
 function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
   const trip = useTrip(tripId);
   const activeTab = HUB_TABS.find(({ value }) => value === tab) ?? HUB_TABS[0];
   const [dayId, setDayId] = useVisibleDayId(trip, linkedDayId);
+  const hasShortcutRow = useWindowDimensions().height >= MIN_HEIGHT_FOR_SHORTCUT_ROW;
   useTripVisit(tripId);
   useOwnPresence(trip, { tab: activeTab.value, dayId: activeTab === HUB_TABS[0] ? dayId : null });
 
@@ -65,7 +69,7 @@ function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
             value={activeTab.value}
             onChange={(value) => navigation.setParams({ tab: value })}
           />
-          {activeTab === HUB_TABS[0] && <GroupTripShortcut trip={trip} />}
+          {hasShortcutRow && activeTab === HUB_TABS[0] && <GroupTripShortcut trip={trip} />}
         </>
       }
     >

@@ -1,3 +1,4 @@
+import { getTripStatus } from '@roamfold/domain/time';
 import { selectUnreadCommentCount } from '../discussion/useThreads';
 import { selectUnansweredPollCount } from '../polls/selectors';
 
@@ -32,6 +33,18 @@ export const TRIP_MENU_ENTRIES = [
     routeName: 'Members',
     section: 'decide',
     isVisible: isGroupTrip,
+  },
+  {
+    label: 'Today',
+    icon: 'sunny-outline',
+    routeName: 'Today',
+    isVisible: ({ trip }) => getTripStatus(trip, new Date()) === 'ongoing',
+  },
+  {
+    label: 'Trip recap',
+    icon: 'sparkles-outline',
+    routeName: 'Recap',
+    isVisible: ({ trip }) => getTripStatus(trip, new Date()) === 'past',
   },
   { label: 'Overview', icon: 'earth-outline', routeName: 'JourneyOverview' },
   { label: 'Map', icon: 'map-outline', routeName: 'TripMap' },
