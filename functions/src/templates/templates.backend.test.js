@@ -148,7 +148,10 @@ test('search ignores case and accents, and pages by use with no gap while counts
     batch.set(firestore.doc(`templates/${id}`), { ...template, id, copiedCount: 50 - index }),
   );
   await batch.commit();
-  await saveGuide({ title: 'Unrelated' });
+  const newestId = await saveGuide({ title: 'Unrelated' });
+  for (const kind of [null, 'guide']) {
+    expect((await searchIds({ kind, sortField: 'createdAt' }))[0]).toBe(newestId);
+  }
   const { templates, cursor } = await reader.callAction('searchLibrary', { query: 'creme' });
   await firestore.doc(`templates/${templateId}`).update({ copiedCount: 99 });
   const laterIds = await searchIds({ query: 'creme', cursor });
