@@ -2,7 +2,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radii = { sm: 10, md: 14, lg: 20, xl: 28, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 50, tabBar: 70, maxContentWidth: 640 };
+export const sizes = {
+  touchTarget: 44,
+  control: 50,
+  tabBar: 70,
+  narrowWindowWidth: 380,
+  maxContentWidth: 640,
+};
 
 export const durationsMs = { fast: 160, normal: 240 };
 

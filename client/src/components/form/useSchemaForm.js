@@ -10,8 +10,15 @@ export const ChangedTextContext = createContext(null);
  * react-hook-form with a zod `schema`. `submit()` validates and calls `onSubmit(parsedValues)`,
  * ignoring calls while one is running. If `onSubmit` throws, the input is kept and the message
  * appears in `submitError`, or under the field that `errorFields[error.reason]` names.
+ * With `hasErrorSummary`, for forms taller than the screen, `submitError` also reports invalid fields.
  */
-export function useSchemaForm({ schema, defaultValues, onSubmit, errorFields = {} }) {
+export function useSchemaForm({
+  schema,
+  defaultValues,
+  onSubmit,
+  errorFields = {},
+  hasErrorSummary = false,
+}) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const isSubmittingRef = useRef(false);
   const { errors, isDirty, isSubmitting } = form.formState;
@@ -46,12 +53,14 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, errorFields = {
     }
   }
 
+  const hasFieldError = Object.values(errors).some(({ message }) => message);
+  const errorSummary = hasErrorSummary && hasFieldError ? 'Check the marked fields above.' : null;
   return {
     ...form,
     submit,
     isDirty,
     isSubmitting,
     getIsSubmitting: () => isSubmittingRef.current,
-    submitError: errors.root?.submit?.message,
+    submitError: errorSummary ?? errors.root?.submit?.message,
   };
 }

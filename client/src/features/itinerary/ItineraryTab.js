@@ -29,7 +29,12 @@ export function ItineraryTab({ tripId, dayId, onDayChange }) {
           activeDayIndex={activeDay.dayIndex}
           onSelect={onDayChange}
         />
-        <GenerateButton tripId={tripId} kind="itinerary" style={styles.generateButton} />
+        <GenerateButton
+          tripId={tripId}
+          kind="itinerary"
+          isInToolbar
+          style={styles.generateButton}
+        />
       </Row>
       <ItineraryList
         tripId={tripId}

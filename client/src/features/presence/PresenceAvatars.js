@@ -9,11 +9,10 @@ import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { createStyles } from '../../styles/theme';
+import { sizes } from '../../styles/tokens';
 import { useTripMembers } from '../tripData/useTripMembers';
 import { describePresence } from './presenceTexts';
 import { useMemberPresence } from './usePresence';
-
-const NARROW_WINDOW_WIDTH = 380;
 
 /** Present members come first and the user last. */
 function useMembersByPresence(trip) {
@@ -39,7 +38,7 @@ export function PresenceAvatars({ trip, onJump }) {
   const styles = useStyles();
   const members = useMembersByPresence(trip);
   const [isListOpen, setIsListOpen] = useState(false);
-  const slotCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 3 : 4;
+  const slotCount = useWindowDimensions().width < sizes.narrowWindowWidth ? 3 : 4;
   const visibleMembers = members.length > slotCount ? members.slice(0, slotCount - 1) : members;
   const hiddenCount = members.length - visibleMembers.length;
 
@@ -93,7 +92,7 @@ export function PresenceAvatars({ trip, onJump }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   avatars: { flex: 1, flexDirection: 'row' },
   slot: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   overflow: {

@@ -11,11 +11,15 @@ import { syncEvents } from '../../sync/syncSlice';
 const UNSENT_EDITS_TEXT = ' You can still copy the text of your unsent changes from Trips.';
 
 /** Returns null when the user ended their own access. */
-function describeDeparture({ title, ownerId, reason }, userId) {
+function describeDeparture({ title, ownerId, reason }, userId, remainingTrips) {
   if (reason === 'removed') {
     return { title: 'You’re no longer on this trip', message: `You were removed from “${title}”.` };
   }
   if (reason !== 'deleted' || ownerId === userId) return null;
+  const isOtherPart = (trip) => trip.journeyId && trip.title === title && trip.ownerId === ownerId;
+  if (remainingTrips.some(isOtherPart)) {
+    return { title: 'A part was deleted', message: `The owner of “${title}” deleted one part.` };
+  }
   return { title: 'This trip was deleted', message: `Its owner deleted “${title}”.` };
 }
 
@@ -33,8 +37,8 @@ function useDepartureAlert(navigation) {
       shownAlertRef.current = null;
       return;
     }
-    const { departures, queues } = store.getState().sync;
-    const alert = describeDeparture(departures[tripId], userId);
+    const { departures, queues, listedTrips } = store.getState().sync;
+    const alert = describeDeparture(departures[tripId], userId, Object.values(listedTrips ?? {}));
     const dismissDeparture = () => dispatch(syncEvents.departureDismissed(tripId));
     if (navigation.getState().routes.some(({ params }) => params?.tripId === tripId)) {
       navigation.dispatch(StackActions.popToTop());
@@ -44,7 +48,8 @@ function useDepartureAlert(navigation) {
       return;
     }
     shownAlertRef.current = alert;
-    const message = alert.message + (queues[tripId] ? UNSENT_EDITS_TEXT : '');
+    const hasUnsentEdits = Object.keys(departures).some((id) => queues[id]);
+    const message = alert.message + (hasUnsentEdits ? UNSENT_EDITS_TEXT : '');
     showDialog({ ...alert, message, cancelLabel: 'OK' }).then(dismissDeparture);
   }, [tripId, store, userId, dispatch, navigation]);
 }

@@ -20,6 +20,7 @@ export function BookingFormSheet({ tripId, type, booking, onClose }) {
   const form = useSchemaForm({
     schema: createBookingFormSchema(type, trip),
     defaultValues: getBookingFormValues(type, booking),
+    hasErrorSummary: true,
     onSubmit(fields) {
       if (booking) editor.updateRecord(bookingKind, booking, fields);
       else editor.createRecord(bookingKind, fields);
@@ -27,12 +28,10 @@ export function BookingFormSheet({ tripId, type, booking, onClose }) {
     },
   });
   const TypeFields = FIELDS_BY_TYPE[type];
-  // These forms are taller than the screen, so the invalid field may be out of view.
-  const [fieldError] = Object.values(form.formState.errors).filter(({ message }) => message);
 
   return (
     <FormSheet
-      form={fieldError ? { ...form, submitError: 'Check the marked fields above.' } : form}
+      form={form}
       title={`${booking ? 'Edit' : 'New'} ${TYPE_TEXTS[type].name.toLowerCase()}`}
       submitLabel="Save"
       onClose={onClose}

@@ -68,7 +68,7 @@ export function PackingHeader({ tripId, filterName, onFilterChange }) {
           value={filterName}
           onChange={onFilterChange}
         />
-        <GenerateButton tripId={tripId} kind="packing" />
+        <GenerateButton tripId={tripId} kind="packing" isInToolbar />
       </Row>
     </Stack>
   );

@@ -10,13 +10,15 @@ export function DeleteTripButton({ trip, onConfirm }) {
   const { backend } = useServices();
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
+  const label = trip.journeyId ? 'Delete this part' : 'Delete trip';
+  const subject = `${trip.journeyId ? `part ${trip.partIndex + 1} of ` : ''}“${trip.title}”`;
 
   async function deleteTrip() {
     const audience = trip.memberIds.length > 1 ? ' for every member' : '';
     const isConfirmed = await confirmAction({
-      title: `Delete ${trip.journeyId ? `part ${trip.partIndex + 1} of ` : ''}“${trip.title}”?`,
+      title: `Delete ${subject}?`,
       message: `Its itinerary, packing list, bookings and journal are deleted${audience}. This can’t be undone.`,
-      confirmLabel: 'Delete trip',
+      confirmLabel: label,
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -25,7 +27,7 @@ export function DeleteTripButton({ trip, onConfirm }) {
     try {
       await backend.call('deleteTrip', { tripId: trip.id });
       navigation.popTo('Tabs', { screen: 'Trips' });
-      showNotice({ message: `Deleted “${trip.title}”`, tone: 'success' });
+      showNotice({ message: `Deleted ${subject}`, tone: 'success' });
     } catch (error) {
       setIsDeleting(false);
       showNotice({ message: getErrorMessage(error), tone: 'danger' });
@@ -36,7 +38,7 @@ export function DeleteTripButton({ trip, onConfirm }) {
     <Button
       variant="danger"
       icon="trash-outline"
-      label="Delete trip"
+      label={label}
       isLoading={isDeleting}
       onPress={deleteTrip}
     />

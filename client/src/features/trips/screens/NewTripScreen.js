@@ -55,6 +55,7 @@ export function NewTripScreen({ route, navigation }) {
   const form = useSchemaForm({
     schema: isJourney ? newJourneyFormSchema : newTripFormSchema,
     defaultValues: DEFAULT_VALUES,
+    hasErrorSummary: true,
     onSubmit(values) {
       const createArguments = isJourney ? createJourneyArguments : createTripArguments;
       const tripArguments = createArguments(values, getDeviceTimezone());
