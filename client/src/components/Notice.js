@@ -43,16 +43,18 @@ function NoticeCard({ message: { message, tone, action } }) {
     <View style={[styles.frame, { marginBottom: insets.bottom }]}>
       <View role="alert" style={styles.card}>
         <Icon name={ICONS[tone]} color={tone === 'danger' ? 'accent' : 'onHeaderMuted'} />
-        <Text variant="label" color="onHeader" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable label={action.label} onPress={runAction} style={styles.action}>
-            <Text variant="strong" color="accent">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        <View style={styles.body}>
+          <Text variant="label" color="onHeader" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable label={action.label} onPress={runAction} style={styles.action}>
+              <Text variant="strong" color="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
         <IconButton icon="close" label="Dismiss" color="onHeaderMuted" onPress={hideNotice} />
       </View>
     </View>
@@ -96,6 +98,19 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     flexDirection: 'row',
     alignItems: 'center',
   },
-  message: { flex: 1, paddingVertical: spacing.lg, paddingHorizontal: spacing.sm },
+  // A long action wraps below the message instead of narrowing it.
+  body: {
+    flex: 1,
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 140,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   action: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm, justifyContent: 'center' },
 }));

@@ -19,6 +19,9 @@ export function resolveFieldChanges(
   transaction,
   { kind, record, changes, base, createRestoreMutation = kind.createUpdateMutation },
 ) {
+  // A client has no corrected time to compare, and must not see the notices of other members.
+  if (!transaction.isAuthoritative) return pickFields(changes, Object.keys(changes));
+
   const winningChanges = {};
   const lossesByUserId = new Map();
 

@@ -27,6 +27,11 @@ function createServer() {
   return { documents, pushMutation, getItem: (id) => documents.get('packingItems', id) };
 }
 
+function previewMutation(documents, edit, updatedAt) {
+  const context = { tripId: 'trip', userId: 'ana', now: updatedAt, isAuthoritative: false };
+  applyMutation(documents, { ...edit, clientId: 'phone', sequence: 2, updatedAt }, context);
+}
+
 /** The second edit is made while the first request, which takes 3 s, is in flight. */
 const SLOW_REQUEST = { updatedAt: 10_000, sentAt: 10_000, receivedAt: 13_000 };
 const FAST_REQUEST = { updatedAt: 10_500, sentAt: 13_100, receivedAt: 13_150 };
@@ -48,10 +53,23 @@ test('records keep their creation order when request latency varies', () => {
 test('a client whose clock is behind the server previews its own untick', () => {
   const { documents, pushMutation, getItem } = createServer();
   pushMutation(createTick(true), { updatedAt: 10_000, sentAt: 10_000, receivedAt: 600_000 });
-  applyMutation(
-    documents,
-    { ...createTick(false), clientId: 'phone', sequence: 2, updatedAt: 11_000 },
-    { tripId: 'trip', userId: 'ana', now: 11_000, isAuthoritative: false },
-  );
+  previewMutation(documents, createTick(false), 11_000);
   expect(getItem('hat').packed).toBe(false);
 });
+
+test.each([0, 11_000])(
+  'a conflicting edit at device time %i previews without a notice',
+  (updatedAt) => {
+    const { documents, runMutation, listDocuments } = createTestTrip();
+    const getRenameArguments = (name) => ({ id: 'hat', changes: { name }, base: { name: 'hat' } });
+    runMutation('createPackingItem', createAddition('hat').args);
+    runMutation('updatePackingItem', getRenameArguments('cap'), { userId: 'ben' });
+    previewMutation(
+      documents,
+      { name: 'updatePackingItem', args: getRenameArguments('beret') },
+      updatedAt,
+    );
+    expect(documents.get('packingItems', 'hat').name).toBe('beret');
+    expect(listDocuments('conflictNotices')).toEqual([]);
+  },
+);
