@@ -1,7 +1,13 @@
 import { z } from 'zod/v3';
 import { getCountryCurrency } from '../countries/index.js';
 import { assertCondition } from '../errors/index.js';
-import { currencyCodeSchema, formatPlainAmount, parseAmount, parseRate } from '../money/index.js';
+import {
+  currencyCodeSchema,
+  formatPlainAmount,
+  formatPlainRate,
+  parseAmount,
+  parseRate,
+} from '../money/index.js';
 import { parseInput } from '../validation/index.js';
 import { expenseSchema, getExpenseProblem } from './expenseKind.js';
 
@@ -17,7 +23,7 @@ export function findLastRate(expenses, currencyCode, tripCurrencyCode) {
         expense.currencyCode === currencyCode && expense.rateCurrencyCode === tripCurrencyCode,
     )
     .sort((first, second) => second.updatedAt - first.updatedAt);
-  return latestExpense?.rate ?? '';
+  return formatPlainRate(latestExpense?.rate ?? '', tripCurrencyCode);
 }
 
 /** A transform whose thrown `invalid-input` becomes an issue of the field being parsed. */
@@ -65,7 +71,10 @@ export function createExpenseFormSchema(tripCurrencyCode) {
         const expense = parseInput(expenseSchema, {
           ...values,
           amount: parseField('amount', parseMoney),
-          rate: currencyCode === tripCurrencyCode ? '1' : parseField('rate', parseRate),
+          rate:
+            currencyCode === tripCurrencyCode
+              ? '1'
+              : parseField('rate', (text) => parseRate(text, tripCurrencyCode)),
           rateCurrencyCode: tripCurrencyCode,
           shares: parseField('shares', (texts) =>
             Object.fromEntries(
@@ -105,7 +114,10 @@ export function getExpenseFormValues(expense, tripCurrencyCode) {
     payerId,
     splitMode,
     amount: amount ? formatPlainAmount(amount, currencyCode) : '',
-    rate: expense.rateCurrencyCode === tripCurrencyCode ? expense.rate : '',
+    rate:
+      expense.rateCurrencyCode === tripCurrencyCode
+        ? formatPlainRate(expense.rate, tripCurrencyCode)
+        : '',
     shares: Object.fromEntries(
       Object.entries(expense.shares).map(([userId, share]) => [userId, formatShare(share)]),
     ),

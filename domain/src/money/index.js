@@ -1,4 +1,4 @@
 export { convertAmount, splitAmount } from './arithmetic.js';
 export { currencyCodeSchema, getCurrencyExponent, MAX_AMOUNT } from './currencies.js';
 export { formatAmount, formatPlainAmount } from './formatting.js';
-export { parseAmount, parseRate } from './parsing.js';
+export { formatPlainRate, parseAmount, parseRate } from './parsing.js';

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   convertAmount,
   formatPlainAmount,
+  formatPlainRate,
   MAX_AMOUNT,
   parseAmount,
   parseRate,
@@ -27,6 +28,14 @@ test.each([
   ['１，２００', 'JPY', 1200],
   ['1200.00', 'JPY', 1200],
   ['0.125', 'KWD', 125],
+  ['12€50', 'EUR', 1250],
+  ['120 kr.', 'DKK', 12000],
+  ['45 zł', 'PLN', 4500],
+  ['1200円', 'JPY', 1200],
+  ['Fr. 12.–', 'CHF', 1200],
+  ['Rs.500', 'INR', 50000],
+  ['R$ 30', 'BRL', 3000],
+  ['$5 USD', 'USD', 500],
 ])('%j in %s is %d minor units', (text, currencyCode, expectedAmount) => {
   expect(parseAmount(text, currencyCode)).toBe(expectedAmount);
 });
@@ -34,6 +43,10 @@ test.each([
 test.each([
   ['1.234', 'EUR', /1234 or 1\.23\?/],
   ['1,234', 'KWD', /1234 or 1\.2340\?/],
+  ['₹500', 'EUR', /amount in EUR/],
+  ['$5', 'THB', /amount in THB/],
+  ['US$5', 'MXN', /amount in MXN/],
+  ['12$50', 'USD', /amount in USD/],
   ['12.5', 'JPY', /no decimal places/],
   ['12.3456', 'EUR', /2 decimal places/],
   ['99999999999999', 'EUR', /too large/],
@@ -79,4 +92,10 @@ test('conversion respects both exponents and rounds half up without floating poi
   expect(convertAmount(1200, parseRate('0,0062'), 'JPY', 'EUR')).toBe(744);
   expect(convertAmount(100, parseRate('1.005'), 'EUR', 'USD')).toBe(101);
   expect(() => parseRate('0')).toThrow(/Enter a rate/);
+});
+
+test('a rate that may be grouped asks, and a stored rate reads back', () => {
+  expect(() => parseRate('25,400', 'VND')).toThrow(/25400 or 25\.4\?/);
+  expect(parseRate('1,085', 'USD')).toBe('1.085');
+  expect(parseRate(formatPlainRate('9.125', 'KRW'), 'KRW')).toBe('9.125');
 });

@@ -15,7 +15,7 @@ function describeConversion(amountText, rateText, currencyCode, tripCurrencyCode
   try {
     const amount = convertAmount(
       parseAmount(amountText, currencyCode),
-      parseRate(rateText),
+      parseRate(rateText, tripCurrencyCode),
       currencyCode,
       tripCurrencyCode,
     );
