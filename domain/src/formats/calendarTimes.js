@@ -25,8 +25,12 @@ function readTime(property, defaultTimezone) {
   const timezoneId = text.endsWith('Z') ? 'UTC' : property.getParameter('tzid');
   if (!timezoneId || isCalendarDate(localTime)) return { localTime, timezone: defaultTimezone };
 
+  if (/^(Etc\/)?(UTC|GMT)$/.test(timezoneId)) {
+    const instant = convertToInstant(localTime, 'UTC');
+    return { localTime: getLocalDateTime(instant, defaultTimezone), timezone: defaultTimezone };
+  }
   const timezone = findIanaName(timezoneId);
-  if (timezone && timezone !== 'UTC') return { localTime, timezone };
+  if (timezone) return { localTime, timezone };
   const time = property.getFirstValue();
   assertImportable(time.zone.tzid !== 'floating', `Its time zone “${timezoneId}” isn’t known.`);
   return {
@@ -48,6 +52,11 @@ function readEnd(event, start, defaultTimezone) {
         defaultTimezone,
       );
   return { localTime, timezone: defaultTimezone };
+}
+
+/** Returns the event's `YYYY-MM-DD` as it is written, in whatever zone. */
+export function readStartDate(event) {
+  return event.getFirstProperty('dtstart')?.toJSON()[3].slice(0, 10);
 }
 
 /** Returns a booking's four schedule fields from an ical.js event component. */

@@ -43,13 +43,22 @@ function renderBooking(booking) {
   return createArticle(booking.title, details, booking.note);
 }
 
-/** `photoUris` maps a photo key to an image URI. A photo that it lacks is left out. */
-export function createPrintableHtml({ title, days, bookings, entries }, photoUris = new Map()) {
-  function renderEntry({ takenAt, placeName, text, photoKeys }) {
+/**
+ * `photoUris` maps a photo key to an image URI. A photo that it lacks is left out. Entries name
+ * their author when `namesByUserId` has several people.
+ */
+export function createPrintableHtml(
+  { title, days, bookings, entries },
+  photoUris = new Map(),
+  namesByUserId = {},
+) {
+  const isGroup = Object.keys(namesByUserId).length > 1;
+  function renderEntry({ authorId, takenAt, placeName, text, photoKeys }) {
     const images = photoKeys
       .filter((key) => photoUris.has(key))
       .map((key) => `<img alt="" src="${escapeMarkup(photoUris.get(key))}">`);
-    return createArticle(formatLocalDateTime(takenAt), placeName, text, images.join(''));
+    const details = joinTexts([isGroup && namesByUserId[authorId], placeName]);
+    return createArticle(formatLocalDateTime(takenAt), details, text, images.join(''));
   }
   return [
     `<!doctype html><meta charset="utf-8">${createElement('title', title)}<style>${STYLESHEET}</style>`,

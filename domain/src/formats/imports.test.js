@@ -3,10 +3,11 @@ import { createTestTrip } from '../testing/index.js';
 import { parseCalendarBookings, parsePackingList, planBookingImport } from './index.js';
 
 const wrapLines = (name, lines) => [`BEGIN:${name}`, ...lines, `END:${name}`];
-const parseEvents = (events, otherLines = []) =>
+const parseEvents = (events, otherLines = [], lookups) =>
   parseCalendarBookings(
     `\ufeff${wrapLines('VCALENDAR', [...otherLines, ...events.flatMap((lines) => wrapLines('VEVENT', lines))]).join('\r\n')}`,
     'Europe/Lisbon',
+    lookups,
   );
 
 describe('calendar files', () => {
@@ -44,6 +45,34 @@ describe('calendar files', () => {
     ]);
     const timezone = wrapLines('VTIMEZONE', ['TZID:Tokyo Standard Time', ...offsets]);
     expect(parseEvents([lines], timezone)).toMatchObject([{ startAt, endAt }]);
+  });
+
+  test.each([
+    ['Booking ref: ABC123', 'ABC123'],
+    ['Your confirmation number is ABC123.', 'ABC123'],
+    ['Record Locator: ABCDEF', 'ABCDEF'],
+    ['Confirmation #: 12345678', '12345678'],
+    ['Your confirmation is attached. PNR X7K2LM', 'X7K2LM'],
+  ])('%j holds the code %s', (description, confirmationCode) => {
+    const lines = ['DTSTART:20270610T100000', `DESCRIPTION:${description}`];
+    expect(parseEvents([lines])).toMatchObject([{ confirmationCode }]);
+  });
+
+  test('a time without a zone takes that of its departure airport, or else of its date', () => {
+    const lookups = {
+      findAirport: () => ({ name: 'Kennedy', timezone: 'America/New_York' }),
+      findTimezoneOnDate: (date) => (date < '2027-06-10' ? 'Europe/Lisbon' : 'Asia/Tokyo'),
+    };
+    const events = [
+      ['SUMMARY:Flight to Lisbon (TP 210)', 'LOCATION:New York JFK', 'DTSTART:20270601T220000Z'],
+      ['DTSTART:20270610T190000'],
+      ['DTSTART;TZID=Etc/UTC:20270610T100000'],
+    ];
+    expect(parseEvents(events, [], lookups)).toMatchObject([
+      { startAt: '2027-06-01T18:00', iataCode: 'JFK' },
+      { startAt: '2027-06-10T19:00', startTimezone: 'Asia/Tokyo' },
+      { startAt: '2027-06-10T19:00', startTimezone: 'Asia/Tokyo' },
+    ]);
   });
 
   test('an unreadable event is reported and spoils no other', () => {
@@ -130,8 +159,24 @@ describe('packing lists', () => {
     '| Item | Qty | Section |\n|---|---|---|\n| Socks | 5 | Clothes |\n| Towel | 1 | Beach |',
     '```\nClothes:\nSocks ×５\nBeach:\nTowel\n```',
     'Socks\t5\tClothes\nTowel\t1\tBeach',
+    'Clothes\n\tSocks x5\nBeach\n\tTowel',
+    'Clothes\n\uf0b7\tSocks x5\nBeach\no\tTowel',
+    'TRUE\tSocks\t5\tClothes\nFALSE\tTowel\t1\tBeach',
+    '•\tSocks\t5\tClothes\n•\tTowel\t1\tBeach',
+    'sep=;\nDescription;Qty;Type\nSocks;5;Clothes\nTowel;1;Beach',
+    'Clothes,Beach,Health\n5 Socks,Towel,',
   ])('%j gives the clean list', (text) => {
     expect(describeItems(text)).toEqual(['Clothes/Socks/5', 'Beach/Towel/1']);
+  });
+
+  test.each([
+    ['Things to pack: socks, hat', ['socks', 'hat']],
+    ['passport, checklist, pen', ['passport', 'checklist', 'pen']],
+    ['Hat\nToiletries\nElectronics\nCharger', ['Hat', 'Toiletries', 'Charger']],
+    ['Socks,,\n"Shirts, long",,', ['Socks', 'Shirts, long']],
+    ['Socks\tTRUE\nHat\tFALSE', ['Socks', 'Hat']],
+  ])('%j names exactly %j', (text, expectedNames) => {
+    expect(parsePackingList(text).map(({ name }) => name)).toEqual(expectedNames);
   });
 
   test('one line can hold several items', () => {

@@ -1,5 +1,6 @@
 const KINDS_BY_PATTERN = [
   [/\b(flight|flug|vuelo|voo|volo)\b|✈/i, { kind: 'flight' }],
+  [/^(breakfast|brunch|lunch|dinner|drinks)\b/i, { kind: 'reservation' }],
   [
     /\b(hotel|hostel|airbnb|apartment|guesthouse|accommodation|lodging|stay at)\b/i,
     { kind: 'lodging' },
@@ -11,23 +12,33 @@ const KINDS_BY_PATTERN = [
   [/\b(bus|flixbus|coach)\b/i, { kind: 'reservation', transportMode: 'bus' }],
   [/\bferry\b/i, { kind: 'reservation', transportMode: 'ferry' }],
 ];
-const AIRPORTS_PATTERN = /\b([A-Z]{3})\)? ?(?:to|->|[-–→]) ?(?:[^()]{1,40}\()?([A-Z]{3})\b/;
+const AIRPORTS_PATTERN = /\b([A-Z]{3})\)? ?(?:to|->|[-–—→>/✈]) ?(?:[^()]{1,40}\()?([A-Z]{3})\b/;
 const FLIGHT_NUMBER_PATTERN = /\b(?:[A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/;
 const CODE_PATTERN =
-  /\b(?:(?:booking|confirmation|reservation) (?:reference|code|number|no\.?)|confirmation|PNR) ?[:#] {0,3}([a-z\d][a-z\d.-]{2,38}[a-z\d])/i;
+  /\b(?:(?:booking|confirmation|reservation) (?:reference|ref\.?|code|number|no\.?|id)|confirmation|PNR|record locator|Buchungs(?:code|nummer)|Auftragsnummer)( ?[:#]{1,2}| is:?)?\s{0,3}\b([a-z\d][a-z\d.-]{2,38}[a-z\d])/gi;
+/** Google Calendar names only the departure airport, as in "London LHR". */
+const LOCATION_AIRPORT_PATTERN = /\b([A-Z]{3})\)?$/;
+
+/** Without a colon after its label, a code is told from a word by its lack of lower case. */
+function findConfirmationCode(text) {
+  const isCode = ([, separator = '', code]) => /[:#]/.test(separator) || !/[a-z]/.test(code);
+  return [...text.matchAll(CODE_PATTERN)].find(isCode)?.[2];
+}
 
 /** Guesses a booking's kind, code, flight number and airports from an event's text. */
-export function inferBookingFields(title, description, findAirport) {
-  const [, startCode, endCode] = AIRPORTS_PATTERN.exec(title) ?? [];
+export function inferBookingFields({ title, description, location }, findAirport) {
+  const [, titleStartCode, endCode] = AIRPORTS_PATTERN.exec(title) ?? [];
   const [, kindFields] = KINDS_BY_PATTERN.find(([pattern]) => pattern.test(title)) ?? [];
   const fields = {
-    kind: startCode && FLIGHT_NUMBER_PATTERN.test(title) ? 'flight' : 'reservation',
+    kind: endCode && FLIGHT_NUMBER_PATTERN.test(title) ? 'flight' : 'reservation',
     ...kindFields,
-    confirmationCode: CODE_PATTERN.exec(`${title}\n${description}`)?.[1],
+    confirmationCode: findConfirmationCode(`${title}\n${description}`),
   };
   if (fields.kind !== 'flight') return fields;
 
   const labelledNumber = /flight(?: number)?:?(.{1,10})/i.exec(description)?.[1];
+  const [, locationCode] = LOCATION_AIRPORT_PATTERN.exec(location) ?? [];
+  const startCode = titleStartCode ?? (locationCode && findAirport?.(locationCode) && locationCode);
   const [start, end] = [startCode, endCode].map(
     (code) => code && { name: code, ...findAirport?.(code) },
   );
@@ -40,6 +51,8 @@ export function inferBookingFields(title, description, findAirport) {
       lng: start.lng,
       iataCode: startCode,
       startTimezone: start.timezone,
+    }),
+    ...(end && {
       endPlaceName: end.name,
       endLat: end.lat,
       endLng: end.lng,

@@ -1,12 +1,14 @@
 import { getPackingKey, PACKING_CATEGORIES, parsePackingEntry } from '../packing/index.js';
 
+export const BULLET_PATTERN =
+  /^(?:(?:[-–—+•·◦▪●○■‣→>☐☑☒□✓✔✅⬜]\ufe0f?|\*(?!\*)|\[[ xX]?\]|\d+[.)](?!\d)|[a-z]\))\s*)+/;
 const LEADING_COUNT_PATTERN =
   /^(\d{1,2}) (?!(?:x|mm|cm|m|ml|l|litres?|liters?|oz|g|kg|gb|tb|w|in|person|season)\b)(?:(?:pairs?|pcs|pieces)(?: of)? )?(?=[^\d×*])/i;
 const TRAILING_COUNT_PATTERN =
   /(?: ?[([]x? ?(\d+) ?x?[)\]]|(?: [-–—]|:) ?(\d+)| (\d+) ?(?:x|×|pairs?|pcs))$/i;
 /** A larger number, or one after a model or measure, is part of the name, as in "SPF 50". */
 const BARE_COUNT_PATTERN =
-  /(?<!\b(?:spf|factor|size|iphone|ipad|pixel|hero|no\.?|[x×*])) (1?\d|20)$/i;
+  /(?<!\b(?:spf|factor|size|iphone|ipad|pixel|switch|hero|no\.?|[x×*])) (1?\d|20)$/i;
 
 export function findKnownCategory(text) {
   return PACKING_CATEGORIES.find((category) => getPackingKey(category) === getPackingKey(text));

@@ -1,14 +1,16 @@
 import Papa from 'papaparse';
-import { findKnownCategory, parseListEntry } from './packingEntries.js';
+import { BULLET_PATTERN, findKnownCategory, parseListEntry } from './packingEntries.js';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const MAX_HEADER_ROW_INDEX = 10;
 const HEADER_PATTERNS = {
-  name: /^(items?|name|item name|packing item|things?|article|what)$/,
-  quantity: /^(quantity|qty|count|amount|number|no|how many|#)$/,
+  name: /^(items?|name|item name|packing item|things?|article|artikel|what)$/,
+  quantity: /^(quantity|qty|count|amount|number|no|how many|anzahl|menge|cantidad|quantité|#)$/,
   category: /^(category|section|group|type)$/,
 };
 const QUANTITY_PATTERN = /^[x×]? ?(\d+)(?:[.,]0{1,2})? ?(?:x|×|pairs?|pcs)?$/i;
+/** Spreadsheets write their checkboxes as TRUE and FALSE. */
+const CHECKBOX_PATTERN = /^(true|false|\[[ x]?\]|[☐☑☒✓✔])$/i;
 
 function findHeaderColumns(row) {
   const labels = row.map((cell) =>
@@ -21,7 +23,7 @@ function findHeaderColumns(row) {
   const [name, quantity, category] = Object.values(HEADER_PATTERNS).map((pattern) =>
     labels.findIndex((label) => pattern.test(label)),
   );
-  return { name, quantity, category };
+  return { name: name >= 0 ? name : labels.indexOf('description'), quantity, category };
 }
 
 /** Without a header, a table needs a column that is mostly quantities or known categories. */
@@ -33,15 +35,30 @@ function inferColumns(rows) {
     ) ?? -1;
   const quantity = findColumn((cell) => QUANTITY_PATTERN.test(cell));
   const category = findColumn(findKnownCategory);
+  const checkbox = findColumn((cell) => CHECKBOX_PATTERN.test(cell));
   const [name, otherColumn = -1] = indexes.filter(
-    (index) => index !== quantity && index !== category && findColumn(Boolean, [index]) >= 0,
+    (index) => ![quantity, category, checkbox].includes(index) && findColumn(Boolean, [index]) >= 0,
   );
   const isTable =
     indexes.length <= 4 &&
     name !== undefined &&
-    (quantity >= 0 || category >= 0) &&
+    Math.max(quantity, category, checkbox) >= 0 &&
     rows.length > 1;
   return isTable ? { name, quantity, category: category >= 0 ? category : otherColumn } : null;
+}
+
+function hasCategoryColumns([header = [], ...rows]) {
+  return rows.length > 0 && header.filter(findKnownCategory).length > 1;
+}
+
+/** Turns a sheet with one column per category into one row per item. */
+function unpivotCategoryColumns([header, ...rows]) {
+  return {
+    columns: { name: 0, category: 1 },
+    rows: rows
+      .flatMap((row) => row.map((name, index) => [name, header[index]]))
+      .filter(([name]) => name),
+  };
 }
 
 function findTable(text, delimiter) {
@@ -51,6 +68,7 @@ function findTable(text, delimiter) {
   const headerIndex = rows
     .slice(0, MAX_HEADER_ROW_INDEX)
     .findIndex((row) => row.length > 1 && findHeaderColumns(row).name >= 0);
+  if (headerIndex < 0 && hasCategoryColumns(rows)) return unpivotCategoryColumns(rows);
   if (headerIndex < 0) return { columns: inferColumns(rows), rows };
   const columns = findHeaderColumns(rows[headerIndex]);
   const isRepeatedHeader = (row) => row.join() === rows[headerIndex].join();
@@ -58,11 +76,12 @@ function findTable(text, delimiter) {
 }
 
 function readRow(row, columns) {
-  const [name = '', quantityText, category] = [
+  const [nameCell = '', quantityText, category] = [
     columns.name,
     columns.quantity,
     columns.category,
   ].map((index) => row[index]);
+  const name = nameCell.replace(BULLET_PATTERN, '');
   if (!name || /^total:?$/i.test(name)) {
     return { name: row.filter(Boolean).join(', '), problem: 'This row doesn’t name an item.' };
   }

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { bookingSchema, cleanLink, getBookingProblem } from '../bookings/index.js';
 import { isCalendarDate } from '../time/index.js';
 import { parseInput } from '../validation/index.js';
-import { readSchedule } from './calendarTimes.js';
+import { readSchedule, readStartDate } from './calendarTimes.js';
 import { BOOKING_PROPERTY, ITEM_PROPERTY } from './createCalendar.js';
 import { assertImportable, assertImportRowCount, cleanImportedText } from './importLimits.js';
 import { inferBookingFields } from './inferBookingFields.js';
@@ -25,7 +25,7 @@ function listEvents(text) {
 const readText = (event, name) => String(event.getFirstPropertyValue(name) ?? '').trim();
 const readShortenedText = (event, name) => readText(event, name).slice(0, MAX_LENGTHS[name]);
 
-function readBooking(event, defaultTimezone, findAirport) {
+function readBooking(event, defaultTimezone, { findAirport, findTimezoneOnDate }) {
   assertImportable(readText(event, 'status').toUpperCase() !== 'CANCELLED', 'It was cancelled.');
   assertImportable(!event.hasProperty(ITEM_PROPERTY), 'It’s an itinerary item, not a booking.');
   const [title, placeName, note] = Object.keys(MAX_LENGTHS).map((name) =>
@@ -34,10 +34,11 @@ function readBooking(event, defaultTimezone, findAirport) {
   const [lat, lng] = event.getFirstPropertyValue('geo') ?? [];
   const { startTime, endTime, ...details } = event.hasProperty(BOOKING_PROPERTY)
     ? JSON.parse(decodeURIComponent(readText(event, BOOKING_PROPERTY)))
-    : inferBookingFields(title, note, findAirport);
+    : inferBookingFields({ title, description: note, location: placeName }, findAirport);
   const schedule = readSchedule(event, {
     ...details,
-    startTimezone: details.startTimezone ?? defaultTimezone,
+    startTimezone:
+      details.startTimezone ?? findTimezoneOnDate?.(readStartDate(event)) ?? defaultTimezone,
   });
   const addTime = (date, time) => (time && isCalendarDate(date) ? `${date}T${time}` : date);
 
@@ -71,15 +72,16 @@ function getWarning(event) {
  * that cannot be read gives `{ title, problem }`. A file that cannot be read throws.
  *
  * @param {string} defaultTimezone For floating times, and for showing UTC times.
- * @param [findAirport] `(iataCode) => { name, lat, lng, timezone }`, which gives flights their zones.
+ * @param [lookups.findAirport] `(iataCode) => { name, lat, lng, timezone }`, for flights' zones.
+ * @param [lookups.findTimezoneOnDate] `(date) => timezone`, which replaces `defaultTimezone`.
  */
-export function parseCalendarBookings(text, defaultTimezone, findAirport) {
+export function parseCalendarBookings(text, defaultTimezone, lookups = {}) {
   const events = listEvents(cleanImportedText(text).trim());
   assertImportRowCount(events.length);
   return events.map((event) => {
     try {
       const warning = getWarning(event);
-      return { ...readBooking(event, defaultTimezone, findAirport), ...(warning && { warning }) };
+      return { ...readBooking(event, defaultTimezone, lookups), ...(warning && { warning }) };
     } catch (error) {
       const title = readShortenedText(event, 'summary') || 'Untitled event';
       return { title, problem: error.details?.message ?? 'It can’t be read.' };

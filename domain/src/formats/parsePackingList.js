@@ -6,6 +6,16 @@ import { parsePackingTable } from './packingTable.js';
 const MAX_LINE_LENGTH = 5000;
 const TITLE_PATTERN =
   /\b(packing ?list|checklist|to pack|packing for)\b|\bpacking\W*$|^\W*(items?|name)\W*$/i;
+/** Word separates its bullets, some of them letters or private-use characters, with a tab. */
+const TABBED_BULLET_PATTERN = /^\s*(?:[o§•·◦▪●○\uf000-\uf0ff-]|\w[.)])\t/;
+
+/** Drops a title, but not the items that follow it on its line. */
+function removeTitle(line = '') {
+  const [, title, entries] = /^([^:]+):(.+[,;].*[^,;\s].*)$/.exec(line) ?? [];
+  if (title && TITLE_PATTERN.test(title)) return entries;
+  const isList = line.split(/[,;]/).filter((entry) => entry.trim()).length > 2;
+  return TITLE_PATTERN.test(line) && !isList ? '' : line;
+}
 
 /**
  * Returns `{ name, category, quantity }` for each item of a pasted list or CSV text. A row that
@@ -15,7 +25,8 @@ export function parsePackingList(text) {
   const lines = cleanImportedText(text)
     .normalize('NFKC')
     .split('\n')
-    .filter((line) => line.trim() && !line.startsWith('```'));
+    .map((line) => line.replace(TABBED_BULLET_PATTERN, '- '))
+    .filter((line) => line.trim() && !/^(```|sep=.$)/.test(line));
   assertImportRowCount(lines.length);
   const isOtherFormat = /^\s*(BEGIN:V|<[?!a-z]|\{|\[\s*[{"]|%PDF)/i.test(lines[0] ?? '');
   assertImportable(
@@ -23,7 +34,7 @@ export function parsePackingList(text) {
     'This isn’t a text list or a CSV file.',
   );
 
-  const body = lines.filter((line, index) => index > 0 || !TITLE_PATTERN.test(line)).join('\n');
+  const body = [removeTitle(lines[0]), ...lines.slice(1)].join('\n');
   const items = parsePackingTable(body) ?? parsePackingOutline(body);
   assertImportRowCount(items.length);
   return items.map((item) => {

@@ -1,3 +1,4 @@
+import { findLegOnDate } from '@roamfold/domain/bookings';
 import { parseCalendarBookings, planBookingImport } from '@roamfold/domain/formats';
 import { findPlaces, loadPlaceIndex } from '@roamfold/domain/places';
 import { formatCount } from '@roamfold/domain/text';
@@ -41,8 +42,12 @@ function ImportBookings({ tripId, navigation }) {
 
   async function chooseFile() {
     const text = await pickTextFile();
-    if (text !== null)
-      setParsedBookings(parseCalendarBookings(text, trip.timezone, await loadAirportFinder()));
+    if (text === null) return;
+    const lookups = {
+      findAirport: await loadAirportFinder(),
+      findTimezoneOnDate: (date) => findLegOnDate(trip, date).timezone,
+    };
+    setParsedBookings(parseCalendarBookings(text, trip.timezone, lookups));
   }
 
   function addBookings(bookings) {

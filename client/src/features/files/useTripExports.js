@@ -26,7 +26,12 @@ export function useTripExports(tripId, { shouldIncludeCodes, shouldIncludeJourna
   const dayLists = usePartRecords(parts, 'days');
   const bookingLists = usePartRecords(parts, 'bookings');
   const expenseLists = usePartRecords(parts, 'expenses');
-  const profiles = useProfiles(Object.keys(parts[0].memberColorIndexes));
+  const profiles = useProfiles([
+    ...new Set(parts.flatMap(({ memberColorIndexes }) => Object.keys(memberColorIndexes))),
+  ]);
+  const namesByUserId = Object.fromEntries(
+    profiles.map(({ id, displayName }) => [id, displayName]),
+  );
 
   function getContent() {
     const entries = journal.rows
@@ -60,7 +65,8 @@ export function useTripExports(tripId, { shouldIncludeCodes, shouldIncludeJourna
       photoKeys.slice(0, MAX_PRINTED_PHOTO_COUNT).map(loadPhoto),
     );
     const photoUris = new Map(results.map(({ value }) => value).filter(Boolean));
-    await savePdf(createFileName(content.title, 'pdf'), createPrintableHtml(content, photoUris));
+    const html = createPrintableHtml(content, photoUris, namesByUserId);
+    await savePdf(createFileName(content.title, 'pdf'), html);
     const missingCount = photoKeys.length - photoUris.size;
     if (missingCount === 0) return;
     showNotice({
@@ -68,9 +74,6 @@ export function useTripExports(tripId, { shouldIncludeCodes, shouldIncludeJourna
     });
   }
 
-  const namesByUserId = Object.fromEntries(
-    profiles.map(({ id, displayName }) => [id, displayName]),
-  );
   return {
     isReady,
     isPdfReady: isReady && (!shouldIncludeJournal || journal.isComplete),
