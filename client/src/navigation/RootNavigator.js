@@ -1,7 +1,3 @@
-import { APPLE_RETURN_PATH } from '@roamfold/domain/appleSignIn';
-import { getLinkingURL } from 'expo-linking';
-import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 import { createLazyComponent } from '../components/createLazyComponent';
 import { DeletedAccountSignOut } from '../features/accounts/DeletedAccountSignOut';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
@@ -12,6 +8,7 @@ import { SessionProvider } from '../store/SessionProvider';
 import { createSignedOutLinking } from './linking';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackContainer } from './StackContainer';
+import { usePendingUrl } from './usePendingUrl';
 
 const LAZY_OPTIONS = { fallback: null };
 const ProfileSetupScreen = createLazyComponent(loadProfileSetupScreen, LAZY_OPTIONS);
@@ -24,17 +21,7 @@ const signedOutScreens = signedOutRoutes.map(({ name, loadScreen }) => ({
 export function RootNavigator() {
   const services = useServices();
   const { status, userId } = useAccount();
-  // The latest link that arrived before the account was ready. It opens after sign-in.
-  const [pendingUrl, setPendingUrl] = useState(getLinkingURL);
-
-  useEffect(() => {
-    if (status === 'ready') return undefined;
-    const subscription = Linking.addEventListener('url', ({ url }) => {
-      // Android also reports the end of Apple sign-in as a link.
-      if (!url.includes(APPLE_RETURN_PATH)) setPendingUrl(url);
-    });
-    return () => subscription.remove();
-  }, [status]);
+  const [pendingUrl, clearPendingUrl] = usePendingUrl(status);
 
   if (status === 'restoring') return null;
   if (status === 'signedOut') {
@@ -47,7 +34,7 @@ export function RootNavigator() {
       {status === 'deleted' ? (
         <DeletedAccountSignOut />
       ) : (
-        <SignedInNavigator initialUrl={pendingUrl} onReady={() => setPendingUrl(null)} />
+        <SignedInNavigator initialUrl={pendingUrl} onReady={clearPendingUrl} />
       )}
     </SessionProvider>
   );
