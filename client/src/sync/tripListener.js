@@ -47,14 +47,25 @@ export function listenToTrip(
     source.stop = scope.addCleanup(listenWithRetry(clock, listen, observer));
   }
 
-  function startCollection({ name, getPath, getFilters, paging }, limit = paging?.size) {
+  /** A collection that the device holds whole stays whole, up to its `paging.completeSize`. */
+  function getDefaultLimit({ name, paging }) {
+    const page = pages[name] ?? getKnownDocuments()?.pages?.[name];
+    return (page && !page.isFull && paging.completeSize) || paging?.size;
+  }
+
+  function startCollection(collection, limit = getDefaultLimit(collection)) {
+    const { name, getPath, getFilters, paging } = collection;
     const query = {
       path: getPath({ tripId, userId }),
       where: getFilters?.({ tripId, userId }),
       ...(paging && { orderBy: [[paging.field, 'desc']], limit }),
     };
     const listen = (observer) => database.listenToQuery(query, observer);
-    const updatePage = (value) => (pages = { ...pages, [name]: describePage(value, limit) });
+    function updatePage(value) {
+      const page = describePage(value, limit);
+      if (page.isFull && limit < getDefaultLimit(collection)) startCollection(collection);
+      else pages = { ...pages, [name]: page };
+    }
     startSource(name, { listen, convertData: indexById, limit, onValue: paging && updatePage });
   }
 

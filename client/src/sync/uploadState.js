@@ -30,6 +30,10 @@ export function selectUploadKeys(state) {
     .map(({ key }) => key);
 }
 
+export function selectUploadError({ uploadAttempts }) {
+  return Object.values(uploadAttempts).find(({ error }) => error)?.error;
+}
+
 export function selectIsUploadQueued(state, key) {
   return Boolean(state.deviceValues[UPLOAD_KEY_PREFIX + key]);
 }

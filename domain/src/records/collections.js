@@ -6,7 +6,8 @@
  * @param [options.getFilters] `({ tripId, userId }) => where` for a member's listener.
  * @param {boolean} [options.isListened] False for documents that only the server reads.
  * @param {boolean} [options.isIncremental] It has a head, so a client can fetch only its changes.
- * @param {{field, size}} [options.paging] Listen to the `size` highest values of `field` only.
+ * @param {{field, size, completeSize?}} [options.paging] Listen to the `size` highest values of
+ *   `field` only. A device that holds every document goes on doing so below `completeSize`.
  */
 export function defineCollection(name, options = {}) {
   return { name, getPath: ({ tripId }) => `trips/${tripId}/${name}`, isListened: true, ...options };

@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/errorMessages';
 import { createTripScreen } from '../tripData/TripGate';
-import { useTrip } from '../tripData/useTrip';
+import { useTrip, useTripRecords } from '../tripData/useTrip';
 import { InviteByHandle } from './InviteByHandle';
 import { InviteCodeCard } from './InviteCodeCard';
 import { useReplaceInviteCodeMutation } from './invitesApi';
@@ -23,6 +23,7 @@ function Invite({ tripId, navigation }) {
   const isOnline = useIsOnline();
   const [replaceCode, { error, isLoading, isSuccess }] = useReplaceInviteCodeMutation();
   const isOnServer = useSelector(({ sync }) => Boolean(sync.listedTrips?.[tripId]));
+  const hasJournal = useTripRecords(tripId, 'journalEntries').length > 0;
   const memberCount = trip.memberIds.length;
 
   // A solo trip becomes a group trip with its first code, so there the owner asks for it.
@@ -46,6 +47,12 @@ function Invite({ tripId, navigation }) {
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {memberCount >= MAX_MEMBER_COUNT && (
         <Banner tone="accent" message={getErrorMessage({ reason: 'trip-full' })} />
+      )}
+      {memberCount === 1 && hasJournal && (
+        <Banner
+          icon="eye-outline"
+          message="Anyone who joins can read your journal, except entries marked “Only me”."
+        />
       )}
       {isOnServer && memberCount < MAX_MEMBER_COUNT && <InviteByHandle trip={trip} />}
       {!trip.inviteCode && !isOwner && (

@@ -4,16 +4,14 @@ import { Banner } from '../../components/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useSession } from '../../store/SessionProvider';
-import { selectUploadKeys } from '../../sync/uploadState';
+import { selectUploadError, selectUploadKeys } from '../../sync/uploadState';
 
 /** Reports uploads that are held up, since their badges may be far down a list. */
 export function UnsentPhotosBanner({ style }) {
   const { media } = useSession();
   const isOnline = useIsOnline();
   const keys = useSelector(selectUploadKeys, shallowEqual);
-  const error = useSelector(
-    (state) => Object.values(state.uploadAttempts).find((attempt) => attempt.error)?.error,
-  );
+  const error = useSelector(selectUploadError);
   if (keys.length === 0 || (isOnline && !error)) return null;
   return (
     <Banner

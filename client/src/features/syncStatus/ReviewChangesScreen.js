@@ -6,31 +6,33 @@ import { Screen, useContentBottomPadding } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useSession } from '../../store/SessionProvider';
 import { selectRejectedEntries } from '../../sync/selectors';
-import { ConflictCard, RejectedEditCard } from './reviewCards';
+import { selectOrphanedDraftKeys } from './orphanedDrafts';
+import { ConflictCard, OrphanedDraftCard, RejectedEditCard } from './reviewCards';
 import { useConflictNotices } from './useConflict';
 
-/** Lists the refused edits of every trip, and the conflicts of the trip that it was opened from. */
+/** Lists all refused edits and orphaned drafts, and the conflicts of the trip that opened it. */
 export function ReviewChangesScreen({ route, navigation }) {
   const tripId = route.params?.tripId;
   const { engine } = useSession();
   const rejectedEntries = useSelector(selectRejectedEntries, shallowEqual);
+  const draftKeys = useSelector(selectOrphanedDraftKeys, shallowEqual);
   const notices = useConflictNotices(tripId);
   const paddingBottom = useContentBottomPadding();
   useEffect(() => (tripId ? engine.openTrip(tripId) : undefined), [engine, tripId]);
 
+  const cards = [
+    ...rejectedEntries.map((entry) => (
+      <RejectedEditCard key={getMutationId(entry)} entry={entry} />
+    )),
+    ...draftKeys.map((key) => <OrphanedDraftCard key={key} draftKey={key} />),
+    ...notices.map((notice) => <ConflictCard key={notice.id} tripId={tripId} notice={notice} />),
+  ];
   return (
     <Screen title="Review changes">
       <FlatList
-        data={[...rejectedEntries, ...notices]}
-        keyExtractor={(item) => (item.rejection ? getMutationId(item) : item.id)}
+        data={cards}
         contentContainerStyle={[styles.list, { paddingBottom }]}
-        renderItem={({ item }) =>
-          item.rejection ? (
-            <RejectedEditCard entry={item} />
-          ) : (
-            <ConflictCard tripId={tripId} notice={item} />
-          )
-        }
+        renderItem={({ item }) => item}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done"

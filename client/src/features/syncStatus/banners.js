@@ -3,6 +3,7 @@ import { formatCount } from '@roamfold/domain/text';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { selectHasStorageFailure, selectRejectedEntries } from '../../sync/selectors';
+import { selectOrphanedDraftKeys } from './orphanedDrafts';
 
 export function StorageBanner({ style }) {
   if (!useSelector(selectHasStorageFailure)) return null;
@@ -17,7 +18,9 @@ export function StorageBanner({ style }) {
 
 export function RejectedEditsBanner({ style }) {
   const navigation = useNavigation();
-  const rejectedCount = useSelector((state) => selectRejectedEntries(state).length);
+  const rejectedCount = useSelector(
+    (state) => selectRejectedEntries(state).length + selectOrphanedDraftKeys(state).length,
+  );
   if (rejectedCount === 0) return null;
   return (
     <Banner

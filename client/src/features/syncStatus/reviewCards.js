@@ -49,6 +49,34 @@ function ReviewCard({ caption, title, problem, args, primaryAction, dismissActio
   );
 }
 
+function createDiscardAction(onDiscard) {
+  async function confirmDiscard() {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this change?',
+      message: 'It exists only on this device, so it can’t be brought back.',
+      confirmLabel: 'Discard change',
+      isDestructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+  return { label: 'Discard', onPress: confirmDiscard };
+}
+
+/** The photos of a discarded draft are removed with the outbox's other unnamed files. */
+export function OrphanedDraftCard({ draftKey }) {
+  const { deviceValues } = useSession();
+  const text = deviceValues.getValue(draftKey)?.values.text;
+  return (
+    <ReviewCard
+      caption="Not saved"
+      title="You started a journal entry"
+      problem="Its trip was deleted, or you’re no longer on it."
+      args={{ text }}
+      dismissAction={createDiscardAction(() => deviceValues.setValue(draftKey, null))}
+    />
+  );
+}
+
 export function RejectedEditCard({ entry }) {
   const { engine } = useSession();
   const { reason } = entry.rejection;
@@ -57,16 +85,6 @@ export function RejectedEditCard({ entry }) {
     onPress: () => attemptEdit(() => engine.retryRejectedEntry(entry)),
   };
 
-  async function confirmDiscard() {
-    const isConfirmed = await confirmAction({
-      title: 'Discard this change?',
-      message: 'It exists only on this device, so it can’t be brought back.',
-      confirmLabel: 'Discard change',
-      isDestructive: true,
-    });
-    if (isConfirmed) engine.discardRejectedEntry(entry);
-  }
-
   return (
     <ReviewCard
       caption={`Not saved · ${entry.tripTitle}`}
@@ -74,7 +92,7 @@ export function RejectedEditCard({ entry }) {
       problem={getErrorMessage(entry.rejection)}
       args={entry.args}
       primaryAction={reason === 'trip-deleted' ? null : retryAction}
-      dismissAction={{ label: 'Discard', onPress: confirmDiscard }}
+      dismissAction={createDiscardAction(() => engine.discardRejectedEntry(entry))}
     />
   );
 }
