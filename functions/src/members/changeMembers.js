@@ -23,6 +23,7 @@ function invalidateSyncStates(firestore, batch, tripId, memberIds) {
 /**
  * Ends the membership of `userId`, who is not the owner, in every part of the trip's journey. Their
  * content stays; their presence and the invitations that they sent go. It is idempotent.
+ * Their entry in `memberColorIndexes` must stay: it is what lets an expense name a former member.
  *
  * @param [change.actorId] The owner who removes them. By default they leave, and the codes stay.
  * @param [change.replacementCode] The new code of `tripId` after a removal. Other codes are cleared.

@@ -163,3 +163,21 @@ test('the owner leaves only after transferring every part to a member', async ()
     expect(await readCollection(`trips/${id}/members`)).toMatchObject([{ role: 'owner' }]);
   }
 });
+
+test('a removed member can still be repaid', async () => {
+  await removeMember(owner, member);
+  const fields = {
+    title: 'Repayment',
+    category: 'Repayment',
+    date: '2027-06-01',
+    amount: 1500,
+    currencyCode: 'EUR',
+    rate: '1',
+    rateCurrencyCode: 'EUR',
+    payerId: owner.id,
+    splitMode: 'equal',
+    shares: { [member.id]: 1 },
+  };
+  await owner.pushMutations(tripId, [{ name: 'createExpense', args: { id: 'repayment', fields } }]);
+  expect(await readDocument(`trips/${tripId}/expenses/repayment`)).toMatchObject(fields);
+});

@@ -28,7 +28,8 @@ function createDialog(state) {
   }
   return {
     title: `${unsavedWork} not saved yet`,
-    message: 'Signing out now deletes what is only on this device. Reconnect first to keep it.',
+    message:
+      'Signing out now deletes what is only on this device. To keep it, finish any drafts and stay online until it’s sent.',
     confirmLabel: 'Delete and sign out',
     cancelLabel: 'Stay signed in',
     isDestructive: true,

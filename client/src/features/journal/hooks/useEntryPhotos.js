@@ -1,6 +1,8 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { ENTRY_PHOTO_LIMIT_MESSAGE, MAX_ENTRY_PHOTO_COUNT } from '@roamfold/domain/journal';
 import { formatCount } from '@roamfold/domain/text';
 import { useState } from 'react';
+import { confirmAction } from '../../../components/Dialog';
 import { showNotice } from '../../../components/Notice';
 import { useSession } from '../../../store/SessionProvider';
 import { pickPhotos } from '../../media/pickPhotos';
@@ -23,11 +25,27 @@ async function proposeFromPhoto(form, initialValues, { takenAt, position }) {
   });
 }
 
+/** A photo joins the draft only once it is prepared, and a camera photo has no other copy. */
+function useLeaveConfirmation(hasPendingPhotos) {
+  const navigation = useNavigation();
+  usePreventRemove(hasPendingPhotos, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: 'Photos are still being added',
+      message: 'If you leave now, they won’t be in your draft.',
+      confirmLabel: 'Leave anyway',
+      cancelLabel: 'Wait',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
 /** Adds photos to the entry `form`. `problems` name the files of the last choice that were refused. */
 export function useEntryPhotos(form, draft) {
   const { media, userId } = useSession();
   const [pendingCount, setPendingCount] = useState(0);
   const [problems, setProblems] = useState([]);
+  useLeaveConfirmation(pendingCount > 0);
 
   async function addPhoto(photo) {
     await media.stagePhoto(photo);
