@@ -6,7 +6,7 @@ test('a user mutes a notification, changes the password and deletes the account'
   api,
   openApp,
 }) => {
-  const [ana, ben] = await Promise.all([api.createAccount(), api.createAccount()]);
+  const [ana, ben] = await api.createAccounts('Ana Silva', 'Ben Okafor');
   await api.createTrip(ana, { title: 'Porto weekend', members: [ben] });
   const tripId = await api.createTrip(ben, { members: [ana] });
   const fields = { text: 'Sunset', takenAt: '2027-06-01T20:00', timezone: 'UTC' };
@@ -15,16 +15,18 @@ test('a user mutes a notification, changes the password and deletes the account'
   allowPageErrors(page, /status of 400/);
 
   const pollSwitch = page.getByRole('switch', { name: 'New polls' });
-  await pollSwitch.click();
+  await pollSwitch.uncheck();
+  await expect
+    .poll(() => api.getDocument(`users/${ana.userId}/private/settings`))
+    .toEqual({ id: 'settings', mutedNotificationKinds: ['tripPoll'] });
+  await page.reload();
+  await expect(pollSwitch).not.toBeChecked();
   await expectAccessible(page);
   await clickButton(page, 'Back');
   await expectAccessible(page);
   await clickButton(page, 'Privacy');
   await expect(page.getByRole('heading', { name: 'What you publish' })).toBeVisible();
   await expectAccessible(page);
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Notifications');
-  await expect(pollSwitch).not.toBeChecked();
   await clickButton(page, 'Back');
 
   await clickButton(page, 'Change password');

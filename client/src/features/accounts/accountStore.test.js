@@ -5,7 +5,7 @@ const USER = { userId: 'ana', email: 'ana@example.com' };
 const PROFILE = { displayName: 'Ana', handle: 'ana' };
 
 async function startAccountStore(storedValues = new Map()) {
-  const auth = { subscribe: jest.fn(), signOut: jest.fn() };
+  const auth = { subscribe: jest.fn() };
   const database = { listenToDocument: jest.fn(() => () => {}) };
   const storage = {
     getItem: async (key) => storedValues.get(key) ?? null,
@@ -16,7 +16,6 @@ async function startAccountStore(storedValues = new Map()) {
   subscribe(() => {});
   await flushTasks();
   return {
-    auth,
     getAccount,
     storedValues,
     emitUser: auth.subscribe.mock.lastCall[0],
