@@ -77,6 +77,21 @@ const moveItineraryItem = {
   },
 };
 
+/**
+ * Interleaves `items` with the day's by time. Both lists keep their own order, and an item without
+ * a time stays before the next timed one of `items`. Returns the inserted records.
+ */
+function mergeItems(transaction, dayId, items) {
+  const existingItems = listDayItems(transaction, dayId);
+  let precedingCount = 0;
+  return items.map((item, index) => {
+    const time = items.slice(index).find((other) => other.time)?.time;
+    precedingCount = Math.max(precedingCount, getInsertionIndex(existingItems, time));
+    const [position] = createPositions(listDayItems(transaction, dayId), precedingCount + index);
+    return transaction.insertRecord(kind, { ...item, id: transaction.createId(), dayId, position });
+  });
+}
+
 /** Adds many items as one undoable step. `shouldReplace` first empties each listed day. */
 const addItineraryItems = {
   schema: z.object({
@@ -92,19 +107,9 @@ const addItineraryItems = {
       : [];
     replacedItems.forEach((item) => transaction.deleteRecord(kind, item));
 
-    const addedItems = days.flatMap(({ items }, dayIndex) => {
-      const dayId = dayIds[dayIndex];
-      const existingItems = listDayItems(transaction, dayId);
-      return createPositions(existingItems, existingItems.length, items.length).map(
-        (position, index) =>
-          transaction.insertRecord(kind, {
-            ...items[index],
-            id: transaction.createId(),
-            dayId,
-            position,
-          }),
-      );
-    });
+    const addedItems = days.flatMap(({ items }, dayIndex) =>
+      mergeItems(transaction, dayIds[dayIndex], items),
+    );
     if (replacedItems.length > 0) return 'replaced the itinerary';
     const label =
       addedItems.length === 1 ? kind.getLabel(addedItems[0]) : `${addedItems.length} items`;

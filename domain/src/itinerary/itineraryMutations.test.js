@@ -52,6 +52,15 @@ test('the later of two moves wins, and the other member can restore theirs', () 
   expect([recipientId, listIds()]).toEqual(['ben', [[], [], ['a']]]);
 });
 
+test('a bulk addition is interleaved by time and keeps its own order', () => {
+  Object.entries({ lunch: '13:00', show: '20:00' }).forEach(([id, time]) => addItem(id, { time }));
+  const times = { taxi: null, market: '09:00', museum: '15:00', club: '23:00', snack: '01:00' };
+  const items = Object.entries(times).map(([title, time]) => ({ title, time }));
+  trip.runMutation('addItineraryItems', { days: [{ dayId: 'day-1', items }] });
+  const titles = trip.listDays()[0].items.map(({ title }) => title);
+  expect(titles).toEqual(['taxi', 'market', 'lunch', 'museum', 'show', 'club', 'snack']);
+});
+
 test('a bulk addition that overfills one day adds nothing', () => {
   const days = [1, 13].map((count, index) => ({
     dayId: `day-${index + 1}`,

@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { createId } from '../../services/ids';
 import { JobSheet } from './JobSheet';
 import { OptionsSheet } from './OptionsSheet';
+import { requestJob } from './requestJob';
 
 const CONSENT_DIALOG = {
   title: 'Send trip details to an AI service?',
@@ -13,14 +14,20 @@ const CONSENT_DIALOG = {
 };
 
 export function GenerationSheet({ tripId, kind, jobId, onJobChange, onClose }) {
-  const { backend } = useServices();
+  const services = useServices();
   const [hasConsented, setHasConsented] = useDeviceValue('generationConsent');
+  // A failed call may still create its job, so the next attempt reuses the id and finds that job.
+  const [unconfirmedJobId, setUnconfirmedJobId] = useDeviceValue(
+    `unconfirmedGenerationJob:${tripId}:${kind}`,
+  );
 
   async function startJob(options) {
     if (!hasConsented && !(await confirmAction(CONSENT_DIALOG))) return;
     setHasConsented(true);
-    const newJobId = createId();
-    await backend.call('startGeneration', { tripId, jobId: newJobId, kind, options });
+    const newJobId = unconfirmedJobId ?? createId();
+    setUnconfirmedJobId(newJobId);
+    await requestJob(services, { tripId, jobId: newJobId, kind, options });
+    setUnconfirmedJobId(null);
     onJobChange(newJobId);
   }
 
