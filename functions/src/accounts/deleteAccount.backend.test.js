@@ -155,6 +155,16 @@ test('a deletion that is interrupted after each step resumes and leaves no perso
   });
 }, 90_000);
 
+test('a deleted account cannot edit a trip before its deletion job runs', async () => {
+  const [owner, user] = await createTestUsers(2);
+  const { tripId } = await createSharedTrip(owner, [user]);
+  await callDeleteAccount(user);
+  const args = { id: 'item', dayId: 'day-1', fields: { title: 'Walk' } };
+  const mutation = { name: 'createItineraryItem', args };
+  await expectRefusal(user.pushMutations(tripId, [mutation]), 'account-deleted');
+  await runPendingJobs();
+});
+
 test('shouldDeleteJournalEntries deletes shared entries and photos, also in a trip left earlier', async () => {
   const [owner, user] = await createTestUsers(2);
   const { tripId } = await createSharedTrip(owner, [user]);

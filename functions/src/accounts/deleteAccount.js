@@ -5,12 +5,23 @@ import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS, MINUTE_MS } from '../platform/rateLimit.js';
+import { setTripAccess } from '../trips/membership.js';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 const RETAINED_FIELDS = ['formatVersion', 'id', 'postCount', 'followerCount', 'followingCount'];
 
+/** A member's mutations are admitted by their sync state, without reading the tombstone. */
+async function revokeTripAccess(dependencies, batch, userId) {
+  const trips = dependencies.firestore.collection('trips');
+  const { docs } = await trips.where('memberIds', 'array-contains', userId).select().get();
+  for (const { id: tripId } of docs) {
+    setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: 'left' });
+  }
+}
+
 /** Erases the profile, frees the handle and enqueues the deletion of everything else, atomically. */
-function markAccountDeleted({ firestore }, jobInput) {
+function markAccountDeleted(dependencies, jobInput) {
+  const { firestore } = dependencies;
   return retryOnContention(async () => {
     const user = await firestore.doc(`users/${jobInput.userId}`).get();
     if (user.get('isDeleted')) return;
@@ -22,6 +33,7 @@ function markAccountDeleted({ firestore }, jobInput) {
       .batch()
       .update(user.ref, fields, { lastUpdateTime: user.updateTime })
       .delete(firestore.doc(`handles/${getHandleKey(user.get('handle'))}`));
+    await revokeTripAccess(dependencies, batch, jobInput.userId);
     enqueueJob(firestore, batch, 'deleteAccountData', jobInput);
     await batch.commit();
   });

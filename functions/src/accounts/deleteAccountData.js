@@ -28,10 +28,7 @@ function deleteAuthUser({ auth }, { userId }) {
   });
 }
 
-/**
- * Each step queries for what is left, so a repeated job resumes. Memberships end first, because a
- * member's mutations are admitted without reading the tombstone.
- */
+/** Each step queries for what is left, so a repeated job resumes. */
 export const DELETION_STEPS = [
   endMemberships,
   (dependencies, { userId }) => removeAuthoredContent(dependencies, userId),
