@@ -5,12 +5,11 @@ import { showNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ErrorState, SkeletonList } from '../../components/States';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../services/errorMessages';
 import { SettingsGroup } from './SettingsGroup';
+import { useSettingsDocument } from './useSettingsDocument';
 
 const KINDS = Object.keys(NOTIFICATION_KIND_LABELS);
 const KINDS_BY_GROUP_TITLE = {
@@ -21,8 +20,7 @@ const KINDS_BY_GROUP_TITLE = {
 export function NotificationSettingsScreen() {
   const { database } = useServices();
   const isOnline = useIsOnline();
-  const path = `users/${useAccount().userId}/private/settings`;
-  const { data: settings, error } = useLiveDocument(path);
+  const { data: settings, error, path } = useSettingsDocument();
   // On a weak connection the listener reports a change only once the server has it.
   const [editedKinds, setEditedKinds] = useState(null);
   const mutedKinds = editedKinds ?? settings?.mutedNotificationKinds ?? [];

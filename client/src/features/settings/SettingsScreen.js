@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { composeMail } from '../../services/mail';
 import { useSignOut } from '../accounts/useSignOut';
 import { SettingsGroup } from './SettingsGroup';
+import { useSettingsDocument } from './useSettingsDocument';
 
 function contactSupport(address) {
   composeMail(address).catch(() => showNotice({ message: `Write to us at ${address}.` }));
@@ -15,6 +16,9 @@ export function SettingsScreen({ navigation }) {
   const { email, providerIds } = useAccount();
   const { supportEmail } = useServices();
   const signOut = useSignOut();
+  // Keeps one listener open across visits to Notifications: the first snapshot of a listener that
+  // starts while a write is in flight can predate the write.
+  useSettingsDocument();
   const renderLink = (title, icon, routeName) => (
     <ListRow title={title} icon={icon} hasChevron onPress={() => navigation.navigate(routeName)} />
   );
