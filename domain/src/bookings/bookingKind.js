@@ -80,6 +80,13 @@ function validateBooking(_transaction, booking) {
   assertCondition(!problem, 'invalid-input', `${problem?.field}: ${problem?.message}`, problem);
 }
 
+function handleBookingChange(transaction, { id: bookingId, before, after }) {
+  const code = after?.confirmationCode;
+  if (transaction.isAuthoritative && code && code !== before?.confirmationCode) {
+    transaction.enqueueJob('redactPublishedCode', { tripId: transaction.tripId, bookingId });
+  }
+}
+
 export const bookingKind = defineRecordKind({
   name: 'Booking',
   collectionName: 'bookings',
@@ -92,5 +99,6 @@ export const bookingKind = defineRecordKind({
   getLabel: ({ title }) => `“${title}”`,
   maxCount: MAX_BOOKING_COUNT,
   pluralNoun: 'bookings',
+  onChange: handleBookingChange,
   validate: validateBooking,
 });

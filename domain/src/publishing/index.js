@@ -7,7 +7,7 @@ export {
   storyDraftSchema,
   tipDraftSchema,
 } from './postSchemas.js';
-export { createRedactor } from './redaction.js';
+export { createRedactor, redactPublishedContent } from './redaction.js';
 export { getSnapshotChunkId, splitSections } from './snapshotChunks.js';
 export {
   buildStoryContent,

@@ -5,6 +5,10 @@ const SEPARATORS = '[-\\s._/#\\u2010-\\u2015]{0,3}';
 /** A shorter code occurs inside ordinary words, so it is removed only where it stands alone. */
 const MIN_EMBEDDED_CODE_LENGTH = 4;
 
+/** The fields of posts, templates and their sections that hold text typed by a user. */
+const TEXT_FIELD_PATTERN =
+  /^(title|caption|heading|text|note|name|category|placeName|destinationName)$/;
+
 const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 
 function listCodePatterns(code) {
@@ -37,4 +41,12 @@ export function createRedactor(bookings) {
   if (patterns.length === 0) return (text) => text ?? null;
   const codePattern = new RegExp(patterns.join('|'), 'giu');
   return (text) => text?.replace(codePattern, REDACTION_MARK) ?? null;
+}
+
+/** Returns the JSON value `content` with `redactText` applied to its text, or null if unchanged. */
+export function redactPublishedContent(content, redactText) {
+  const json = JSON.stringify(content, (field, value) =>
+    typeof value === 'string' && TEXT_FIELD_PATTERN.test(field) ? redactText(value) : value,
+  );
+  return json === JSON.stringify(content) ? null : JSON.parse(json);
 }

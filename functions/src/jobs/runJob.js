@@ -4,6 +4,7 @@ import { deleteParentMedia } from '../media/deleteMedia.js';
 import { sendNotification } from '../notifications/sendNotification.js';
 import { deleteCommentContent } from '../postComments/commentStorage.js';
 import { reconcileEntryPosts, reconcilePost } from '../posts/reconcilePost.js';
+import { redactPublishedCode } from '../posts/redactPublishedCode.js';
 import { enforceBlock } from '../safety/blockActions.js';
 import { deleteTripContent } from '../trips/deleteTrip.js';
 
@@ -16,6 +17,7 @@ const JOB_HANDLERS = {
   enforceBlock,
   reconcileEntryPosts,
   reconcilePost,
+  redactPublishedCode,
   sendNotification,
   updateFollowerFeeds,
 };

@@ -67,6 +67,33 @@ test('a story has the items in their current order, and no pasted booking code',
   expect((await readDocument(`posts/${postId}`)).caption).toBe('•••');
 });
 
+test('a code that is added to a booking after publishing is removed from the post', async () => {
+  const fields = { title: 'Check in', note: 'ref k7q2xd' };
+  await pushEdit(owner, 'createItineraryItem', { id: 'item', dayId: 'day-1', fields });
+  const postId = await publishStory({ caption: 'Booked K7Q2XD' });
+  const booking = { kind: 'lodging', title: 'Casa Azul', confirmationCode: 'K7Q2XD' };
+  await pushEdit(member, 'createBooking', { id: 'booking', fields: booking });
+  await runPendingJobs();
+
+  const [{ items }] = await readSections(postId, 'day');
+  expect(items).toMatchObject([{ title: 'Check in', note: 'ref •••' }]);
+  expect((await readDocument(`posts/${postId}`)).caption).toBe('Booked •••');
+});
+
+test('an uploaded cover does not expire until republishing replaces it', async () => {
+  const key = await uploadTestPhoto(owner);
+  const postId = await publishStory({ coverKey: key, uploadedCoverKey: key });
+  await publishStory({ coverKey: key, uploadedCoverKey: key });
+  await runPendingJobs();
+  const expectedFields = { parentPath: `posts/${postId}`, unreferencedAt: null };
+  expect(await readDocument(`media/${key}`)).toMatchObject(expectedFields);
+
+  await publishStory({ uploadedCoverKey: key });
+  await runPendingJobs();
+  expect(await readDocument(`media/${key}`)).toBeUndefined();
+  expect((await readDocument(`postSources/${postId}`)).draft.uploadedCoverKey).toBeNull();
+});
+
 test('the server refuses what the caller may not publish', async () => {
   await expectRefusal(publishTestPost(member, 'trip', { tripId }), 'owner-only');
   const tip = { tripId, title: 'Tip', caption: 'Text' };

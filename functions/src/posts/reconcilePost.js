@@ -29,7 +29,8 @@ async function removeEntrySections({ firestore }, batch, postId, entryIds) {
     if (!sections.some(isRemoved)) continue;
     const photos = sections.filter(isRemoved).flatMap((section) => section.photos);
     photoKeys.push(...photos.map(({ key }) => key));
-    batch.update(chunk.ref, { sections: sections.filter((section) => !isRemoved(section)) });
+    const fields = { sections: sections.filter((section) => !isRemoved(section)) };
+    batch.update(chunk.ref, fields, { lastUpdateTime: chunk.updateTime });
   }
   batch.update(post.ref, {
     withdrawalCount: FieldValue.increment(1),

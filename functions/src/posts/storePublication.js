@@ -8,7 +8,7 @@ import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { getPostRank } from '@roamfold/domain/social';
 import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
-import { copyMedia, getCopyKey } from '../media/attachMedia.js';
+import { attachMedia, copyMedia, getCopyKey } from '../media/attachMedia.js';
 import { retryOnContention } from '../platform/contention.js';
 
 function assertPublishable(postSource, { postId, origin, entries }) {
@@ -24,13 +24,19 @@ function assertPublishable(postSource, { postId, origin, entries }) {
   );
 }
 
+/** An uploaded cover has no other parent, and the republish form shows it by its own key. */
+function listUploadKeys({ coverKey, uploadedCoverKey }) {
+  return coverKey && coverKey === uploadedCoverKey ? [coverKey] : [];
+}
+
 /** Reserves a revision number, and protects the photos about to be copied from clean-up. */
 function stageRevision({ firestore }, request) {
-  const { postId, origin, publication } = request;
+  const { postId, origin, draft, publication } = request;
   const reference = firestore.doc(`postSources/${postId}`);
-  const stagedMediaKeys = listPublicationPhotoKeys(publication).map((key) =>
+  const copyKeys = listPublicationPhotoKeys(publication).map((key) =>
     getCopyKey(`posts/${postId}`, key),
   );
+  const stagedMediaKeys = [...copyKeys, ...listUploadKeys(draft)];
   return retryOnContention(async () => {
     const snapshot = await reference.get();
     const postSource = snapshot.data() ?? {
@@ -92,18 +98,21 @@ async function commitRevision(dependencies, request, { revision, chunkCount, pub
   // Also when the post was deleted or republished meanwhile: it removes what this call staged.
   enqueueJob(firestore, batch, 'reconcilePost', { postId });
   if (!snapshot.get('isDeleted') && snapshot.get('revision') < revision) {
+    const { authorId, kind } = origin;
+    const uploadKeys = listUploadKeys(draft);
+    const attachment = { userId: authorId, parentPath: `posts/${postId}`, keys: uploadKeys };
+    await attachMedia(dependencies, batch, attachment);
     const sourceFields = {
       ...origin,
-      draft,
+      draft: { ...draft, uploadedCoverKey: uploadKeys[0] ?? null },
       revision,
       entries,
       entryIds: entries.map(({ id }) => id),
       entryAuthorIds: [...new Set(entries.map(({ authorId }) => authorId))],
       staleEntryIds: [],
-      mediaKeys: listPublicationPhotoKeys(publication),
+      mediaKeys: [...listPublicationPhotoKeys(publication), ...uploadKeys],
     };
     batch.update(snapshot.ref, sourceFields, { lastUpdateTime: snapshot.updateTime });
-    const { authorId, kind } = origin;
     const fields = { ...publication.card, authorId, kind, revision, chunkCount };
     if (snapshot.get('revision') === 0) createPost(dependencies, batch, postId, fields);
     else batch.update(firestore.doc(`posts/${postId}`), fields);

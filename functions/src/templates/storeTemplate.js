@@ -32,11 +32,12 @@ async function assertTemplateQuota({ firestore }, userId) {
 
 async function commitTemplate(dependencies, request) {
   const { firestore, getNow } = dependencies;
-  const { userId, templateId, visibility } = request;
+  const { userId, templateId } = request;
   const snapshot = await firestore.doc(`templates/${templateId}`).get();
   const previous = snapshot.data();
   if (previous || !request.content) assertTemplateOwner(snapshot, userId);
   else await assertTemplateQuota(dependencies, userId);
+  const visibility = request.visibility ?? previous.visibility;
 
   const { record, bookings } = await readTemplateCodes(dependencies, request);
   const content = pickTemplateContent(
@@ -93,7 +94,7 @@ async function commitTemplate(dependencies, request) {
 
 /**
  * Writes a revision in one commit, with codes removed anew. `request` is `{ userId, templateId,
- * visibility, content, sourceTripId }`; without `content`, the stored content is kept.
+ * visibility, content, sourceTripId }`; an omitted `visibility` or `content` keeps the stored one.
  */
 export function storeTemplate(dependencies, request) {
   return retryOnContention(() => commitTemplate(dependencies, request));

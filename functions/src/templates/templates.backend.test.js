@@ -73,6 +73,19 @@ test('codes are removed at saving, at later publishing, and after the trip is de
   expect(await readStoredText(path)).not.toMatch(/zz99|k7q2/i);
 });
 
+test('a code that is added later is removed from a public template and its post', async () => {
+  const { tripId } = await createSharedTrip(owner);
+  const templateId = await saveGuide({ sections: [{ text: 'ref zz99yy' }], sourceTripId: tripId });
+  const postId = await publishTemplate({ templateId });
+  const fields = { kind: 'lodging', title: 'Casa', confirmationCode: 'ZZ99YY' };
+  await owner.pushMutations(tripId, [{ name: 'createBooking', args: { id: 'booking', fields } }]);
+  await runPendingJobs();
+  for (const path of [`templates/${templateId}`, `posts/${postId}`]) {
+    expect(await readStoredText(path)).toContain('ref •••');
+  }
+  expect((await readDocument(`templates/${templateId}`)).visibility).toBe('public');
+});
+
 test('each use by someone else counts once, whatever the retries', async () => {
   const templateId = await saveGuide();
   const copyIds = ['first', 'first', 'second', 'first', 'second'];
