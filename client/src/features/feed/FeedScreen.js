@@ -5,6 +5,7 @@ import { RetainedPage } from '../../components/RetainedPage';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { InboxButton } from '../notifications/InboxButton';
+import { useFollowingInvalidation } from '../social/useFollowingInvalidation';
 import { DiscoverFeed } from './DiscoverFeed';
 import { FeedList } from './FeedList';
 
@@ -18,6 +19,7 @@ export function FeedScreen({ route, navigation }) {
   const discoverRef = useRef(null);
   const isDiscover = route.params?.tab === 'discover';
   const selectTab = (tab) => navigation.setParams({ tab });
+  useFollowingInvalidation('posts:following');
   return (
     <Screen
       header="hero"

@@ -39,7 +39,7 @@ function FailureState({ job, onRetry, onDismiss }) {
   );
 }
 
-function PendingState({ progress = 0 }) {
+function PendingState({ progress = 0, onDismiss }) {
   if (!useIsOnline()) return <OfflineState message="Your suggestions appear when you reconnect." />;
   return (
     <>
@@ -49,6 +49,7 @@ function PendingState({ progress = 0 }) {
         message="This takes up to 30 seconds. You can close this and come back."
       />
       <ProgressBar label="Progress" value={Math.max(progress, INITIAL_PROGRESS)} max={1} />
+      <Button variant="plain" label="Stop waiting" onPress={onDismiss} />
     </>
   );
 }
@@ -65,7 +66,7 @@ export function JobSheet({ tripId, kind, jobId, onRetry, onDismiss, onClose }) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {status === 'pending' && <PendingState progress={job?.progress} />}
+      {status === 'pending' && <PendingState progress={job?.progress} onDismiss={onDismiss} />}
       {status === 'failed' && <FailureState job={job} onRetry={onRetry} onDismiss={onDismiss} />}
       {status === 'done' && <Preview tripId={tripId} result={job.result} onFinish={finishJob} />}
     </Sheet>

@@ -11,6 +11,7 @@ import { UnblockButton } from '../safety/UnblockButton';
 import { isUnavailableError, LoadState } from '../social/LoadState';
 import { useGetProfileQuery, useListPostsInfiniteQuery } from '../social/socialApi';
 import { usePerson } from '../social/socialSlice';
+import { useFollowingInvalidation } from '../social/useFollowingInvalidation';
 import { OwnProfileActions } from './OwnProfileActions';
 import { ProfileHeader } from './ProfileHeader';
 import { PublishedTripsMap } from './PublishedTripsMap';
@@ -78,6 +79,7 @@ export function PersonScreen({ route }) {
   const { userId } = route.params;
   const account = useAccount();
   const person = usePerson(userId);
+  useFollowingInvalidation(`person:${userId}`);
   if (userId === account.userId) {
     return (
       <Screen title="Profile">

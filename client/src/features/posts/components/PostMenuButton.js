@@ -10,6 +10,11 @@ const DELETION_CONFIRMATION = {
   message: 'Its likes and comments go with it. What it was made from stays yours.',
   confirmLabel: 'Delete',
 };
+const TEMPLATE_POST_DELETION_CONFIRMATION = {
+  ...DELETION_CONFIRMATION,
+  message:
+    'Its likes and comments go with it. If the template is in the Library, it stays there until you remove it.',
+};
 
 export function PostMenuButton({ post: { id: postId, kind, author } }) {
   const navigation = useNavigation();
@@ -23,7 +28,9 @@ export function PostMenuButton({ post: { id: postId, kind, author } }) {
       .then((source) => navigation.navigate(...POST_KINDS[kind].getEditRoute(source)), showFailure);
 
   async function deletePost() {
-    const options = { confirmation: DELETION_CONFIRMATION, successMessage: 'Post deleted' };
+    const confirmation =
+      kind === 'template' ? TEMPLATE_POST_DELETION_CONFIRMATION : DELETION_CONFIRMATION;
+    const options = { confirmation, successMessage: 'Post deleted' };
     if (await runAction('deletePost', { postId }, options)) navigation.goBack();
   }
 

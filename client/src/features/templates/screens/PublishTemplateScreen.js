@@ -7,6 +7,11 @@ import { usePostSources } from '../../publishing/usePostSources';
 import { LoadState } from '../../social/LoadState';
 import { useGetTemplateSourceQuery } from '../templatesApi';
 
+const LIBRARY_NOTES_BY_VISIBILITY = {
+  private: 'Posting to everyone also lists it in the Library.',
+  public: 'It’s in the Library, where everyone can see it, even if you post to followers.',
+};
+
 export function PublishTemplateScreen({ route }) {
   const { templateId } = route.params;
   const query = useGetTemplateSourceQuery(templateId);
@@ -20,7 +25,7 @@ export function PublishTemplateScreen({ route }) {
     );
   }
 
-  const { photoKeys } = source.template;
+  const { photoKeys, visibility } = source.template;
   const listCoverKeys = ({ uploadedCoverKey }) => [uploadedCoverKey, ...photoKeys].filter(Boolean);
   const resolveDraft = (draft) =>
     listCoverKeys(draft).includes(draft.coverKey) ? draft : { ...draft, coverKey: null };
@@ -33,7 +38,7 @@ export function PublishTemplateScreen({ route }) {
       postSource={postSources[0]}
       resolveDraft={resolveDraft}
       newDraft={{ templateId, coverKey: photoKeys[0] ?? null }}
-      privacyNote="Shares the template as it is now, without booking codes. Posting to everyone also lists it in the Library."
+      privacyNote={`Shares the template as it is now, without booking codes. ${LIBRARY_NOTES_BY_VISIBILITY[visibility]}`}
       renderFields={(control) => (
         <>
           <TextField
