@@ -5,6 +5,7 @@ import { getDependencies } from './dependencies.js';
 const STATUS_BY_REASON = {
   'signed-out': 'unauthenticated',
   'account-deleted': 'permission-denied',
+  'account-suspended': 'permission-denied',
   'not-a-member': 'permission-denied',
   'owner-only': 'permission-denied',
   'invalid-input': 'invalid-argument',

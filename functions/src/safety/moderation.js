@@ -29,7 +29,10 @@ const TARGET_REMOVERS = {
   async person(dependencies, { userId }) {
     await dependencies.auth.updateUser(userId, { disabled: true });
     const blankProfile = { displayName: 'Suspended account', bio: '', avatarKey: null };
-    await changeProfile(dependencies, userId, blankProfile);
+    await changeProfile(dependencies, userId, {
+      ...blankProfile,
+      suspendedAt: dependencies.getNow(),
+    });
     await removeAuthoredContent(dependencies, userId);
     await deleteUserTemplates(dependencies, userId);
   },

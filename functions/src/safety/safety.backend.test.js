@@ -118,5 +118,6 @@ test('an operator lists reports, and dismisses them or removes their content', a
   await resolveReport(dependencies, { reportId: reports[2].id, shouldRemove: true });
   expect(await readDocument(`posts/${postId}`)).toBeUndefined();
   expect((await dependencies.auth.getUser(ben.id)).disabled).toBe(true);
+  await expectRefusal(addTestComment(ben, anaPostId), 'account-suspended');
   expect((await listOpenReports(dependencies)).filter(isAboutBen)).toEqual([]);
 });

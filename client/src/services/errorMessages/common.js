@@ -9,6 +9,7 @@ export const commonMessages = {
   timeout: 'That took too long. Please try again.',
   'signed-out': 'Please sign in again.',
   'account-deleted': 'This account has been deleted.',
+  'account-suspended': 'This account has been suspended.',
   'profile-required': 'Finish setting up your profile first.',
   'permission-denied': 'You don’t have access to this.',
   'invalid-input': ({ message }) => message,
