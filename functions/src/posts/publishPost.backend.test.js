@@ -67,11 +67,14 @@ test('a story has the items in their current order, and no pasted booking code',
   expect((await readDocument(`posts/${postId}`)).caption).toBe('•••');
 });
 
-test('a code that is added to a booking after publishing is removed from the post', async () => {
+test('a code that is added after publishing, even to a new part, is removed from the post', async () => {
   const fields = { title: 'Check in', note: 'ref k7q2xd' };
   await pushEdit(owner, 'createItineraryItem', { id: 'item', dayId: 'day-1', fields });
   const postId = await publishStory({ caption: 'Booked K7Q2XD' });
   const booking = { kind: 'lodging', title: 'Casa Azul', confirmationCode: 'K7Q2XD' };
+  const journeyId = tripId;
+  ({ tripId } = await createSharedTrip(owner, [member]));
+  for (const id of [journeyId, tripId]) await firestore.doc(`trips/${id}`).update({ journeyId });
   await pushEdit(member, 'createBooking', { id: 'booking', fields: booking });
   await runPendingJobs();
 

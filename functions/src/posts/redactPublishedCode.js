@@ -38,12 +38,14 @@ async function redactTemplate(dependencies, templateId, redactText) {
   }
 }
 
-/** A job that removes a booking's new code from the posts and templates made from its trip. */
-export async function redactPublishedCode(dependencies, { tripId, bookingId }) {
+async function readJourneyTripIds({ firestore }, tripId) {
+  const journeyId = (await firestore.doc(`trips/${tripId}`).get()).get('journeyId');
+  if (!journeyId) return [tripId];
+  return readIds(firestore.collection('trips').where('journeyId', '==', journeyId));
+}
+
+async function redactTripPublications(dependencies, tripId, redactText) {
   const { firestore } = dependencies;
-  const booking = await firestore.doc(`trips/${tripId}/bookings/${bookingId}`).get();
-  if (!booking.exists) return;
-  const redactText = createRedactor([booking.data()]);
   const templateIds = await readIds(
     firestore.collection('templateSources').where('tripId', '==', tripId),
   );
@@ -55,5 +57,15 @@ export async function redactPublishedCode(dependencies, { tripId, bookingId }) {
     for (const postId of await readIds(query)) {
       await retryOnContention(() => redactPost(dependencies, postId, redactText));
     }
+  }
+}
+
+/** A job that removes a booking's new code from the posts and templates made from its journey. */
+export async function redactPublishedCode(dependencies, { tripId, bookingId }) {
+  const booking = await dependencies.firestore.doc(`trips/${tripId}/bookings/${bookingId}`).get();
+  if (!booking.exists) return;
+  const redactText = createRedactor([booking.data()]);
+  for (const partId of await readJourneyTripIds(dependencies, tripId)) {
+    await redactTripPublications(dependencies, partId, redactText);
   }
 }
