@@ -1,0 +1,29 @@
+import sharp from 'sharp';
+
+import { resolvePath } from '../../dev/launcher/environment.js';
+import { CAPTURES } from './captures.js';
+import { openScenario } from './openScenario.js';
+
+const CAPTURE_NAMES = ['demo-Trips', 'demo-TripHub-itinerary', 'demo-JourneyOverview', 'demo-Feed'];
+const CONTEXT_OPTIONS = { deviceScaleFactor: 1.5 };
+const STYLE = `
+  body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 4px; }
+  img { width: 390px; border-radius: 20px; box-shadow: 0 0 0 2px #84909f55; }
+`;
+
+/** Writes four screens side by side to docs/screenshot.png. */
+export async function writeReadmeImage(app) {
+  const scenario = await openScenario(app, 'demo', CONTEXT_OPTIONS);
+  let html = `<style>${STYLE}</style>`;
+  for (const captureName of CAPTURE_NAMES) {
+    await scenario.showCapture(CAPTURES.find(({ name }) => name === captureName));
+    const image = await scenario.page.screenshot();
+    html += `<img src="data:image/png;base64,${image.toString('base64')}">`;
+  }
+  const page = await scenario.page.context().newPage();
+  await page.setContent(`<!doctype html>${html}`);
+  await sharp(await page.screenshot({ fullPage: true, omitBackground: true }))
+    .png({ palette: true })
+    .toFile(resolvePath('docs/screenshot.png'));
+  await scenario.close();
+}
