@@ -33,6 +33,45 @@ const oversizedImports = [
   { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
 ];
 
+const HERMES_MESSAGE = 'Not guaranteed on Hermes; see docs/phones.md.';
+const HERMES_RESTRICTED_MEMBERS = {
+  Array: ['fromAsync'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+/** APIs that pass in Node and Chromium, where the tests run, and are not guaranteed on a phone. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'FinalizationRegistry', 'Iterator', 'WebAssembly'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ...Object.entries(HERMES_RESTRICTED_MEMBERS).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property })),
+      ),
+      ...['toSorted', 'toBase64', 'throwIfAborted'].map((property) => ({ property })),
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[property.name!="next"] > CallExpression.object:matches([callee.property.name="matchAll"], [arguments.length=0][callee.property.name=/^(keys|values|entries)$/])',
+      message: `Spread the iterator into an array first. ${HERMES_MESSAGE}`,
+    },
+  ],
+};
+
 function restrictImports(patterns) {
   return { 'no-restricted-imports': ['error', { paths: oversizedImports, patterns }] };
 }
@@ -67,6 +106,11 @@ export default defineConfig([
         message: 'domain/ and client/src/sync must load in plain Node, without React or Firebase.',
       },
     ]),
+  },
+  {
+    files: ['client/**', 'domain/src/**', 'dev/app/**'],
+    ignores: ['**/*.web.js', '**/scripts/**', ...TEST_FILES],
+    rules: hermesRules,
   },
   {
     files: ['functions/**', 'dev/**', 'e2e/**', 'bench/**', '**/scripts/**', 'simulation/**'],

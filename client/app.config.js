@@ -1,5 +1,6 @@
 const APP_ID = 'app.roamfold';
 const BRAND_NAVY = '#28486D';
+const LOCATION_PERMISSION = 'Roamfold adds your location to the entry you’re writing.';
 
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createExpoConfig(assetDirectory) {
@@ -36,7 +37,12 @@ export function createExpoConfig(assetDirectory) {
       ],
       [
         'expo-location',
-        { locationWhenInUsePermission: 'Roamfold adds your location to the entry you’re writing.' },
+        {
+          locationWhenInUsePermission: LOCATION_PERMISSION,
+          // Never requested, but the plugin would otherwise declare it with placeholder text.
+          locationAlwaysAndWhenInUsePermission: LOCATION_PERMISSION,
+          locationAlwaysPermission: false,
+        },
       ],
       'expo-web-browser',
       '@react-native-community/datetimepicker',

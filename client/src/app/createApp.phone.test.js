@@ -1,11 +1,15 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { ReasonError } from '@roamfold/domain/errors';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TripHubScreen } from '../features/tripHub/TripHubScreen';
 import { TripSettingsScreen } from '../features/trips/screens/TripSettingsScreen';
-import { selectTrip } from '../sync/selectors';
+import { useDeviceValue } from '../hooks/useDeviceValue';
+import { selectTrip, selectUnsavedCount } from '../sync/selectors';
 import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_ACCOUNT, TEST_TRIP_ID } from '../testing/renderScreen';
+import { pressButton, typeText } from '../testing/userEvents';
 import { ConfigurationError } from './ConfigurationError';
 import { createApp } from './createApp';
 import { readFirebaseConfig } from './firebaseConfig';
@@ -16,10 +20,7 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: () => 'roamfold://trips/new',
 }));
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+const isIos = process.env.EXPO_OS === 'ios';
 
 function createItemMutations(dayId, itemCount) {
   return Array.from({ length: itemCount }, (_, index) => ({
@@ -60,9 +61,11 @@ test('the native date picker shortens a trip after a confirmation', async () => 
     mutations: createItemMutations('day-5', 1),
   });
   await pressButton('End date: 5 Jun 2027');
-  const { onValueChange } = screen.UNSAFE_getByType(DateTimePicker).props;
+  const { onValueChange } = isIos
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
   await act(async () => onValueChange({}, new Date(2027, 5, 3)));
-  if (process.env.EXPO_OS === 'ios') await pressButton('Done');
+  if (isIos) await pressButton('Done');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   expect(await screen.findByText(/1 item will move to Day 3/)).toBeOnTheScreen();
   await pressButton('Shorten trip');
@@ -80,6 +83,45 @@ test('tapping the submit button twice adds one item', async () => {
     fireEvent.press(submitButton);
   });
   expect(screen.getAllByRole('button', { name: /^Dinner, 18:00/ })).toHaveLength(1);
+});
+
+test('a close request asks before discarding a form, and iOS nests no modal', async () => {
+  await renderScreen(TripHubScreen, { trip: { dayCount: 1 } });
+  await pressButton('Add to Day 1');
+  await typeText('Title', 'Dinner');
+  const { onRequestClose } = screen.UNSAFE_getByType(Modal).props;
+  await act(async () => void onRequestClose());
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isIos ? 1 : 2);
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dinner');
+  await act(async () => void onRequestClose());
+  await pressButton('Discard');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('the error boundary recovers a screen with its queued changes', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  function FailingHub(props) {
+    if (useDeviceValue('shouldFail')[0]) throw new Error('render failed');
+    return <TripHubScreen {...props} />;
+  }
+  const { session } = await renderScreen(
+    (props) => (
+      <ErrorBoundary>
+        <FailingHub {...props} />
+      </ErrorBoundary>
+    ),
+    { trip: { dayCount: 1 }, mutations: createItemMutations('day-1', 1) },
+  );
+  await screen.findByText('Item 0');
+  await act(async () => session.deviceValues.setValue('shouldFail', true));
+  expect(screen.queryByText('Item 0')).toBeNull();
+  consoleError.mockRestore();
+
+  session.deviceValues.setValue('shouldFail', null);
+  await pressButton('Try again');
+  expect(await screen.findByText('Item 0')).toBeOnTheScreen();
+  expect(selectUnsavedCount(session.store.getState())).toBe(2);
 });
 
 test('a day over the limit after shortening says so', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyles } from '../styles/theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -50,9 +50,31 @@ export function confirmDiscard() {
 }
 
 /**
- * iOS presents a modal only from the topmost modal, so the root and every Sheet mount a host and
- * the most recently mounted one renders the dialog.
+ * Not a Modal on iOS. There, dismissing a modal that presents another dismisses only the other, so
+ * a Sheet that closes together with its dialog would stay presented and block all touches.
  */
+function DialogLayer({ label, onRequestClose, children }) {
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+/** The root and every Sheet mount a host, and the most recently mounted one renders the dialog. */
 export function DialogHost() {
   const styles = useStyles();
   const hostId = useId();
@@ -72,13 +94,7 @@ export function DialogHost() {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.title}
-      onRequestClose={() => resolveRequest(null)}
-    >
+    <DialogLayer label={request.title} onRequestClose={() => resolveRequest(null)}>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="section">
@@ -102,7 +118,7 @@ export function DialogHost() {
           />
         </ScrollView>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

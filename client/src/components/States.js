@@ -22,7 +22,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, action, chil
   );
 }
 
-export function ErrorState({ title = 'Something went wrong', message, onRetry }) {
+export function ErrorState({ title = 'Something went wrong', message, onRetry, children }) {
   const action = onRetry && { label: 'Try again', variant: 'primary', onPress: onRetry };
   return (
     <EmptyState
@@ -31,7 +31,9 @@ export function ErrorState({ title = 'Something went wrong', message, onRetry })
       title={title}
       message={message}
       action={action}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 

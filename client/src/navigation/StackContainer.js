@@ -11,8 +11,10 @@ const DOCUMENT_TITLE = { formatter: () => 'Roamfold' };
 // Without `flex: 1` a card grows with its content on the web, and lists stop virtualizing.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-export function renderScreenLayout({ children }) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+export function renderScreenLayout({ children, navigation, route }) {
+  const isFirstRoute = route.name === navigation.getState()?.routeNames[0];
+  const goBack = () => navigation.goBack();
+  return <ErrorBoundary onBack={isFirstRoute ? undefined : goBack}>{children}</ErrorBoundary>;
 }
 
 /** A navigation container with one stack. `screens` are `{ name, component, options? }`. */

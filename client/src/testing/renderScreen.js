@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppFrame } from '../app/AppFrame';
 import { AccountContext } from '../hooks/useAccount';
 import { ServicesContext } from '../hooks/useServices';
+import { backendApi } from '../store/backendApi';
 import { SessionProvider, useSession } from '../store/SessionProvider';
 import { createFakeServices } from './createFakeServices';
 
@@ -15,12 +16,25 @@ export const TEST_ACCOUNT = {
   status: 'ready',
   userId: 'ana',
   email: 'ana@example.com',
-  profile: { id: 'ana', displayName: 'Ana Silva', handle: 'ana', bio: '', avatarKey: null },
+  profile: {
+    id: 'ana',
+    displayName: 'Ana Silva',
+    handle: 'ana',
+    bio: '',
+    avatarKey: null,
+    followerCount: 0,
+    followingCount: 0,
+  },
 };
 
 const Stack = createStackNavigator();
 
 configure({ asyncUtilTimeout: 30_000 });
+
+const sessions = [];
+
+// Ends the query cache's expiry timers, which would keep Jest running.
+afterAll(() => sessions.forEach(({ store }) => store.dispatch(backendApi.util.resetApiState())));
 
 function SeededSession({ seedSession, children }) {
   const session = useSession();
@@ -45,6 +59,7 @@ export async function renderScreen(
 
   async function seedSession(session) {
     result.session = session;
+    sessions.push(session);
     if (!trip) return;
     for (const mutation of [
       { name: 'createTrip', args: createTripArguments(trip) },

@@ -14,8 +14,19 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// Its Android entry requires a native module on import. Tests call the element's onValueChange.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// Its Android entry requires a native module on import. Tests call the picker's onValueChange.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual('react-native');
+  const MapView = (props) => <View testID="native-map" {...props} />;
+  const Marker = (props) => <View testID="native-marker" {...props} />;
+  return { __esModule: true, default: MapView, Marker, Polyline: View };
+});
 
 // jest-expo's generator returns zeros, which would give every record the same id.
 jest.mock('expo-crypto', () => ({

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { convertFromDeviceDate, convertToDeviceDate, formatDate } from '@roamfold/domain/time';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -22,7 +22,6 @@ export function DateInput({
   const [draftDate, setDraftDate] = useState(null);
   const closePicker = () => setDraftDate(null);
   const pickerProps = {
-    value: draftDate,
     minimumDate: minDate ? convertToDeviceDate(minDate) : undefined,
     maximumDate: maxDate ? convertToDeviceDate(maxDate) : undefined,
   };
@@ -30,7 +29,19 @@ export function DateInput({
   function openPicker() {
     Keyboard.dismiss();
     const date = value || initialDate;
-    setDraftDate(date ? convertToDeviceDate(date) : new Date());
+    const deviceDate = date ? convertToDeviceDate(date) : new Date();
+    if (Platform.OS === 'ios') {
+      setDraftDate(deviceDate);
+      return;
+    }
+    // The component would reset the open dialog's selection at each render of the form.
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      value: deviceDate,
+      onValueChange: (_event, pickedDate) => commitDate(pickedDate),
+      neutralButton: isClearable ? { label: 'Clear' } : undefined,
+      onNeutralButtonPress: clearDate,
+    });
   }
 
   function clearDate() {
@@ -53,19 +64,11 @@ export function DateInput({
         hasError={hasError}
         onPress={openPicker}
       />
-      {draftDate && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...pickerProps}
-          onValueChange={(_event, date) => commitDate(date)}
-          onDismiss={closePicker}
-          neutralButton={isClearable ? { label: 'Clear' } : undefined}
-          onNeutralButtonPress={clearDate}
-        />
-      )}
-      {draftDate && Platform.OS === 'ios' && (
+      {draftDate && (
         <Sheet title={label} onClose={closePicker}>
           <DateTimePicker
             {...pickerProps}
+            value={draftDate}
             display="inline"
             accentColor={colors.teal}
             onValueChange={(_event, date) => setDraftDate(date)}

@@ -1,11 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { selectTripDocuments } from '../../sync/tripView';
-import { selectDrafts, selectUploadKeys } from '../../sync/uploadState';
-import { renderScreen, TEST_TRIP_ID } from '../../testing/renderScreen';
-import { JournalTab } from './JournalTab';
-import { ComposerScreen } from './screens/ComposerScreen';
+import { Share } from 'react-native';
+import { selectTripDocuments } from '../sync/tripView';
+import { selectDrafts, selectUploadKeys } from '../sync/uploadState';
+import { createFakeServices } from '../testing/createFakeServices';
+import { renderScreen, TEST_TRIP_ID } from '../testing/renderScreen';
+import { createPostPage, SAMPLE_TEMPLATE } from '../testing/sampleContent';
+import { pressLabel } from '../testing/userEvents';
+import { FeedScreen } from './feed/FeedScreen';
+import { JournalTab } from './journal/JournalTab';
+import { ComposerScreen } from './journal/screens/ComposerScreen';
+import { TemplateScreen } from './templates/screens/TemplateScreen';
 
 const mockResize = jest.fn().mockReturnThis();
 
@@ -31,11 +37,6 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
-async function pressControl(label) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(element));
-}
-
 test('a library photo is resized, dates the draft, and is queued with the entry', async () => {
   const exif = { DateTimeOriginal: '2027:06:02 07:00:00' };
   launchImageLibraryAsync.mockResolvedValue({
@@ -44,15 +45,15 @@ test('a library photo is resized, dates the draft, and is queued with the entry'
   const { session } = await renderScreen(ComposerScreen, { trip: {} });
   const { getState } = session.store;
 
-  await pressControl('Use the camera');
+  await pressLabel('Use the camera');
   await screen.findByText(/can’t use the camera/);
-  await pressControl('Choose from library');
+  await pressLabel('Choose from library');
   await waitFor(() =>
     expect(selectDrafts(getState())).toMatchObject([{ values: { time: '07:00' } }]),
   );
   expect(mockResize.mock.calls).toEqual([[{ height: 2048 }], [{ height: 720 }]]);
 
-  await pressControl('Save entry');
+  await pressLabel('Save entry');
   const [entry] = Object.values(selectTripDocuments(getState(), TEST_TRIP_ID).journalEntries);
   expect(entry).toMatchObject({ takenAt: '2027-06-02T07:00', photoKeys: [expect.any(String)] });
   expect(selectUploadKeys(getState())).toEqual(entry.photoKeys);
@@ -76,7 +77,38 @@ test('the timeline groups entries by trip day and opens the viewer', async () =>
       .map(([key]) => key);
   await screen.findByText(/^Day 2/);
   expect(listFullPhotoKeys()).toEqual([]);
-  await pressControl('Photo 1 of 2');
-  await pressControl('Next photo');
+  await pressLabel('Photo 1 of 2');
+  await pressLabel('Next photo');
   expect(listFullPhotoKeys()).toEqual(fields.photoKeys);
+});
+
+test('the feed refreshes by pulling, and shares a link through the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const services = createFakeServices();
+  services.backend.call.mockResolvedValueOnce(createPostPage('Tram'));
+  await renderScreen(FeedScreen, { services });
+  await screen.findByText('Tram');
+  expect(screen.queryByLabelText('Refresh')).toBeNull();
+
+  services.backend.call.mockResolvedValueOnce(createPostPage('Ferry'));
+  await act(() => screen.getByTestId('following-feed').props.refreshControl.props.onRefresh());
+  await screen.findByText('Ferry');
+  await act(async () => fireEvent.press(screen.getByLabelText('Share post')));
+  expect(share).toHaveBeenCalledWith({ message: 'Ferry\nhttps://links.example.com/posts/Ferry' });
+});
+
+test('a template stored on the device is added to a trip offline', async () => {
+  const { session } = await renderScreen(TemplateScreen, {
+    params: { templateId: SAMPLE_TEMPLATE.id },
+    trip: { startDate: '2038-06-01' },
+    services: createFakeServices({ isOnline: false }),
+  });
+  await screen.findByText('You’re offline');
+  await act(async () => session.deviceValues.setValue('template:bag', SAMPLE_TEMPLATE));
+  for (const text of ['Add to a trip', 'Lisbon', 'Add to what’s there']) {
+    const control = await screen.findByText(text);
+    await act(async () => fireEvent.press(control));
+  }
+  const { packingItems } = selectTripDocuments(session.store.getState(), TEST_TRIP_ID);
+  expect(Object.values(packingItems)).toMatchObject([{ name: 'Socks', quantity: 5 }]);
 });
