@@ -8,6 +8,22 @@ import {
 } from '../time/index.js';
 import { assertImportable } from './importLimits.js';
 
+const OFFSET_TIME_PATTERN =
+  /^(DTSTART|DTEND)[^:\n]*:(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)\d\d([+-]\d\d):?(\d\d)$/gm;
+
+/** iCalendar has no UTC offsets, but some senders write them, and the parser would ignore them. */
+export function convertOffsetsToUtc(text) {
+  return text.replace(
+    OFFSET_TIME_PATTERN,
+    (line, name, year, month, day, hour, minute, offsetHours, offsetMinutes) => {
+      const instantText = new Date(
+        `${year}-${month}-${day}T${hour}:${minute}:00${offsetHours}:${offsetMinutes}`,
+      ).toJSON();
+      return instantText ? `${name}:${instantText.replace(/[-:]|\.000/g, '')}` : line;
+    },
+  );
+}
+
 /** Some calendar apps put a vendor path before the IANA name. */
 function findIanaName(timezoneId) {
   const segments = timezoneId.split('/');

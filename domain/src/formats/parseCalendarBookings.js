@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 import { bookingSchema, cleanLink, getBookingProblem } from '../bookings/index.js';
-import { isCalendarDate } from '../time/index.js';
+import { addDaysToDate, isCalendarDate } from '../time/index.js';
 import { parseInput } from '../validation/index.js';
-import { readSchedule, readStartDate } from './calendarTimes.js';
+import { convertOffsetsToUtc, readSchedule, readStartDate } from './calendarTimes.js';
 import { BOOKING_PROPERTY, ITEM_PROPERTY } from './createCalendar.js';
 import { assertImportable, assertImportRowCount, cleanImportedText } from './importLimits.js';
 import { inferBookingFields } from './inferBookingFields.js';
@@ -12,7 +12,7 @@ const MAX_LENGTHS = { summary: 120, location: 120, description: 2000 };
 function listEvents(text) {
   assertImportable(/^BEGIN:VCALENDAR/i.test(text), 'This isn’t a calendar (.ics) file.');
   try {
-    const parsed = ICAL.parse(text);
+    const parsed = ICAL.parse(convertOffsetsToUtc(text));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.flatMap((calendar) =>
       new ICAL.Component(calendar).getAllSubcomponents('vevent'),
@@ -40,6 +40,15 @@ function readBooking(event, defaultTimezone, { findAirport, findTimezoneOnDate }
     startTimezone:
       details.startTimezone ?? findTimezoneOnDate?.(readStartDate(event)) ?? defaultTimezone,
   });
+  // Nobody checks out on the day of arrival, so a hotel's one-day event is one night.
+  if (
+    details.kind === 'lodging' &&
+    isCalendarDate(schedule.startAt) &&
+    schedule.endAt === schedule.startAt &&
+    !event.hasProperty(BOOKING_PROPERTY)
+  ) {
+    schedule.endAt = addDaysToDate(schedule.startAt, 1);
+  }
   const addTime = (date, time) => (time && isCalendarDate(date) ? `${date}T${time}` : date);
 
   const booking = parseInput(bookingSchema, {

@@ -39,37 +39,40 @@ test('no secret planted in a private field, and no pasted code, reaches a public
     fc.tuple(fc.string(), fc.string()),
     fc.constantFrom(buildStoryContent, buildTipContent),
     (secret, code, futureField, [prefix, suffix], build) => {
-      const plant = (names) =>
+      const createSecretFields = (names) =>
         plantSecret(secret, `${names} ${futureField} updatedBy fieldVersions`);
       const pasted = `${prefix}${code.toLowerCase()}${suffix}`;
       const item = {
-        ...plant('id authorId answers participantIds position'),
+        ...createSecretFields('id authorId answers participantIds position'),
         ...plantSecret(pasted, 'title note placeName'),
       };
       const shownEntry = createEntry('shown', {
-        ...plant('lat lng timezone thumbhashes'),
+        ...createSecretFields('lat lng timezone thumbhashes'),
         ...plantSecret(pasted, 'text placeName'),
       });
-      const hiddenFields = { ...plant('text placeName'), photoKeys: [secret] };
-      const leg = { ...trip.legs[0], ...plant('transport'), destinationName: pasted };
+      const hiddenFields = { ...createSecretFields('text placeName'), photoKeys: [secret] };
+      const leg = { ...trip.legs[0], ...createSecretFields('transport'), destinationName: pasted };
       const { card, sections } = buildPost({
         build,
         parts: [
           {
             ...trip,
-            ...plant('inviteCode memberIds coverKey journeyId'),
+            ...createSecretFields('inviteCode memberIds coverKey journeyId'),
             title: pasted,
             legs: [leg],
           },
         ],
         dayDocuments: [
           {
-            'day-1': { ...plant('itemIds'), items: [item] },
-            ideas: { items: [plant('title note')] },
+            'day-1': { ...createSecretFields('itemIds'), items: [item] },
+            ideas: { items: [createSecretFields('title note')] },
           },
         ],
         bookings: [
-          { ...plant('title note url carrierOrVenue placeName startAt'), confirmationCode: code },
+          {
+            ...createSecretFields('title note url carrierOrVenue placeName startAt'),
+            confirmationCode: code,
+          },
         ],
         entries: [
           shownEntry,
@@ -81,7 +84,7 @@ test('no secret planted in a private field, and no pasted code, reaches a public
           title: pasted,
           caption: pasted,
           highlights: [shownEntry],
-          ...plant('uploadedCoverKey'),
+          ...createSecretFields('uploadedCoverKey'),
         },
       });
       const publicText = JSON.stringify([card, sections]).toLowerCase();

@@ -30,29 +30,30 @@ test('no secret planted in a private field, and no pasted code, reaches a templa
     fc.stringMatching(/^future[A-Z][a-z]{3,8}$/),
     fc.tuple(fc.string(), fc.string()),
     (secret, code, futureField, [prefix, suffix]) => {
-      const plant = (names) => fillFields(secret, `${names} ${futureField} id authorId updatedBy`);
+      const createSecretFields = (names) =>
+        fillFields(secret, `${names} ${futureField} id authorId updatedBy`);
       const pasted = `${prefix}${code.toLowerCase()}${suffix}`;
-      const legs = [{ ...leg, ...plant('startDate'), destinationName: pasted }];
+      const legs = [{ ...leg, ...createSecretFields('startDate'), destinationName: pasted }];
       const dayItem = {
-        ...plant('answers participantIds'),
+        ...createSecretFields('answers participantIds'),
         ...fillFields(pasted, 'title note placeName'),
       };
       const packingItem = {
-        ...plant('assigneeId packedBy packedUserIds'),
+        ...createSecretFields('assigneeId packedBy packedUserIds'),
         ...fillFields(pasted, 'name category'),
       };
-      const bookings = [{ ...plant('title note url'), confirmationCode: code }];
-      const privateItem = { ...plant('name category'), scope: 'private' };
+      const bookings = [{ ...createSecretFields('title note url'), confirmationCode: code }];
+      const privateItem = { ...createSecretFields('name category'), scope: 'private' };
       const documents = {
-        days: { 'day-1': { items: [dayItem] }, ideas: { items: [plant('title')] } },
+        days: { 'day-1': { items: [dayItem] }, ideas: { items: [createSecretFields('title')] } },
         packingItems: [packingItem, privateItem],
         privatePackingItems: [privateItem],
-        journalEntries: [plant('text')],
+        journalEntries: [createSecretFields('text')],
         bookings,
       };
       const templates = ['itinerary', 'packing'].map((kind) =>
         convertTripToTemplate(
-          { ...trip, ...plant('inviteCode memberIds title'), legs },
+          { ...trip, ...createSecretFields('inviteCode memberIds title'), legs },
           documents,
           { kind, title: pasted },
         ),
@@ -60,11 +61,14 @@ test('no secret planted in a private field, and no pasted code, reaches a templa
       const posts = Object.entries({
         itinerary: { dayNumber: 1, items: [dayItem] },
         packing: { items: [packingItem] },
-        guide: { ...fillFields(pasted, 'heading text'), photos: [{ key: 'key', ...plant('lat') }] },
+        guide: {
+          ...fillFields(pasted, 'heading text'),
+          photos: [{ key: 'key', ...createSecretFields('lat') }],
+        },
       }).map(([kind, section]) => {
-        const sections = [{ ...plant('date'), ...section }];
+        const sections = [{ ...createSecretFields('date'), ...section }];
         const template = {
-          ...plant('ownerId'),
+          ...createSecretFields('ownerId'),
           id: 'template',
           kind,
           title: pasted,

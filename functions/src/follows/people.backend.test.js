@@ -57,11 +57,12 @@ test('people are found by handle or by their current name, as people type them',
   const [ana, ben] = await createTestUsers(2);
   const surname = `q${randomBytes(4).toString('hex')}`;
   await ana.callAction('updateProfile', { displayName: `Tomás ${surname}` });
-  const search = (query) => listPersonIds(ben, { list: 'search', query });
+  const searchPeople = (query) => listPersonIds(ben, { list: 'search', query });
   for (const query of [` @${ana.handle.toUpperCase()} `, `TOMAS ${surname.slice(0, 7)}`, surname]) {
-    expect(await search(query)).toEqual([ana.id]);
+    expect(await searchPeople(query)).toEqual([ana.id]);
   }
-  for (const query of [`Test ${surname}`, '../?', '']) expect(await search(query)).toEqual([]);
+  for (const query of [`Test ${surname}`, '../?', ''])
+    expect(await searchPeople(query)).toEqual([]);
 });
 
 test('a profile takes only its owner’s photo and a bio of 160 characters', async () => {
