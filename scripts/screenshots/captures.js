@@ -2,7 +2,7 @@ const KYOTO = { tripId: 'demo-kyoto' };
 const ASIA = { tripId: 'demo-asia' };
 const ICELAND = { tripId: 'demo-iceland' };
 
-/** `options` are `{ suffix, params, buttons }`. `buttons` are accessible names, pressed in order. */
+/** `options` are `{ suffix, params, buttons }`. The named `buttons` or tabs are pressed in order. */
 function defineCapture(routeName, options) {
   return { routeName, params: {}, buttons: [], ...options };
 }
@@ -23,6 +23,7 @@ const HUB_TABS = ['itinerary', 'packing', 'bookings', 'journal'].map((tab) =>
 const CAPTURES_BY_SCENARIO = {
   demo: [
     ...defineCaptures('Trips Feed Library Profile'),
+    defineCapture('Feed', { suffix: 'discover', buttons: ['Discover'] }),
     ...HUB_TABS,
     defineCapture('TripHub', { suffix: 'solo', params: KYOTO }),
     defineCapture('TripHub', { suffix: 'solo-journal', params: { ...KYOTO, tab: 'journal' } }),
@@ -51,6 +52,7 @@ const CAPTURES_BY_SCENARIO = {
   profileSetup: defineCaptures('Trips'),
   empty: defineCaptures('Trips Feed Profile Inbox Memories Templates SavedPosts'),
   emptyTrip: [...HUB_TABS, ...defineCaptures('Ideas Discussion Polls Expenses TripMap Publish')],
+  loading: defineCaptures('Feed Library Post'),
   error: defineCaptures('Feed Library Post Person'),
   offline: defineCaptures('Trips Feed Library Profile Post TripHub Inbox JoinTrip'),
 };

@@ -3,7 +3,7 @@ import { getContextOptions } from '../../dev/browser/browserOptions.js';
 import { getTestPorts } from '../../dev/launcher/environment.js';
 import { clickButton } from '../../e2e/harness/controls.js';
 import { collectPageErrors } from '../../e2e/harness/pageErrors.js';
-import { SCENARIOS } from './scenarios.js';
+import { isFunctionUrl, SCENARIOS } from './scenarios.js';
 
 const IDLE_DURATION_MS = 250;
 const IDLE_TIMEOUT_MS = 30_000;
@@ -32,7 +32,7 @@ function createPath(pattern, params, defaultParams) {
 function trackFunctionRequests(page) {
   const requests = new Set();
   page.on('request', (request) => {
-    if (Number(new URL(request.url()).port) === getTestPorts().functions) requests.add(request);
+    if (isFunctionUrl(new URL(request.url()))) requests.add(request);
   });
   page.on('requestfinished', (request) => requests.delete(request));
   page.on('requestfailed', (request) => requests.delete(request));
@@ -41,7 +41,12 @@ function trackFunctionRequests(page) {
 
 /** Loads the app once for a scenario. `errors` collects its console errors. */
 export async function openScenario({ browser, routes }, scenarioName, contextOptions) {
-  const { account, params: defaultParams, preparePage } = await SCENARIOS[scenarioName]();
+  const {
+    account,
+    params: defaultParams,
+    preparePage,
+    isLoading,
+  } = await SCENARIOS[scenarioName]();
   const context = await browser.newContext({
     ...getContextOptions(getTestPorts()),
     reducedMotion: 'reduce',
@@ -52,12 +57,14 @@ export async function openScenario({ browser, routes }, scenarioName, contextOpt
   const page = await openAppPage(context, account);
   const pendingRequests = trackFunctionRequests(page);
 
+  const hasPendingContent = async () =>
+    pendingRequests.size > 0 || (await page.locator('[aria-label="Loading"]:visible').count()) > 0;
+
   async function waitUntilIdle() {
     const deadline = Date.now() + IDLE_TIMEOUT_MS;
     while (
       !(await page.evaluate(observeIdleDocument, IDLE_DURATION_MS)) ||
-      pendingRequests.size > 0 ||
-      (await page.locator('[aria-label="Loading"]:visible').count()) > 0
+      (!isLoading && (await hasPendingContent()))
     ) {
       if (Date.now() > deadline) throw new Error(`not idle within ${IDLE_TIMEOUT_MS} ms`);
     }
@@ -80,7 +87,8 @@ export async function openScenario({ browser, routes }, scenarioName, contextOpt
     await waitUntilIdle();
     for (const [index, name] of buttons.entries()) {
       const scope = index === 0 ? page : page.getByRole('dialog');
-      await scope.getByRole('button', { name, exact: true }).first().click();
+      const getControl = (role) => scope.getByRole(role, { name, exact: true });
+      await getControl('button').or(getControl('tab')).first().click();
       await waitUntilIdle();
     }
   }

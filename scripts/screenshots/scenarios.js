@@ -1,11 +1,13 @@
 import { getAdminFirestore } from '../../dev/api/adminFirestore.js';
 import { createApiClient } from '../../dev/api/apiClient.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demoData/demoAccounts.js';
-import { getFunctionUrl, getTestPorts } from '../../dev/launcher/environment.js';
+import { getTestPorts } from '../../dev/launcher/environment.js';
 import { allowPageErrors, setOffline } from '../../e2e/harness/pageErrors.js';
 
 const ports = getTestPorts();
 const api = createApiClient(ports);
+
+export const isFunctionUrl = (url) => Number(url.port) === ports.functions;
 
 const signInDemoAccount = (name) => api.signIn({ ...DEMO_ACCOUNTS[name], password: DEMO_PASSWORD });
 
@@ -43,18 +45,23 @@ async function createEmptyTripScenario() {
 
 function failCallables(page) {
   allowPageErrors(page, /status of 500/);
-  return page.route(getFunctionUrl(ports, '*'), (route) =>
+  return page.route(isFunctionUrl, (route) =>
     route.fulfill({ status: 500, json: { error: { status: 'INTERNAL', message: 'INTERNAL' } } }),
   );
 }
 
-/** Each resolves to `{ account, params?, preparePage? }`. */
+function stallCallables(page) {
+  return page.route(isFunctionUrl, () => {});
+}
+
+/** Each resolves to `{ account, params?, preparePage?, isLoading? }`. */
 export const SCENARIOS = {
   demo: createDemoScenario,
   signedOut: async () => ({ account: null }),
   profileSetup: async () => ({ account: await api.createAccount({ hasProfile: false }) }),
   empty: createEmptyScenario,
   emptyTrip: createEmptyTripScenario,
+  loading: async () => ({ ...(await createEmptyScenario(stallCallables)), isLoading: true }),
   error: () => createEmptyScenario(failCallables),
   offline: () => createEmptyScenario((page) => setOffline(page, true)),
 };

@@ -6,11 +6,11 @@ import { Text } from './Text';
 const MAX_SHOWN_COUNT = 9;
 
 /** Decorative: sits on the top right corner of its parent, whose label states the count. */
-export function CountBadge({ count }) {
+export function CountBadge({ count, style }) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View aria-hidden style={styles.badge}>
+    <View aria-hidden style={[styles.badge, style]}>
       <Text variant="caption" color="onAccent" allowFontScaling={false}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
@@ -23,10 +23,11 @@ export function describeUnreadCount(label, unreadCount) {
 }
 
 export function UnreadIconButton({ label, unreadCount, ...buttonProps }) {
+  const styles = useStyles();
   return (
     <View>
       <IconButton label={describeUnreadCount(label, unreadCount)} {...buttonProps} />
-      <CountBadge count={unreadCount} />
+      <CountBadge count={unreadCount} style={!buttonProps.variant && styles.insetBadge} />
     </View>
   );
 }
@@ -45,4 +46,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  // A plain button has no visible corner, so its badge touches the icon.
+  insetBadge: { top: -2, right: 0 },
 }));

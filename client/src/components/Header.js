@@ -17,11 +17,11 @@ export function HeroHeader({ title, subtitle, actions, children }) {
   return (
     <LinearGradient
       colors={[colors.headerStart, colors.headerEnd]}
-      style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}
+      style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <Row>
-        <View style={styles.titles}>
+      <Row align="flex-start">
+        <View style={styles.heroTitles}>
           <Text role="heading" variant="page" color="onHeader" numberOfLines={1}>
             {title}
           </Text>
@@ -73,6 +73,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: radii.xl,
     borderBottomRightRadius: radii.xl,
   },
+  heroTitles: { flex: 1, paddingTop: spacing.xs },
   titles: { flex: 1 },
   detail: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
   detailBar: { minHeight: 60, padding: spacing.sm, paddingLeft: spacing.xs },

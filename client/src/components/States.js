@@ -16,7 +16,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, action, chil
       <Text color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
       {children}
     </View>
   );
@@ -78,6 +78,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 320, marginBottom: spacing.md },
+  action: { minWidth: 160 },
   skeleton: { borderRadius: radii.lg, backgroundColor: colors.border },
   list: { padding: spacing.lg, gap: spacing.md, overflow: 'hidden', flexShrink: 1 },
 }));

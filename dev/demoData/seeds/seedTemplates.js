@@ -41,7 +41,7 @@ async function saveItinerary({ api, accounts }, [tripKey, title, userNames]) {
     accounts[memberNames[0]],
     convertTripToTemplate(trip, { days }, { kind: 'itinerary', title }),
     {
-      templateId: tripId,
+      templateId: `${tripId}-template`,
       sourceTripId: tripId,
       visibility: userNames.length > 0 ? 'public' : 'private',
     },
@@ -56,7 +56,7 @@ export async function seedTemplates({ api, accounts }) {
     postId: 'demo-template-post',
     kind: 'template',
     draft: {
-      templateId: 'demo-georgia',
+      templateId: 'demo-georgia-template',
       caption: 'You asked for our plan. Here it is, ready to copy.',
     },
   });

@@ -78,6 +78,8 @@ function TripFiles({ tripId, navigation }) {
           title="Expenses"
           {...getExportProps('For spreadsheets, as CSV', tripExports.exportExpenses)}
         />
+      </SettingsGroup>
+      <SettingsGroup title="Export options">
         <SwitchRow
           title="Include confirmation codes"
           subtitle="Anyone with the file could change your bookings."

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { confirmAction } from '../../components/Dialog';
 import { useSession } from '../../store/SessionProvider';
@@ -26,6 +27,7 @@ function FollowToggle({ person, variant = 'primary', ...buttonProps }) {
       accessibilityLabel={`${label} ${person.displayName}`}
       variant={followStatus === 'none' ? variant : 'secondary'}
       onPress={confirmAndToggle}
+      style={styles.button}
       {...buttonProps}
     />
   );
@@ -38,3 +40,6 @@ export function FollowButton({ userId, ...buttonProps }) {
   if (!person || userId === session.userId) return null;
   return <FollowToggle person={person} {...buttonProps} />;
 }
+
+/** Every status has the same width, so that a column of buttons aligns. */
+const styles = StyleSheet.create({ button: { minWidth: 88 } });

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { Skeleton } from '../../components/States';
+import { EmptyState, Skeleton } from '../../components/States';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useInvitePreviewQuery } from './invitesApi';
@@ -51,6 +51,14 @@ function JoinTripForm({ linkedCode, navigation }) {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      {!code && (
+        <EmptyState
+          icon="people-outline"
+          tone="teal"
+          title="Plan it together"
+          message="Enter the code to see the trip before you join it."
+        />
+      )}
       {isFetching && !invite && <Skeleton height={96} />}
       {shouldShowError && <Banner tone="danger" message={getErrorMessage(error)} />}
       {invite && (

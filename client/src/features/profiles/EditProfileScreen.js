@@ -59,7 +59,7 @@ export function EditProfileScreen({ navigation }) {
   return (
     <FormScreen form={form} title="Edit profile" subtitle={`@${profile.handle}`}>
       <AvatarField control={control} profile={profile} />
-      <TextField control={control} name="displayName" label="Name" autoComplete="name" />
+      <TextField control={control} name="displayName" label="Display name" autoComplete="name" />
       <TextField
         control={control}
         name="bio"

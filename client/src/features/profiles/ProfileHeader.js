@@ -39,8 +39,8 @@ export function ProfileHeader({ person, children }) {
   return (
     <Card>
       <Stack gap="md">
-        <Row gap="lg">
-          <PersonAvatar person={person} size={76} />
+        <Row gap="md">
+          <PersonAvatar person={person} size={68} />
           <View style={styles.names}>
             <Text role="heading" aria-level={2} variant="section">
               {person.displayName}

@@ -16,7 +16,11 @@ export function DeleteAccountScreen({ navigation }) {
   const { userId } = useAccount();
   const { trips, isLoading } = useTrips();
   const { form, isAppleAccount } = useAccountDeletionForm();
-  const groupTrips = trips.filter((trip) => trip.ownerId === userId && trip.memberIds.length > 1);
+  const ownedTrips = trips.filter((trip) => trip.ownerId === userId && trip.memberIds.length > 1);
+  // The parts of a journey have one owner, so they share a row.
+  const groupTrips = [
+    ...new Map(ownedTrips.map((trip) => [trip.journeyId ?? trip.id, trip])).values(),
+  ];
   return (
     <Screen title="Delete account" isScrollable>
       <Banner

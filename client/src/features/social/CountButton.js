@@ -15,8 +15,8 @@ export function CountButton({
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon name={icon} size={iconSize} color={color} />
-      <Text variant="label" color={color}>
-        {count.toLocaleString('en-US')}
+      <Text variant="label" color={color} style={styles.count}>
+        {count > 0 ? count.toLocaleString('en-US') : ''}
       </Text>
     </Touchable>
   );
@@ -45,4 +45,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     alignItems: 'center',
     gap: 6,
   },
+  // One digit is reserved, so that the first like moves no other control.
+  count: { minWidth: spacing.sm },
 }));

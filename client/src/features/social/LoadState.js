@@ -20,7 +20,7 @@ export function LoadState({ query: { error, isFetching, refetch }, subject, ...s
     );
   }
   if (!isOnline) {
-    return <OfflineState message={`${subject} needs a connection. It loads once you’re back.`} />;
+    return <OfflineState message={`${subject} needs a connection. It loads when you reconnect.`} />;
   }
   if (error && !isFetching) {
     return <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />;

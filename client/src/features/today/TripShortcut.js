@@ -14,7 +14,7 @@ const SHORTCUTS_BY_STATUS = {
 };
 
 /** Opens what matters most at this point of the trip: its map, today, or its recap. */
-export function TripShortcut({ trip, style }) {
+export function TripShortcut({ trip, isCompact = false, style }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export function TripShortcut({ trip, style }) {
       <Icon name={icon} size={18} color={foreground} />
       <Text variant="label" color={foreground} numberOfLines={1} style={styles.text}>
         {title}
-        {detail ? <Text variant="label">{`  ${detail}`}</Text> : null}
+        {detail && !isCompact ? <Text variant="label">{` · ${detail}`}</Text> : null}
       </Text>
       <Icon name="chevron-forward" size={16} color={foreground} />
     </Touchable>

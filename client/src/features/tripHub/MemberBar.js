@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { PresenceAvatars } from '../presence/PresenceAvatars';
 import { TripShortcut } from '../today/TripShortcut';
@@ -10,16 +10,21 @@ import { useTripActions } from './useTripActions';
 export function MemberBar({ trip, onJump }) {
   const actions = useTripActions(trip, HUB_ACTIONS);
   const isSolo = trip.type === 'solo';
+  const needsMembers = !isSolo && trip.memberIds.length === 1;
   return (
     <Row>
       {isSolo ? (
-        <TripShortcut trip={trip} style={styles.fill} />
+        <TripShortcut isCompact trip={trip} style={styles.fill} />
       ) : (
         <PresenceAvatars trip={trip} onJump={onJump} />
       )}
-      {actions.map((action) => (
-        <IconButton key={action.label} variant="secondary" {...action} />
-      ))}
+      {actions.map((action) =>
+        needsMembers && action.label === 'Invite' ? (
+          <Button key={action.label} isCompact variant="secondary" {...action} />
+        ) : (
+          <IconButton key={action.label} variant="secondary" {...action} />
+        ),
+      )}
     </Row>
   );
 }

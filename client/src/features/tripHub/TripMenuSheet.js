@@ -14,6 +14,7 @@ const LARGE_FONT_SCALE = 1.2;
 const SECTIONS = [
   { name: 'decide', title: 'Decide', tone: 'accent' },
   { name: 'travel', title: 'Plan and travel', tone: 'teal' },
+  { name: 'share', title: 'Share', tone: 'success' },
   { name: 'manage', title: 'Manage', tone: 'neutral' },
 ];
 

@@ -1,13 +1,14 @@
 import { getTripStatus } from '@roamfold/domain/time';
 import { selectUnreadCommentCount } from '../discussion/useThreads';
 import { selectUnansweredPollCount } from '../polls/selectors';
+import { HUB_ACTIONS } from './hubActions';
 
 const isGroupTrip = ({ trip }) => trip.type === 'group';
 
 /**
  * The trip menu in order. An entry opens the route `routeName` with `{ tripId }`, and may limit
- * itself with `isVisible({ trip, userId })`. Its `section` is `decide`, `manage` or by default
- * `travel`, and `selectUnreadCount(state, { trip, userId })` gives it a badge.
+ * itself with `isVisible({ trip, userId })`. Its `section` is `decide`, `share`, `manage` or by
+ * default `travel`, and `selectUnreadCount(state, { trip, userId })` gives it a badge.
  */
 export const TRIP_MENU_ENTRIES = [
   { label: 'Ideas', icon: 'bulb-outline', routeName: 'Ideas', section: 'decide' },
@@ -52,6 +53,8 @@ export const TRIP_MENU_ENTRIES = [
   { label: 'Get ready', icon: 'checkmark-done-outline', routeName: 'Readiness' },
   { label: 'Expenses', icon: 'wallet-outline', routeName: 'Expenses' },
   { label: 'Import, export', icon: 'swap-vertical-outline', routeName: 'TripFiles' },
+  // The header shows these only as icons.
+  ...HUB_ACTIONS.map((action) => ({ ...action, section: 'share' })),
   { label: 'Duplicate', icon: 'copy-outline', routeName: 'DuplicateTrip', section: 'manage' },
   { label: 'Activity', icon: 'time-outline', routeName: 'Activity', section: 'manage' },
   {

@@ -99,6 +99,7 @@ export function SearchScreen() {
             <EntryRow result={item} trips={trips} />
           )
         }
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           <SearchStatus search={search} hasQuery={hasQuery} hasResults={sections.length > 0} />
         }
@@ -107,4 +108,4 @@ export function SearchScreen() {
   );
 }
 
-const styles = StyleSheet.create({ status: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({ footer: { flexGrow: 1 }, status: { marginTop: spacing.lg } });
