@@ -1,11 +1,5 @@
 const boundariesByDocuments = new WeakMap();
 
-/** Describes a paged listener's result. It is cached with the trip, in the collection `pages`. */
-export function describePage(documentsById, limit) {
-  const documentCount = Object.keys(documentsById).length;
-  return { documentCount, isFull: documentCount >= limit };
-}
-
 /**
  * Returns the lowest paging value among the server's documents of `collection` on this device, or
  * null when the server has no more of them.

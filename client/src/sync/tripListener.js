@@ -1,11 +1,13 @@
 import { collectionsByName } from '@roamfold/domain/mutations';
 import { isMatchingHead } from '@roamfold/domain/records';
 import { listenWithRetry } from './listenWithRetry.js';
-import { describePage } from './pageBoundary.js';
 import { createScope } from './scope.js';
 
 const SYNC_STATE = 'syncState';
 const MIN_INCREMENTAL_RECORD_COUNT = 10;
+
+/** The Firestore SDK processes a query's first result in one task, which must stay short. */
+const MAX_WINDOW_SIZE = 120;
 
 export function indexById(documents) {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
@@ -23,9 +25,10 @@ export function listenToTrip(
   { onSnapshot, getKnownDocuments },
 ) {
   const scope = createScope(clock);
-  /** Name to `{ value, isCurrent, stop, limit?, isIncremental?, canBeIncremental? }`. */
+  /** Name to `{ value, isCurrent, stop }` and the properties given to `startSource`. */
   const sources = new Map();
   let hasChanged = false;
+  /** Paged collection name to `{ documentCount, isFull }`. It is cached with the trip. */
   let pages = {};
 
   function startSource(name, { listen, convertData, onValue, ...properties }) {
@@ -53,20 +56,68 @@ export function listenToTrip(
     return (page && !page.isFull && paging.completeSize) || paging?.size;
   }
 
-  function startCollection(collection, limit = getDefaultLimit(collection)) {
-    const { name, getPath, getFilters, paging } = collection;
+  /** Returns the `listen` function for the paging values in [lowerBound, upperBound). */
+  function createListen({ getPath, getFilters, paging }, { lowerBound, upperBound, limit }) {
+    const where = [...(getFilters?.({ tripId, userId }) ?? [])];
+    if (lowerBound !== undefined) where.push([paging.field, '>=', lowerBound]);
+    if (upperBound !== undefined) where.push([paging.field, '<', upperBound]);
     const query = {
       path: getPath({ tripId, userId }),
-      where: getFilters?.({ tripId, userId }),
+      where,
       ...(paging && { orderBy: [[paging.field, 'desc']], limit }),
     };
-    const listen = (observer) => database.listenToQuery(query, observer);
-    function updatePage(value) {
-      const page = describePage(value, limit);
-      if (page.isFull && limit < getDefaultLimit(collection)) startCollection(collection);
-      else pages = { ...pages, [name]: page };
+    return (observer) => database.listenToQuery(query, observer);
+  }
+
+  /** Returns the sources that precede a paged collection's window, newest first. */
+  const listRanges = ({ name }) => [...sources.values()].filter(({ rangeOf }) => rangeOf === name);
+
+  function updatePage(collection) {
+    const source = sources.get(collection.name);
+    if (!source.value) return;
+    const isFull = Object.keys(source.value).length >= source.limit;
+    if (isFull && source.limit < getDefaultLimit(collection)) {
+      startCollection(collection);
+      return;
     }
-    startSource(name, { listen, convertData: indexById, limit, onValue: paging && updatePage });
+    const values = [...listRanges(collection), source].map(({ value }) => value);
+    source.mergedValue = Object.assign({}, ...values);
+    const documentCount = Object.keys(source.mergedValue).length;
+    pages = { ...pages, [collection.name]: { documentCount, isFull } };
+  }
+
+  function startCollection(collection, limit = getDefaultLimit(collection)) {
+    const upperBound = listRanges(collection).at(-1)?.lowerBound;
+    startSource(collection.name, {
+      listen: createListen(collection, { upperBound, limit }),
+      convertData: indexById,
+      onValue: collection.paging && (() => updatePage(collection)),
+      upperBound,
+      limit,
+    });
+  }
+
+  /**
+   * Doubles a paged collection's window, so total reads stay linear in what is shown. A large
+   * window becomes a range with fixed bounds instead, and a new window starts below it.
+   */
+  function loadNextPage(name) {
+    const { isCurrent, value, limit, upperBound } = sources.get(name) ?? {};
+    if (!isCurrent || Object.keys(value).length < limit) return;
+    const collection = collectionsByName[name];
+    if (limit >= MAX_WINDOW_SIZE) {
+      const lowerBound = Object.values(value)
+        .map((document) => document[collection.paging.field])
+        .reduce((lowest, pagingValue) => (pagingValue < lowest ? pagingValue : lowest));
+      startSource(`${name}:${lowerBound}`, {
+        listen: createListen(collection, { lowerBound, upperBound }),
+        convertData: indexById,
+        onValue: () => updatePage(collection),
+        rangeOf: name,
+        lowerBound,
+      });
+    }
+    startCollection(collection, Math.min(limit * 2, MAX_WINDOW_SIZE));
   }
 
   /** Listens only for records saved after `knownRecords`, if these are many. Returns whether it does. */
@@ -124,7 +175,9 @@ export function listenToTrip(
     if (!areSourcesCurrent()) return;
     hasChanged = false;
     const { syncState, ...documents } = Object.fromEntries(
-      [...sources].map(([name, { value }]) => [name, value]),
+      [...sources]
+        .filter(([, { rangeOf }]) => !rangeOf)
+        .map(([name, { value, mergedValue }]) => [name, mergedValue ?? value]),
     );
     onSnapshot({ documents: { ...documents, pages }, syncState });
     for (const [name, { canBeIncremental, value }] of sources) {
@@ -147,13 +200,5 @@ export function listenToTrip(
   startSyncState();
   scope.addCleanup(database.listenToConsistency(emitSnapshot));
 
-  return {
-    stop: scope.close,
-    /** Doubles a paged collection's window, so total reads stay linear in what is shown. */
-    loadNextPage(collectionName) {
-      const { isCurrent, value, limit } = sources.get(collectionName) ?? {};
-      if (!isCurrent || Object.keys(value).length < limit) return;
-      startCollection(collectionsByName[collectionName], limit * 2);
-    },
-  };
+  return { stop: scope.close, loadNextPage };
 }
