@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 import { radii } from '../../styles/tokens';
 import { useTrip } from '../tripData/useTrip';
 import { useTripMember } from '../tripData/useTripMembers';
@@ -8,6 +9,14 @@ const DURATION_MS = 2000;
 const START_OPACITY = 0.25;
 const MAX_REMEMBERED_COUNT = 2000;
 
+/** A CSS animation runs off the JavaScript thread in a browser too. */
+const FLASH_STYLE = {
+  opacity: 0,
+  animationName: css.keyframes({ from: { opacity: START_OPACITY }, to: { opacity: 0 } }),
+  animationDuration: DURATION_MS,
+  animationTimingFunction: 'ease-in-out',
+};
+
 /** Rows remount as they scroll or move, and each change should flash once. */
 const flashedVersions = new Set();
 
@@ -15,29 +24,18 @@ const flashedVersions = new Set();
 export function ChangeHighlight({ tripId, record, borderRadius = radii.lg }) {
   const { name, color } = useTripMember(useTrip(tripId), record.updatedBy);
   const version = `${record.id}@${record.savedAt}`;
-  const [opacity] = useState(() =>
-    flashedVersions.has(version) ? null : new Animated.Value(START_OPACITY),
-  );
+  const [shouldFlash] = useState(() => !flashedVersions.has(version));
 
   useEffect(() => {
-    if (!opacity) return undefined;
     if (flashedVersions.size >= MAX_REMEMBERED_COUNT) flashedVersions.clear();
     flashedVersions.add(version);
-    const useNativeDriver = Platform.OS !== 'web';
-    const animation = Animated.timing(opacity, {
-      toValue: 0,
-      duration: DURATION_MS,
-      useNativeDriver,
-    });
-    animation.start();
-    return animation.stop;
-  }, [opacity, version]);
+  }, [version]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.highlight]}>
-      {opacity && (
+      {shouldFlash && (
         <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: color, borderRadius, opacity }]}
+          style={[StyleSheet.absoluteFill, FLASH_STYLE, { backgroundColor: color, borderRadius }]}
         />
       )}
       <View

@@ -38,7 +38,9 @@ export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
         renderItem={({ item: day }) => (
           <DayChip
             tripId={tripId}
-            day={day}
+            id={day.id}
+            dayIndex={day.dayIndex}
+            date={day.date}
             isActive={day.dayIndex === activeDayIndex}
             onSelect={onSelect}
           />
@@ -48,7 +50,8 @@ export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
   );
 }
 
-const DayChip = memo(function DayChip({ tripId, day, isActive, onSelect }) {
+/** Takes the day's fields, because an edit of any item gives every day a new identity. */
+const DayChip = memo(function DayChip({ tripId, isActive, onSelect, ...day }) {
   const styles = useStyles();
   return (
     <Touchable
