@@ -31,7 +31,7 @@ function projectRing(coordinates) {
   return positions.map(projectPosition);
 }
 
-/** Converts world-atlas's countries at `scale` to the text that `loadOutlines` parses. */
+/** Converts world-atlas's countries at `scale` to the text that `parseOutlines` parses. */
 export function buildOutlines(scale) {
   const topology = require(`world-atlas/countries-${scale}.json`);
   const lines = feature(topology, topology.objects.countries).features.flatMap((country) => {
@@ -40,5 +40,5 @@ export function buildOutlines(scale) {
     const rings = type === 'Polygon' ? coordinates : coordinates.flat();
     return rings.map((ring) => formatRing(countryCode, projectRing(ring)));
   });
-  return { rings: lines.join('\n') };
+  return lines.join('\n');
 }

@@ -10,6 +10,7 @@ import { buildCountryTable } from './sources/countries.js';
 const DOMAIN_DIRECTORY = path.dirname(import.meta.dirname);
 const OUTPUT_DIRECTORY = path.join(DOMAIN_DIRECTORY, 'generated');
 const HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
+const OUTLINE_SCALES = { coarse: '110m', medium: '50m', fine: '10m' };
 const INPUT_DIRECTORIES = [
   'data',
   'scripts',
@@ -57,9 +58,9 @@ if (!existsSync(HASH_PATH) || readFileSync(HASH_PATH, 'utf8') !== inputHash) {
     `export const COUNTRIES = ${JSON.stringify(buildCountryTable())};\n`,
   );
   writeDataModule('placeData', buildPlaceData(path.join(DOMAIN_DIRECTORY, 'data')));
-  writeDataModule('coarseOutlines', buildOutlines('110m'));
-  writeDataModule('mediumOutlines', buildOutlines('50m'));
-  writeDataModule('fineOutlines', buildOutlines('10m'));
+  for (const [resolution, scale] of Object.entries(OUTLINE_SCALES)) {
+    writeFileSync(path.join(OUTPUT_DIRECTORY, `${resolution}Outlines.txt`), buildOutlines(scale));
+  }
   writeFileSync(HASH_PATH, inputHash);
   console.log('Generated the place index and map outlines in domain/generated.');
 }

@@ -34,5 +34,7 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: jest.requireActual('node:crypto').randomBytes,
 }));
 
+jest.mock('../services/outlines', () => jest.requireActual('./outlineFiles'));
+
 // The first test of a file also transforms every module that React Native loads lazily.
 jest.setTimeout(120_000);

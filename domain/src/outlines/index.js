@@ -1,2 +1,1 @@
-export { loadOutlines } from './loadOutlines.js';
-export { getRingPoints } from './ringFormat.js';
+export { getRingPoints, parseOutlines } from './ringFormat.js';

@@ -12,7 +12,7 @@ export function formatRing(countryCode, points) {
   return [countryCode, ...box, encodeDeltas(coordinates, 2)].join(' ');
 }
 
-export function parseRing(line) {
+function parseRing(line) {
   const [countryCode, minX, minY, maxX, maxY, encodedPoints] = line.split(' ');
   return {
     countryCode,
@@ -23,6 +23,14 @@ export function parseRing(line) {
     encodedPoints,
     points: null,
   };
+}
+
+/**
+ * Returns the closed rings of every country's outline, each with its bounding box in the units of
+ * `projectPosition`. A ring that crosses the antimeridian extends beyond [0, 1].
+ */
+export function parseOutlines(text) {
+  return text.split('\n').map(parseRing);
 }
 
 /** Returns the ring's projected points as x0, y0, x1, y1, …, decoding them on first use. */

@@ -1,4 +1,4 @@
-import { loadOutlines } from '@roamfold/domain/outlines';
+import { loadOutlines } from '../../testing/outlineFiles';
 import { layOutLabels, layOutMarkers } from './overlayLayout';
 import { interpolateRoute, projectLine } from './routeLines';
 import { buildLandPath, buildRoutePath } from './svgPaths';

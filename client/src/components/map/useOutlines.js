@@ -1,6 +1,6 @@
-import { loadOutlines } from '@roamfold/domain/outlines';
 import { useState } from 'react';
 import { createResourceHook } from '../../hooks/createResourceHook';
+import { loadOutlines } from '../../services/outlines';
 
 const MAX_COARSE_SCALE = 700;
 const MAX_MEDIUM_SCALE = 14_000;
