@@ -1,6 +1,9 @@
 import sharp from 'sharp';
 
-import { resolvePath } from '../../dev/launcher/environment.js';
+import { openAppPage } from '../../dev/browser/appPages.js';
+import { getContextOptions } from '../../dev/browser/browserOptions.js';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demoData/demoAccounts.js';
+import { getTestPorts, resolvePath } from '../../dev/launcher/environment.js';
 import { CAPTURES } from './captures.js';
 import { openScenario } from './openScenario.js';
 
@@ -11,8 +14,19 @@ const STYLE = `
   img { width: 390px; border-radius: 20px; box-shadow: 0 0 0 2px #84909f55; }
 `;
 
+/** Opens the Lisbon trip as two other members, so that the image shows their presence. */
+async function openMemberPages({ browser }) {
+  for (const [name, dayId] of Object.entries({ leo: 'day-1', priya: 'day-2' })) {
+    const context = await browser.newContext(getContextOptions(getTestPorts()));
+    const account = { ...DEMO_ACCOUNTS[name], password: DEMO_PASSWORD };
+    const page = await openAppPage(context, account, { path: `/trips/demo-lisbon?dayId=${dayId}` });
+    await page.getByRole('tab', { name: 'Itinerary' }).waitFor();
+  }
+}
+
 /** Writes four screens side by side to docs/screenshot.png. */
 export async function writeReadmeImage(app) {
+  await openMemberPages(app);
   const scenario = await openScenario(app, 'demo', CONTEXT_OPTIONS);
   let html = `<style>${STYLE}</style>`;
   for (const captureName of CAPTURE_NAMES) {

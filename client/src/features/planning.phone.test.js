@@ -117,7 +117,8 @@ test('an open form keeps its text when its item is deleted, and when access ends
   const snapshot = { tripId: TEST_TRIP_ID, documents: {}, syncState };
   await act(async () => session.store.dispatch(syncEvents.tripSnapshotReceived(snapshot)));
   expect(await screen.findByText('Straw hat')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Copy text')).toBeOnTheScreen();
+  await pressLabel('Copy text');
+  expect(setStringAsync).toHaveBeenLastCalledWith('Straw hat');
 });
 
 test('a poll is started, voted on and closed, and its winner is added', async () => {

@@ -1,9 +1,10 @@
 import { formatDate } from '@roamfold/domain/time';
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { createStyles } from '../../../styles/theme';
+import { createStyles, useTheme } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import { PresenceDots } from '../../presence/PresenceDots';
 import { formatDayName, formatDayWithDate } from '../dayNames';
@@ -11,6 +12,7 @@ import { formatDayName, formatDayWithDate } from '../dayNames';
 const CHIP_WIDTH = 68;
 const CHIP_STRIDE = CHIP_WIDTH + spacing.sm;
 const VISIBLE_PRECEDING_CHIP_COUNT = 1.5;
+const FADE_DIRECTION = { start: [0, 0], end: [1, 0] };
 
 function getChipLayout(_days, index) {
   return { index, length: CHIP_STRIDE, offset: CHIP_STRIDE * index };
@@ -18,6 +20,7 @@ function getChipLayout(_days, index) {
 
 export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -45,6 +48,11 @@ export function DayChips({ tripId, days, activeDayIndex, onSelect }) {
             onSelect={onSelect}
           />
         )}
+      />
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        {...FADE_DIRECTION}
+        style={styles.fade}
       />
     </View>
   );
@@ -77,6 +85,14 @@ const DayChip = memo(function DayChip({ tripId, isActive, onSelect, ...day }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   frame: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: spacing.lg,
+    pointerEvents: 'none',
+  },
   list: { padding: spacing.sm, paddingLeft: spacing.lg, paddingTop: spacing.md },
   chip: {
     width: CHIP_WIDTH,
