@@ -151,3 +151,8 @@ test('sections are split in order by their size in bytes', () => {
   expect(chunks.map(({ length }) => length)).toEqual([1, 1, 2, 1]);
   expect(chunks.flat()).toEqual(sections);
 });
+
+test('a placeholder in the code field is not treated as a code', () => {
+  const redactText = createRedactor([{ confirmationCode: 'Pending' }, { confirmationCode: 'n/a' }]);
+  expect(redactText('Spending a day in Na Trang')).toBe('Spending a day in Na Trang');
+});

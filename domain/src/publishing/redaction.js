@@ -5,6 +5,10 @@ const SEPARATORS = '[-\\s._/#\\u2010-\\u2015]{0,3}';
 /** A shorter code occurs inside ordinary words, so it is removed only where it stands alone. */
 const MIN_EMBEDDED_CODE_LENGTH = 4;
 
+/** What people type where they have no code. Removing it would damage ordinary text. */
+const PLACEHOLDER_PATTERN =
+  /^(n\/?a|no|none|yes|tb[acd]|pending|paid|booked|confirmed|unknown|(see )?e-?mail)\.?$/i;
+
 /** The fields of posts, templates and their sections that hold text typed by a user. */
 const TEXT_FIELD_PATTERN =
   /^(title|caption|heading|text|note|name|category|placeName|destinationName)$/;
@@ -22,6 +26,7 @@ function listCodePatterns(code) {
 
 /** One field may hold several codes, as in "QX7P2M / PIN 4821". Plain words are not codes. */
 function splitCodes(confirmationCode) {
+  if (PLACEHOLDER_PATTERN.test(confirmationCode)) return [];
   const parts = confirmationCode
     .split(/[\s,;:/()]+/)
     .filter((part) => part.length >= MIN_EMBEDDED_CODE_LENGTH && /\d|^[A-Z]+$/.test(part));
