@@ -37,7 +37,7 @@ test('members split expenses in two currencies, one of them offline, and settle 
   await getTextbox(benPage, 'Part for Ana').fill('10');
   await clickButton(benPage, 'Save');
   await expect(benPage.getByText('These add up to €10.00, not €12.50.')).toBeVisible();
-  await getTextbox(benPage, 'Part for You').fill('2.5');
+  await getTextbox(benPage, 'Part for Me').fill('2.5');
   await clickButton(benPage, 'Save');
   await expect(anaPage.getByText('€57.50 left of the budget')).toBeVisible();
   await expectAccessible(anaPage);

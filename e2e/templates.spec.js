@@ -68,7 +68,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(page.getByText('Check in')).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Save as template');
-  await expect(page.getByText('Itinerary · 3 days · 2 activities')).toBeVisible();
+  await expect(page.getByText('Itinerary · 3 days · 2 items')).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Save template');
   await clickButton(page, 'Options');
@@ -91,7 +91,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expectAccessible(benPage);
   await clickButton(benPage, 'Add to a trip');
   await getButton(benPage.getByRole('dialog'), /^A weekend away/).click();
-  await expect(benPage.getByText(/leaves out 1 activity/)).toBeVisible();
+  await expect(benPage.getByText(/leaves out 1 item/)).toBeVisible();
   await expectAccessible(benPage);
   await clickButton(benPage, 'Add to what’s there');
   await expect
@@ -107,7 +107,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await page.getByLabel('Start date').fill('2038-06-01');
   await expect(page.getByLabel('End date')).toHaveValue('2038-06-03');
   await page.getByLabel('End date').fill('2038-06-02');
-  await expect(page.getByText(/1 activity will go to Ideas/)).toBeVisible();
+  await expect(page.getByText(/1 item will go to Ideas/)).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Create trip');
   await expect(getButton(page, /Ferry •••/).first()).toBeVisible();

@@ -6,28 +6,28 @@ export const TEMPLATE_KINDS = {
     filterLabel: 'Itineraries',
     icon: 'map-outline',
     tone: 'neutral',
-    nouns: ['activity', 'activities'],
+    itemNoun: 'item',
   },
   packing: {
     label: 'Packing list',
     filterLabel: 'Packing',
     icon: 'shirt-outline',
     tone: 'accent',
-    nouns: ['item'],
+    itemNoun: 'item',
   },
   guide: {
     label: 'Guide',
     filterLabel: 'Guides',
     icon: 'book-outline',
     tone: 'teal',
-    nouns: ['section'],
+    itemNoun: 'section',
   },
 };
 
-/** "Itinerary · 3 days · 9 activities" */
+/** "Itinerary · 3 days · 9 items" */
 export function describeTemplate({ kind, dayCount, itemCount }) {
-  const { label, nouns } = TEMPLATE_KINDS[kind];
-  return [label, dayCount && formatCount(dayCount, 'day'), formatCount(itemCount, ...nouns)]
+  const { label, itemNoun } = TEMPLATE_KINDS[kind];
+  return [label, dayCount && formatCount(dayCount, 'day'), formatCount(itemCount, itemNoun)]
     .filter(Boolean)
     .join(' · ');
 }

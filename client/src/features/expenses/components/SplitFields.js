@@ -5,6 +5,7 @@ import { ChoiceField, ControlledField } from '../../../components/form/fields';
 import { TextInput } from '../../../components/form/TextInput';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useAccount } from '../../../hooks/useAccount';
 
 const SPLIT_MODE_OPTIONS = [
   { value: 'equal', label: 'Equally' },
@@ -46,7 +47,11 @@ function SharesInput({ label, value: shares, onChange, options, splitMode }) {
 export function SplitFields({ form, people }) {
   const { control } = form;
   const splitMode = useWatch({ control, name: 'splitMode' });
-  const options = [...people.values()].map(({ userId, label }) => ({ value: userId, label }));
+  const { userId: ownId } = useAccount();
+  const options = [...people.values()].map(({ userId, name }) => ({
+    value: userId,
+    label: userId === ownId ? 'Me' : name,
+  }));
 
   function resetShares(nextMode) {
     if (nextMode === splitMode) return;

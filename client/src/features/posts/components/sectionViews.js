@@ -29,7 +29,7 @@ export function RouteSection({ post: { dayCount }, section: { legs, itemCount } 
     value > 0 && { value, label: value === 1 ? noun : pluralNoun };
   const stats = [
     createStat(dayCount, 'day', 'days'),
-    createStat(itemCount, 'activity', 'activities'),
+    createStat(itemCount, 'item', 'items'),
     createStat(countryCodes.length, 'country', 'countries'),
     distanceKm > 0 && { value: formatDistance(distanceKm), label: 'route' },
   ];

@@ -26,7 +26,7 @@ function ApplyOptions({ tripId, template, onDone }) {
     if (isPacking) return 'What is already on the shared list isn’t added twice.';
     if (dayCount === dayIds.length) return 'Each day goes to the same day of the trip.';
     const outcome = laterItems.length
-      ? `, which leaves out ${formatCount(laterItems.length, 'activity', 'activities')}. Lengthen the trip first to get everything.`
+      ? `, which leaves out ${formatCount(laterItems.length, 'item')}. Lengthen the trip first to get everything.`
       : '. It is filled from day 1.';
     return `The template has ${formatCount(dayCount, 'day')} and the trip has ${dayIds.length}${outcome}`;
   }

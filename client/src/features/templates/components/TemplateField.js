@@ -64,7 +64,7 @@ function describeDayDifference(template, dayIds) {
   const { length } = listUnplacedItems(convertTemplateToValues(template).dayDocuments, dayIds);
   if (length > 0) {
     const limitText = length > MAX_IDEA_COUNT ? `, up to ${MAX_IDEA_COUNT}` : '';
-    return `Your trip leaves out part of the template, so ${formatCount(length, 'activity', 'activities')} will go to Ideas${limitText}.`;
+    return `Your trip leaves out part of the template, so ${formatCount(length, 'item')} will go to Ideas${limitText}.`;
   }
   const extraDayCount = dayIds.length - template.dayCount;
   return (
