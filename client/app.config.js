@@ -1,6 +1,5 @@
 const APP_ID = 'app.roamfold';
 const BRAND_NAVY = '#28486D';
-const LOCATION_PERMISSION = 'Roamfold adds your location to the entry you’re writing.';
 
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createExpoConfig(assetDirectory) {
@@ -38,10 +37,11 @@ export function createExpoConfig(assetDirectory) {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: LOCATION_PERMISSION,
-          // Never requested, but the plugin would otherwise declare it with placeholder text.
-          locationAlwaysAndWhenInUsePermission: LOCATION_PERMISSION,
+          locationWhenInUsePermission: 'Roamfold adds your location to the entry you’re writing.',
+          // Never requested. Without `false`, the plugin declares each with its default text.
+          locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          motionUsagePermission: false,
         },
       ],
       'expo-web-browser',
