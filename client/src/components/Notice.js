@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../services/errorMessages';
 import { createStyles } from '../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -24,6 +25,10 @@ export function showNotice({ message, tone = 'neutral', action }) {
   const duration = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
   hosts.forEach((host) => host.showMessage({ message, tone, action, duration }));
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorNotice(error) {
+  showNotice({ message: getErrorMessage(error), tone: 'danger' });
 }
 
 function hideNotice() {

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getErrorMessage } from '../../services/errorMessages';
 import { useSession } from '../../store/SessionProvider';
 import { createStyles } from '../../styles/theme';
 import { selectIsUploadQueued } from '../../sync/uploadState';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
-import { showNotice } from '../Notice';
+import { showErrorNotice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { Touchable } from '../Touchable';
 
@@ -24,7 +23,7 @@ function UploadStatus({ mediaKey, photoName }) {
   async function retryUpload() {
     await media.retryUploads([mediaKey]);
     const error = store.getState().uploadAttempts[mediaKey]?.error;
-    if (error) showNotice({ message: getErrorMessage(error), tone: 'danger' });
+    if (error) showErrorNotice(error);
   }
 
   if (attempt?.error) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { showNotice } from '../../components/Notice';
+import { showErrorNotice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { EmptyState, OfflineState } from '../../components/States';
@@ -19,9 +19,7 @@ function FailureState({ job, onRetry, onDismiss }) {
   const [isRetrying, setIsRetrying] = useState(false);
   async function retryJob() {
     setIsRetrying(true);
-    await onRetry(job.input.options).catch((error) =>
-      showNotice({ message: getErrorMessage(error), tone: 'danger' }),
-    );
+    await onRetry(job.input.options).catch(showErrorNotice);
     setIsRetrying(false);
   }
   return (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { showNotice } from '../../components/Notice';
+import { showErrorNotice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
-import { getErrorMessage } from '../../services/errorMessages';
 
 /**
  * `runAction(action, input)` calls the server, shows a failure as a notice, and resolves to whether
@@ -17,7 +16,7 @@ export function useMembershipAction() {
       await backend.call(action, input);
       return true;
     } catch (error) {
-      showNotice({ message: getErrorMessage(error), tone: 'danger' });
+      showErrorNotice(error);
       return false;
     } finally {
       setPendingAction(null);

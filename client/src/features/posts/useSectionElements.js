@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { showErrorNotice } from '../../components/Notice';
 import { GuideSection } from '../guides/GuideSection';
-import { showFailure } from '../social/useSocialAction';
 import { PackingSection, TemplateSection } from '../templates/components/sectionViews';
 import { ListHeading } from './components/ElementList';
 import { DaySection, EntrySection, RouteSection } from './components/sectionViews';
@@ -26,7 +26,7 @@ export function useSectionElements(post, sections, chunkQuery = {}) {
 
   function showMoreDays() {
     setIsExpanded(true);
-    if (hasNextPage) fetchNextPage().unwrap().catch(showFailure);
+    if (hasNextPage) fetchNextPage().unwrap().catch(showErrorNotice);
   }
 
   return SECTION_TYPES.flatMap(({ type, component: Section, heading, collapsedCount }) => {

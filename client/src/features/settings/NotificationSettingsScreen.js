@@ -1,7 +1,7 @@
 import { NOTIFICATION_KIND_LABELS } from '@roamfold/domain/notifications';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
-import { showNotice } from '../../components/Notice';
+import { showErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ErrorState, SkeletonList } from '../../components/States';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -31,7 +31,7 @@ export function NotificationSettingsScreen() {
     setEditedKinds(mutedNotificationKinds);
     database.setDocument(path, { mutedNotificationKinds }).catch((writeError) => {
       setEditedKinds(null);
-      showNotice({ tone: 'danger', message: getErrorMessage(writeError) });
+      showErrorNotice(writeError);
     });
   }
 

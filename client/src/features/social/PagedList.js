@@ -1,17 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { showErrorNotice } from '../../components/Notice';
 import { useContentBottomPadding } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/errorMessages';
 import { createStyles, useTheme } from '../../styles/theme';
 import { LoadState } from './LoadState';
-import { showFailure } from './useSocialAction';
 
 /** Replaces the pages of an infinite `query` with a new first page. */
 export function reloadFirstPage(query) {
-  return query.refetch({ refetchCachedPages: false }).unwrap().catch(showFailure);
+  return query.refetch({ refetchCachedPages: false }).unwrap().catch(showErrorNotice);
 }
 
 /** The ids of an infinite `query` as a list, with refresh, paging and every state. */

@@ -1,14 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { confirmAction } from '../../components/Dialog';
-import { showNotice } from '../../components/Notice';
+import { showErrorNotice, showNotice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
-import { getErrorMessage } from '../../services/errorMessages';
 import { invalidateAfterAction } from './socialApi';
-
-export function showFailure(error) {
-  showNotice({ message: getErrorMessage(error), tone: 'danger' });
-}
 
 /** Returns `callAction(action, input, options)`, which reloads what the action changes. */
 export function useActionCaller() {
@@ -39,7 +34,7 @@ export function useSocialAction() {
       if (successMessage) showNotice({ message: successMessage, tone: 'success' });
       return true;
     } catch (error) {
-      showFailure(error);
+      showErrorNotice(error);
       return false;
     } finally {
       setIsRunning(false);

@@ -1,7 +1,7 @@
 import { useSelector, useStore } from 'react-redux';
+import { showErrorNotice } from '../../components/Notice';
 import { socialSlice, toggleChanged } from './socialSlice';
 import { changeToggle, getToggleValue } from './toggles';
-import { showFailure } from './useSocialAction';
 
 /** Returns `[value, setValue]` for a like, save or follow. Every user of `key` shares the value. */
 export function useToggle(key, { sendValue, ...loadedState }) {
@@ -13,5 +13,5 @@ export function useToggle(key, { sendValue, ...loadedState }) {
     setToggle: (toggle) => store.dispatch(toggleChanged({ key, toggle })),
     sendValue,
   };
-  return [value, (nextValue) => changeToggle(access, nextValue).catch(showFailure)];
+  return [value, (nextValue) => changeToggle(access, nextValue).catch(showErrorNotice)];
 }

@@ -1,7 +1,6 @@
 import { getFieldChanges } from '@roamfold/domain/records';
 import { useMemo } from 'react';
-import { showNotice } from '../../components/Notice';
-import { getErrorMessage } from '../../services/errorMessages';
+import { showErrorNotice, showNotice } from '../../components/Notice';
 import { createId } from '../../services/ids';
 import { useSession } from '../../store/SessionProvider';
 
@@ -10,7 +9,7 @@ export function attemptEdit(runEdit) {
   try {
     return runEdit();
   } catch (error) {
-    showNotice({ message: getErrorMessage(error), tone: 'danger' });
+    showErrorNotice(error);
     return null;
   }
 }

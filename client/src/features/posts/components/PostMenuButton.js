@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { showErrorNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../store/SessionProvider';
 import { ContentMenuButton } from '../../safety/ContentMenuButton';
-import { showFailure, useSocialAction } from '../../social/useSocialAction';
+import { useSocialAction } from '../../social/useSocialAction';
 import { POST_KINDS } from '../postKinds';
 
 const DELETION_CONFIRMATION = {
@@ -25,7 +26,10 @@ export function PostMenuButton({ post: { id: postId, kind, author } }) {
   const editPost = () =>
     database
       .getDocument(`postSources/${postId}`)
-      .then((source) => navigation.navigate(...POST_KINDS[kind].getEditRoute(source)), showFailure);
+      .then(
+        (source) => navigation.navigate(...POST_KINDS[kind].getEditRoute(source)),
+        showErrorNotice,
+      );
 
   async function deletePost() {
     const confirmation =

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/Dialog';
-import { showNotice } from '../../../components/Notice';
+import { showErrorNotice, showNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
-import { getErrorMessage } from '../../../services/errorMessages';
 
 export function DeleteTripButton({ trip, onConfirm }) {
   const { backend } = useServices();
@@ -30,7 +29,7 @@ export function DeleteTripButton({ trip, onConfirm }) {
       showNotice({ message: `Deleted ${subject}`, tone: 'success' });
     } catch (error) {
       setIsDeleting(false);
-      showNotice({ message: getErrorMessage(error), tone: 'danger' });
+      showErrorNotice(error);
     }
   }
 
