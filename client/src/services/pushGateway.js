@@ -1,5 +1,5 @@
 /** One more than the badge shows as a number. */
-export const UNREAD_WINDOW_SIZE = 10;
+const UNREAD_WINDOW_SIZE = 10;
 
 /** The badge and the gateway use the same query, so Firestore serves both from one listener. */
 export function getUnreadNotificationsQuery(userId) {

@@ -5,7 +5,7 @@ import { selectUnsavedCount } from './selectors.js';
 import { syncEvents } from './syncSlice.js';
 import { applyQueueEntry, createViewOverlay, selectTripDocuments } from './tripView.js';
 
-export const MAX_QUEUE_LENGTH = 10_000;
+const MAX_QUEUE_LENGTH = 10_000;
 
 /** Applies the entry to the current view, and returns what screens need to describe it later. */
 function previewEntry(state, entry) {

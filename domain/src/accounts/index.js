@@ -3,7 +3,7 @@ import { createRequiredTextSchema } from '../validation/index.js';
 
 export const MIN_HANDLE_LENGTH = 3;
 export const MAX_HANDLE_LENGTH = 20;
-export const MAX_DISPLAY_NAME_LENGTH = 50;
+const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import { getHandleKey } from '../accounts/index.js';
 
-export const MAX_COMMENT_LENGTH = 1000;
-export const MAX_MENTION_COUNT = 20;
+const MAX_COMMENT_LENGTH = 1000;
+const MAX_MENTION_COUNT = 20;
 
 /** Stored text names a person as `<@uid>`, so that a rename or a deleted account shows in it. */
 const STORED_MENTION_PATTERN = /<@([A-Za-z0-9][\w-]{0,127})>/g;

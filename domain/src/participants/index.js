@@ -17,7 +17,3 @@ export function hasParticipants({ participantIds }) {
 export function isParticipant(record, userId) {
   return !hasParticipants(record) || record.participantIds.includes(userId);
 }
-
-export function listParticipantIds(record, memberIds) {
-  return memberIds.filter((userId) => isParticipant(record, userId));
-}

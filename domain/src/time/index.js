@@ -19,7 +19,7 @@ export {
   formatUtcOffset,
   formatWeekdayDate,
 } from './formatting.js';
-export { isLocalDateTime, isTimeOfDay, parseTimeOfDay } from './timesOfDay.js';
+export { isLocalDateTime, parseTimeOfDay } from './timesOfDay.js';
 export {
   convertToInstant,
   getLocalDate,

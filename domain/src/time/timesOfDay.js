@@ -4,7 +4,7 @@ const TIME_OF_DAY_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const TYPED_TIME_PATTERN = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d{2}))?\s*(?:h|([ap])\.?\s*(?:m\.?)?)?$/;
 
 /** Whether `text` is a 24-hour time written as `HH:mm`. */
-export function isTimeOfDay(text) {
+function isTimeOfDay(text) {
   return typeof text === 'string' && TIME_OF_DAY_PATTERN.test(text);
 }
 

@@ -6,7 +6,6 @@ export { tripKind } from './tripKind.js';
 export { tripMutations } from './tripMutations.js';
 export {
   getDateRangeProblem,
-  LEG_TRANSPORTS,
   legSchema,
   MAX_TRIP_DAY_COUNT,
   MAX_TRIP_TITLE_LENGTH,

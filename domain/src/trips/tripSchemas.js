@@ -22,7 +22,7 @@ export function getDateRangeProblem(startDate, endDate) {
   return null;
 }
 
-export const LEG_TRANSPORTS = ['flight', 'train', 'bus', 'ferry', 'car', 'bicycle', 'walk'];
+const LEG_TRANSPORTS = ['flight', 'train', 'bus', 'ferry', 'car', 'bicycle', 'walk'];
 
 /** `transport` is how the traveller reaches the leg. */
 export const legSchema = z.object({

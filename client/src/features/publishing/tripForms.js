@@ -10,7 +10,7 @@ import {
 } from '@roamfold/domain/publishing';
 import { ChoiceField, TextField } from '../../components/form/fields';
 import { useSession } from '../../store/SessionProvider';
-import { CoverField } from './CoverField';
+import { PostCoverField } from './PostCoverField';
 import { HighlightsField } from './HighlightsField';
 import { PublishForm } from './PublishForm';
 
@@ -67,7 +67,7 @@ export function StoryForm({ tripId, entryId, ...formProps }) {
             label="Journal highlights"
             hint="Other members’ entries are offered only if they allowed it. Private ones never are."
           />
-          <CoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
         </>
       )}
     />
@@ -134,7 +134,7 @@ export function TipForm({ tripId, entryId, ...formProps }) {
               isSingle
             />
           )}
-          <CoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
         </>
       )}
     />

@@ -10,7 +10,7 @@ import { EntryCard } from './EntryCard';
 const listAuthorIds = (rows) => [...new Set(rows.map(({ entry }) => entry.authorId))];
 
 /** Returns the Avatar props of those who wrote `rows`, former members included; none when solo. */
-export function useAuthors(journey, rows) {
+function useAuthors(journey, rows) {
   const authorIds = useMemo(() => listAuthorIds(rows).sort(), [rows]);
   return useTripMembers(journey, journey.type === 'group' ? authorIds : []);
 }

@@ -1,7 +1,7 @@
 import { buildTemplateContent, templateDraftSchema } from '@roamfold/domain/templates';
 import { TextField } from '../../../components/form/fields';
 import { Screen } from '../../../components/Screen';
-import { CoverField } from '../../publishing/CoverField';
+import { PostCoverField } from '../../publishing/PostCoverField';
 import { PublishForm } from '../../publishing/PublishForm';
 import { usePostSources } from '../../publishing/usePostSources';
 import { LoadState } from '../../social/LoadState';
@@ -48,7 +48,7 @@ export function PublishTemplateScreen({ route }) {
             placeholder="Who is this good for?"
             multiline
           />
-          <CoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
         </>
       )}
     />

@@ -20,7 +20,7 @@ function TileLabel({ icon, label }) {
 }
 
 /** Chooses the map, one of `listCoverKeys(draft)`, or a new photo. */
-export function CoverField({ control, listCoverKeys }) {
+export function PostCoverField({ control, listCoverKeys }) {
   const styles = useStyles();
   const { field: coverField } = useController({ control, name: 'coverKey' });
   const { field: uploadField } = useController({ control, name: 'uploadedCoverKey' });
