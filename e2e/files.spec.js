@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { uploadPhoto } from '../dev/api/photos.js';
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, getTextbox, openTripMenuEntry } from './harness/controls.js';
 import { expect, expectAccessible, test } from './harness/index.js';
 import { expectSaveStatus } from './harness/liveEditing.js';
 
@@ -19,8 +19,7 @@ END:VEVENT
 END:VCALENDAR`;
 
 async function openFromFiles(page, name) {
-  await clickButton(page, 'Trip menu');
-  await clickButton(page, 'Import, export');
+  await openTripMenuEntry(page, 'Import, export');
   if (name) await clickButton(page, name);
 }
 

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { getFunctionUrl } from '../dev/launcher/environment.js';
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, clickButtonMatching, getTextbox } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 import { addItineraryItems, getDayTitles } from './harness/itinerary.js';
 import { expectSaveStatus } from './harness/liveEditing.js';
 
-const clickMatch = (page, name) => page.getByRole('button', { name }).click();
 const selectOption = (scope, name) => scope.getByRole('radio', { name }).click();
 const answerIdea = (page, title, choice) =>
   selectOption(page.getByRole('radiogroup', { name: `Your view of ${title}` }), choice);
 
 async function openMenuEntry(page, label) {
-  await clickMatch(page, /^Trip menu/);
-  await clickMatch(page.getByRole('dialog'), label);
+  await clickButtonMatching(page, /^Trip menu/);
+  await clickButtonMatching(page.getByRole('dialog'), label);
 }
 
 async function signUp(page, displayName) {
@@ -107,7 +106,7 @@ test('three friends go from invitation to an agreed day, one offline in the midd
     await clickButton(anaPage, 'Close poll');
     await clickButton(benPage, 'Add “Curry” to Day 1');
     await Promise.all(pages.map((page) => clickButton(page, 'Back')));
-    await clickMatch(anaPage, /^Ideas:/);
+    await clickButtonMatching(anaPage, /^Ideas:/);
     await expect(anaPage.getByTestId('idea-row').getByTestId('item-title')).toHaveText([
       'Sail',
       'Surf',
@@ -118,7 +117,7 @@ test('three friends go from invitation to an agreed day, one offline in the midd
     await expectAccessible(anaPage);
     await clickButton(anaPage, 'Sail Idea');
     await clickButton(anaPage, 'Plan it');
-    await clickMatch(anaPage.getByRole('dialog'), /^Day 1/);
+    await clickButtonMatching(anaPage.getByRole('dialog'), /^Day 1/);
     for (const page of pages) await expect(getDayTitles(page, 1)).toHaveText(['Curry', 'Sail']);
     await expectSaveStatus(cleoPage, /saved/i);
   });
@@ -154,7 +153,7 @@ test('a reason, a mention and participants reach a member, until they are remove
   await benPage.getByRole('checkbox', { name: 'Me' }).click();
   await clickButton(benPage, 'Save');
   await clickButton(benPage, 'Surf, 1 Must do');
-  await clickMatch(benPage, /^Comments/);
+  await clickButtonMatching(benPage, /^Comments/);
   await getTextbox(benPage, 'Comment').pressSequentially('Come too @a');
   await expectAccessible(benPage);
   await clickButton(benPage, 'Mention Ana');
@@ -163,7 +162,7 @@ test('a reason, a mention and participants reach a member, until they are remove
   const anaPage = await openApp(ana);
   await clickButton(anaPage, 'Notifications, 3 unread');
   await expectAccessible(anaPage);
-  await clickMatch(anaPage, /^Ben mentioned you/);
+  await clickButtonMatching(anaPage, /^Ben mentioned you/);
   await expect(anaPage.getByTestId('trip-comment')).toContainText('Come too @Ana');
   await expect(anaPage.getByText('New comments')).toBeVisible();
   await expectAccessible(anaPage);

@@ -1,6 +1,6 @@
 import { getRelativeDate } from '../dev/api/trips.js';
 import { firebaseConfig } from '../dev/stackConfig.js';
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, clickButtonMatching, getTextbox } from './harness/controls.js';
 import { allowPageErrors, expect, expectAccessible, setOffline, test } from './harness/index.js';
 import { addItineraryItems, getDayTitles } from './harness/itinerary.js';
 import { choosePhotos, createPhotoFile, listPhotoWidths } from './harness/photos.js';
@@ -11,7 +11,6 @@ const listWidths = (count) => Array.from({ length: count }, (_, index) => 101 + 
 const createPhotoFiles = (count) =>
   Promise.all(listWidths(count).map((width) => createPhotoFile({ width })));
 const getEntry = (page) => page.getByTestId('journal-entry');
-const clickButtonMatching = (page, name) => page.getByRole('button', { name }).click();
 
 async function openComposer({ api, openApp }, members = []) {
   const ana = await api.createAccount({ displayName: 'Ana' });

@@ -1,4 +1,4 @@
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, getTextbox, openTripMenuEntry } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 import { expectSaveStatus } from './harness/liveEditing.js';
 
@@ -32,11 +32,6 @@ async function addDays(page, stopName, clickCount) {
   if (clickCount > 0) await button.click({ clickCount });
 }
 
-async function openFromMenu(page, entryName) {
-  await clickButton(page, 'Trip menu');
-  await clickButton(page, entryName);
-}
-
 test('a 58-day journey is built, flown across the date line, extended and continued', async ({
   api,
   openApp,
@@ -66,7 +61,7 @@ test('a 58-day journey is built, flown across the date line, extended and contin
   await clickButton(page, 'Save');
   await expect(page.getByTestId('booking-card')).toHaveText(/4 h.*−1 day/);
 
-  await openFromMenu(page, 'Route and days');
+  await openTripMenuEntry(page, 'Route and days');
   await addDays(page, 'Hanoi', 2);
   await expect(page.getByRole('button', { name: 'Add a stop' })).toBeDisabled();
   await clickButton(page, 'Preview changes');
@@ -74,7 +69,7 @@ test('a 58-day journey is built, flown across the date line, extended and contin
   await clickButton(page, 'Replan');
   await expectSaveStatus(page, 'Saved');
 
-  await openFromMenu(page, 'Overview');
+  await openTripMenuEntry(page, 'Overview');
   await expect(page.getByText('9countries')).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Continue the journey');
@@ -115,7 +110,7 @@ test('an offline edit follows its day through a replan, and members share tasks 
   await setOffline(benPage, false);
   await expect(anaPage.getByTestId('day-3-item')).toContainText('Sintra');
 
-  for (const page of [anaPage, benPage]) await openFromMenu(page, 'Get ready');
+  for (const page of [anaPage, benPage]) await openTripMenuEntry(page, 'Get ready');
   await clickButton(anaPage, 'Add task');
   await anaPage.getByRole('radio', { name: 'Visa' }).click();
   await anaPage.getByLabel('Due date').fill('2038-05-01');

@@ -1,4 +1,4 @@
-import { clickButton } from './harness/controls.js';
+import { clickButton, openTripMenuEntry } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 import { getDayTitles } from './harness/itinerary.js';
 import { editItem, expectSaveStatus, openItemForm, openSharedTrip } from './harness/liveEditing.js';
@@ -61,8 +61,7 @@ test('an overwritten or deleted edit can be restored, and Activity undoes', asyn
   await expect(anaPage.getByTestId('day-1-item')).toContainText('CasteloBring water');
 
   await editItem(anaPage, 'Castelo', 'Title', 'Mistake');
-  await clickButton(anaPage, 'Trip menu');
-  await clickButton(anaPage, 'Activity');
+  await openTripMenuEntry(anaPage, 'Activity');
   await clickButton(anaPage, 'Undo: edited “Mistake”');
   await expect(anaPage.getByText('You undid a change to “Castelo”')).toBeVisible();
   await expectAccessible(anaPage);

@@ -1,11 +1,10 @@
 import { uploadPhoto } from '../dev/api/photos.js';
 import { addPostComment, publishPost } from '../dev/api/posts.js';
 import { drawPicture } from '../dev/demoData/pictures/drawPicture.js';
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, getTextbox, getVisibleText } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 function createEntry(id, text, photoKeys = []) {

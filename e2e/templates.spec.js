@@ -1,10 +1,9 @@
 import { saveTemplate } from '../dev/api/templates.js';
 import { DEMO_TRIPS } from '../dev/demoData/demoTrips.js';
 import { drawPicture } from '../dev/demoData/pictures/drawPicture.js';
-import { clickButton, getTextbox } from './harness/controls.js';
+import { clickButton, getTextbox, getVisibleText } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 const getButton = (page, name) => page.getByRole('button', { name });
 
 test('acceptance 9: Use template opens New Trip prefilled, and counts once', async ({

@@ -1,10 +1,9 @@
-import { clickButton } from './harness/controls.js';
+import { clickButton, openTripMenuEntry } from './harness/controls.js';
 import { expect, expectAccessible, test } from './harness/index.js';
 import { addItineraryItems, getDayTitles, getStoredDayTitles } from './harness/itinerary.js';
 
 async function openTripSettings(page) {
-  await clickButton(page, 'Trip menu');
-  await clickButton(page, 'Trip settings');
+  await openTripMenuEntry(page, 'Trip settings');
 }
 
 test('acceptance 1: a new account creates a trip with 3 empty days', async ({ api, openApp }) => {
