@@ -40,8 +40,10 @@ export function groupPackingItems(items) {
   const sortedItems = [...items].sort(
     (first, second) => first.position - second.position || (first.id < second.id ? -1 : 1),
   );
+  const categories = new Set(items.map(({ category }) => category));
+  const keysByCategory = new Map([...categories].map((name) => [name, getPackingKey(name)]));
   for (const item of sortedItems) {
-    const key = getPackingKey(item.category);
+    const key = keysByCategory.get(item.category);
     if (!groups.has(key)) groups.set(...createEntry(item.category));
     groups.get(key).items.push(item);
   }
