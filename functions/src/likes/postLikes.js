@@ -13,8 +13,8 @@ import { SOCIAL_RATE_LIMITS } from '../safety/socialRateLimits.js';
  * exact; `rank` may lag concurrent likes until the next one.
  */
 async function prepareLike(dependencies, { userId, input: { postId, isLiked } }) {
-  const { firestore, getNow } = dependencies;
-  const [post, like] = await firestore.getAll(
+  const { firestore, reader = firestore, getNow } = dependencies;
+  const [post, like] = await reader.getAll(
     firestore.doc(`posts/${postId}`),
     firestore.doc(`posts/${postId}/likes/${userId}`),
   );

@@ -1,5 +1,5 @@
 import { assertCondition } from '@roamfold/domain/errors';
-import { admitCaller } from './admitCaller.js';
+import { admitCaller, assertHasProfile } from './admitCaller.js';
 
 async function authorizeSignedIn(dependencies, { userId }, rateLimit) {
   return { user: await admitCaller(dependencies, userId, rateLimit) };
@@ -7,7 +7,7 @@ async function authorizeSignedIn(dependencies, { userId }, rateLimit) {
 
 async function authorizeAccount(dependencies, call, rateLimit) {
   const { user } = await authorizeSignedIn(dependencies, call, rateLimit);
-  assertCondition(user, 'profile-required', `user ${call.userId} has no profile`);
+  assertHasProfile(user, call.userId);
   return { user };
 }
 

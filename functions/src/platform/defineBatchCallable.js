@@ -1,29 +1,56 @@
+import { assertHasProfile, readAdmission } from './admitCaller.js';
 import { retryOnContention } from './contention.js';
 import { defineCallable } from './defineCallable.js';
 
 /**
- * Commits the batch that `prepareBatch()` resolves to, if any, once `authorization` has resolved.
- * It prepares again while the batch's preconditions fail.
+ * Commits the batch that `prepareBatch()` resolves to, if any. It prepares again while the batch's
+ * preconditions fail.
  */
-export function commitPreparedBatch(prepareBatch, authorization) {
+export function commitPreparedBatch(prepareBatch) {
   return retryOnContention(async () => {
-    const [authorized, prepared] = await Promise.allSettled([authorization, prepareBatch()]);
-    const failure = [authorized, prepared].find(({ status }) => status === 'rejected');
-    if (failure) throw failure.reason;
-    await prepared.value?.commit();
+    await (await prepareBatch())?.commit();
   });
+}
+
+/** Returns a `getAll` whose calls before the next microtask share one request. */
+function createCombinedReader(firestore) {
+  const references = [];
+  let request;
+  return {
+    async getAll(...requestedReferences) {
+      const startIndex = references.length;
+      const endIndex = references.push(...requestedReferences);
+      if (startIndex === 0) {
+        request = Promise.resolve().then(() => firestore.getAll(...references.splice(0)));
+      }
+      return (await request).slice(startIndex, endIndex);
+    },
+  };
 }
 
 /**
  * Defines a callable for accounts whose only writes are one batch. `prepareBatch(dependencies,
- * call)` only reads, so it runs while the caller is admitted, which saves two round trips.
+ * call)` only reads, so it runs while the caller is admitted: its first `dependencies.reader.getAll`
+ * shares the admission's request, and its batch carries the rate counter. A refused call counts too.
  */
 export function defineBatchCallable({ schema, rateLimit, prepareBatch }) {
+  async function runAttempt(baseDependencies, call) {
+    const { firestore } = baseDependencies;
+    const dependencies = { ...baseDependencies, reader: createCombinedReader(firestore) };
+    const [admission, prepared] = await Promise.allSettled([
+      readAdmission(dependencies, call.userId, rateLimit),
+      prepareBatch(dependencies, call),
+    ]);
+    if (admission.status === 'rejected') throw admission.reason;
+    const { user, countCall } = admission.value;
+    await countCall((user && prepared.value) || firestore.batch()).commit();
+    assertHasProfile(user, call.userId);
+    if (prepared.status === 'rejected') throw prepared.reason;
+  }
   return defineCallable({
     access: 'deferred',
     schema,
     rateLimit,
-    handle: (dependencies, call) =>
-      commitPreparedBatch(() => prepareBatch(dependencies, call), call.authorizeAccount()),
+    handle: (dependencies, call) => retryOnContention(() => runAttempt(dependencies, call)),
   });
 }

@@ -73,10 +73,10 @@ export const addPostComment = defineBatchCallable({
   }),
   rateLimit: SOCIAL_RATE_LIMITS.comment,
   async prepareBatch(dependencies, { userId, input }) {
-    const { firestore, getNow } = dependencies;
+    const { firestore, reader, getNow } = dependencies;
     const { postId, commentId, parentId } = input;
     const [[post, existingComment, parent], text] = await Promise.all([
-      firestore.getAll(
+      reader.getAll(
         firestore.doc(`posts/${postId}`),
         getCommentReference(firestore, postId, commentId),
         ...(parentId ? [getCommentReference(firestore, postId, parentId)] : []),
