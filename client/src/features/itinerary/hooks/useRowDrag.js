@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durationsMs } from '../../../styles/tokens';
@@ -6,7 +7,9 @@ import { getDropTarget } from '../itineraryRows';
 
 const DROP_ANIMATION_MS = durationsMs.fast;
 const DROP_TIMEOUT_MS = 4 * DROP_ANIMATION_MS;
-const WINDOW_SIZE = 5;
+
+/** react-native-web renders every mounted cell on each list update, so it mounts fewer. */
+const WINDOW_SIZE = Platform.select({ web: 3, default: 5 });
 
 /** A row dragged this far widens the render window, so that it stays mounted while scrolling. */
 const LONG_DRAG_ROW_COUNT = 5;
