@@ -28,26 +28,30 @@ function collectPlaces(dataDirectory) {
 
   const supplementRows = readDataDirectory(path.join(dataDirectory, 'supplement'));
   const supplement = buildSupplement(supplementRows, townsByCountry);
-  const supplementByName = groupBy(supplement, (place) => place.name);
-  const isInSupplement = (place) =>
-    supplementByName
-      .get(place.name)
-      ?.some((row) =>
+  const supplementByKey = groupBy(supplement, (place) => createSearchKey(place.name));
+  const findInSupplement = (place) =>
+    supplementByKey
+      .get(createSearchKey(place.name))
+      ?.find((row) =>
         place.kind === 'region'
           ? row.countryCode === place.countryCode
           : getDistanceKm(row, place) < MAX_DUPLICATE_DISTANCE_KM,
       );
   const countries = buildCountries(townsByCountry);
   const countryNames = new Map(countries.map(({ countryCode, name }) => [countryCode, name]));
-  const isDuplicate = (town) =>
-    isInSupplement(town) || town.name === countryNames.get(town.countryCode);
+
+  // A duplicate town (Capri, Singapore) still names positions, but is not a second search result.
+  // The supplement row that replaces it takes over its names in other languages.
+  const indexedTowns = selectIndexedTowns(towns);
+  for (const town of indexedTowns) {
+    const supplementPlace = findInSupplement(town);
+    supplementPlace?.aliases.push(...town.aliases);
+    town.isUnlisted = Boolean(supplementPlace) || town.name === countryNames.get(town.countryCode);
+  }
 
   return [
-    // A duplicate town (Capri, Singapore) still names positions, but is not a second search result.
-    ...selectIndexedTowns(towns).map((town) =>
-      isDuplicate(town) ? { ...town, isUnlisted: true } : town,
-    ),
-    ...buildRegions(towns).filter((region) => !isInSupplement(region)),
+    ...indexedTowns,
+    ...buildRegions(towns).filter((region) => !findInSupplement(region)),
     ...countries,
     ...readAirports(),
     ...supplement,

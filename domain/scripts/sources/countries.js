@@ -20,7 +20,22 @@ const ALIAS_LOCALES = [
   'ja',
   'ko',
 ];
-const INFORMAL_NAMES = { KR: ['Korea'], BA: ['Bosnia'], TT: ['Trinidad'], MK: ['Macedonia'] };
+const INFORMAL_NAMES = {
+  BA: ['Bosnia'],
+  CD: ['DRC'],
+  DO: ['DR'],
+  HK: ['HK'],
+  KR: ['Korea'],
+  MK: ['Macedonia'],
+  NZ: ['NZ'],
+  PG: ['PNG'],
+  SA: ['KSA', 'Saudi'],
+  TC: ['Turks and Caicos'],
+  TT: ['Trinidad'],
+  VC: ['Saint Vincent', 'Grenadines'],
+  VG: ['BVI'],
+  VI: ['USVI'],
+};
 
 function getLocalizedName(countryCode, locale) {
   return new Intl.DisplayNames(locale, { type: 'region' }).of(countryCode);

@@ -2,8 +2,8 @@ import { createSearchKey } from '../../src/places/searchKeys.js';
 import { findMinimum, groupBy } from '../collections.js';
 import { filterAliases } from './towns.js';
 
-/** A destination's rank moves most of the way to this, which keeps destinations in size order. */
-const TARGET_RANK = 70;
+/** A rank moves most of the way to its tier's target, which keeps destinations in size order. */
+const TARGET_RANKS_BY_TIER = { 1: 70, 2: 56 };
 const PROMOTION_RATIO = 0.75;
 
 /** Raises the rank of the towns in destinations.csv above that of their larger namesakes. */
@@ -14,7 +14,7 @@ export function promoteDestinations(destinationRows, townsByCountry) {
     const townsByKey = groupBy(townsByCountry.get(countryCode), ({ name }) =>
       createSearchKey(name),
     );
-    for (const { name, region, synonyms } of rows) {
+    for (const { name, region, tier, synonyms } of rows) {
       const names = [name, ...synonyms];
       const candidates = names
         .flatMap((text) => townsByKey.get(createSearchKey(text)) ?? [])
@@ -28,7 +28,7 @@ export function promoteDestinations(destinationRows, townsByCountry) {
         name,
         synonyms,
         aliases: filterAliases(town.sourceAliases),
-        rank: town.rank + Math.max(0, TARGET_RANK - town.rank) * PROMOTION_RATIO,
+        rank: town.rank + Math.max(0, TARGET_RANKS_BY_TIER[tier] - town.rank) * PROMOTION_RATIO,
         isDestination: true,
       });
     }

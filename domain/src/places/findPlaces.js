@@ -1,11 +1,14 @@
 import { getDistanceKm, hasPosition } from '../geo/index.js';
+import { removeAirportDescriptors } from './descriptors.js';
 import { readKind, readPlace, readPosition, readRank } from './records.js';
 import { scoreMatches } from './scoreMatches.js';
 import { splitSearchWords } from './searchKeys.js';
 import { listNearbyRows } from './spatialSearch.js';
 
 const MAX_QUERY_LENGTH = 120;
-const IATA_CODE_PATTERN = /^[A-Z]{3}$/;
+
+/** Matches "GOA" and "GOA airport", but not a longer query typed in capitals. */
+const IATA_CODE_PATTERN = /^[A-Z]{3}($| .*[a-z])/;
 
 const PLACE_SOURCES = [
   { listName: 'prominent', penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
@@ -34,24 +37,30 @@ const AIRPORT_CATCHMENT_KM = 100;
 const CATCHMENT_PENALTY_PER_KM = 0.2;
 const TOP_PLACE_SCORE = 70;
 
+/** Of the airports named Florence, prefers the one that serves the best-known Florence. */
+const NAMESAKE_AIRPORT_BONUS = 5;
+
 function sortMatches(scores) {
   return [...scores].sort((a, b) => b[1] - a[1]);
 }
 
 function scorePlaces(placeIndex, words, query) {
   const isCode = IATA_CODE_PATTERN.test(query.trim());
+  const codePenalty = isCode ? -UPPER_CASE_CODE_BONUS : LOWER_CASE_CODE_PENALTY;
+  const nameWords = removeAirportDescriptors(words);
+  if (nameWords.length < words.length) return scoreAirports(placeIndex, nameWords, codePenalty);
   return scoreMatches(placeIndex, words, [
     ...PLACE_SOURCES,
     AIRPORT_SOURCE,
-    { ...AIRPORT_CODE_SOURCE, penalty: isCode ? -UPPER_CASE_CODE_BONUS : LOWER_CASE_CODE_PENALTY },
+    { ...AIRPORT_CODE_SOURCE, penalty: codePenalty },
   ]);
 }
 
 /** Scores airports by code and name, and those that serve the best place for `words` (Kyoto). */
-function scoreAirports(placeIndex, words) {
+function scoreAirports(placeIndex, words, codePenalty) {
   const scores = scoreMatches(placeIndex, words, [
     { ...AIRPORT_SOURCE, penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
-    { ...AIRPORT_CODE_SOURCE, penalty: -AIRPORT_SEARCH_CODE_BONUS },
+    { ...AIRPORT_CODE_SOURCE, penalty: codePenalty },
   ]);
   const [placeMatch] = sortMatches(scoreMatches(placeIndex, words, PLACE_SOURCES));
   if (!placeMatch) return scores;
@@ -64,7 +73,8 @@ function scoreAirports(placeIndex, words) {
     const distancePenalty = isCountry ? 0 : distanceKm * CATCHMENT_PENALTY_PER_KM;
     const placePenalty = Math.max(0, TOP_PLACE_SCORE - placeScore);
     const score = readRank(placeIndex, rowIndex) - placePenalty - distancePenalty;
-    scores.set(rowIndex, Math.max(score, scores.get(rowIndex) ?? -Infinity));
+    const nameScore = (scores.get(rowIndex) ?? -Infinity) + NAMESAKE_AIRPORT_BONUS;
+    scores.set(rowIndex, Math.max(score, nameScore));
   }
   return scores;
 }
@@ -81,7 +91,7 @@ export function findPlaces(placeIndex, query, maxResultCount, { near, isAirportO
   if (words.length === 0) return [];
 
   const scores = isAirportOnly
-    ? scoreAirports(placeIndex, words)
+    ? scoreAirports(placeIndex, words, -AIRPORT_SEARCH_CODE_BONUS)
     : scorePlaces(placeIndex, words, query);
   if (hasPosition(near)) {
     scores.forEach((score, rowIndex) => {

@@ -2,6 +2,7 @@ import { decodeInteger, encodeInteger } from './records.js';
 
 const ROW_INDEX_WIDTH = 4;
 const ENTRY_SEPARATOR = '!';
+const DOUBLE_TYPO_PREFIX_LENGTH = 3;
 
 /** Sorts before every key character, so that exact matches precede longer keys. */
 const KEY_TERMINATOR = ' ';
@@ -57,6 +58,19 @@ function isWithinOneEdit(left, right) {
   return left.slice(suffixOffset) === right.slice(suffixOffset);
 }
 
+/** Applies each possible edit at the first difference, and allows one more after it. */
+function isWithinTwoEdits(left, right) {
+  let index = 0;
+  while (index < left.length && left[index] === right[index]) index += 1;
+  const isTransposed = left[index] === right[index + 1] && left[index + 1] === right[index];
+  return (
+    isWithinOneEdit(left.slice(index + 1), right.slice(index + 1)) ||
+    isWithinOneEdit(left.slice(index + 1), right.slice(index)) ||
+    isWithinOneEdit(left.slice(index), right.slice(index + 1)) ||
+    (isTransposed && isWithinOneEdit(left.slice(index + 2), right.slice(index + 2)))
+  );
+}
+
 /**
  * Calls `onMatch(rowIndex)` for entries within one edit of `key`. One edit leaves intact either the
  * text before the middle character or the text after it, so only such entries are compared.
@@ -86,5 +100,18 @@ export function visitTypoMatches(keyList, key, onMatch) {
       suffixOffset + suffix.length - 1,
     );
     suffixOffset = keyList.indexOf(suffix, suffixOffset + 1);
+  }
+}
+
+/** Calls `onMatch(rowIndex)` for entries within two edits of `key` that start as it does. */
+export function visitDoubleTypoMatches(keyList, key, onMatch) {
+  const prefix = key.slice(0, DOUBLE_TYPO_PREFIX_LENGTH);
+  let entryOffset = findFirstEntryOffset(keyList, prefix);
+  while (keyList.startsWith(prefix, entryOffset)) {
+    const keyEndOffset = keyList.indexOf(KEY_TERMINATOR, entryOffset);
+    if (isWithinTwoEdits(key, keyList.slice(entryOffset, keyEndOffset))) {
+      onMatch(decodeInteger(keyList, keyEndOffset + 1, ROW_INDEX_WIDTH));
+    }
+    entryOffset = keyEndOffset + ROW_INDEX_WIDTH + 2;
   }
 }

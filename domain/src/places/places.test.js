@@ -48,8 +48,32 @@ test.each([
   ['Cordoba', 'Córdoba', 'ES'],
   ['Queenstown', 'Queenstown', 'NZ'],
   ['Goa', 'Goa', 'IN'],
+  ['NZ', 'New Zealand', 'NZ'],
+  ['Пхукет', 'Phuket', 'TH'],
+  ['Isle of Capri', 'Capri', 'IT'],
+  ['Lago Titicaca', 'Lake Titicaca', 'PE'],
+  ['Parque Nacional Tayrona', 'Tayrona National Park', 'CO'],
+  ['Rocky Mtn Natl Park', 'Rocky Mountain National Park', 'US'],
+  ['Lake Victoria', 'Lake Victoria', 'TZ'],
+  ['Lake Bracciano', 'Bracciano', 'IT'],
+  ['Phillipines', 'Philippines', 'PH'],
 ])('%p finds %s in %s first', (query, name, countryCode) => {
   expect(findFirstPlace(query)).toMatchObject({ name, countryCode });
+});
+
+test.each([
+  ['Maui airport', 'OGG'],
+  ['aeropuerto de Madrid', 'MAD'],
+  ['Heathrow Terminal 5', 'LHR'],
+  ['Florence airport', 'FLR'],
+  ['Kos airport', 'KGS'],
+  ['SAN airport', 'SAN'],
+])('%p finds the airport %s first', (query, iataCode) => {
+  expect(findFirstPlace(query).iataCode).toBe(iataCode);
+});
+
+test('the article of an unknown name is not read as an abbreviation', () => {
+  expect(findPlaces(placeIndex, 'La Qqqqzzzz', 5)).toEqual([]);
 });
 
 test('a result has its region, position and zone', () => {

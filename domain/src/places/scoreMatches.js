@@ -1,6 +1,7 @@
-import { visitKeyMatches, visitTypoMatches } from './keyLists.js';
+import { splitDescriptors } from './descriptors.js';
+import { visitDoubleTypoMatches, visitKeyMatches, visitTypoMatches } from './keyLists.js';
 import { createQualifierPredicate } from './qualifiers.js';
-import { readRank } from './records.js';
+import { readKind, readRank } from './records.js';
 import { joinSearchWords } from './searchKeys.js';
 
 /** Penalties are in rank points. Ten times the population is worth 6. */
@@ -8,9 +9,11 @@ const PREFIX_PENALTY = 22;
 const TYPO_PENALTY = 30;
 const TRAILING_QUALIFIER_PENALTY = 6;
 const LEADING_QUALIFIER_PENALTY = 24;
+const DESCRIPTOR_PENALTY = 10;
 
 const MIN_TYPO_KEY_LENGTH = 4;
 const MIN_RARE_TYPO_KEY_LENGTH = 7;
+const MIN_LEADING_NAME_KEY_LENGTH = 3;
 const MAX_QUALIFIER_WORD_COUNT = 5;
 
 /** A match with this score makes a typo unlikely. */
@@ -33,8 +36,7 @@ export function scoreMatches(placeIndex, words, sources) {
     if (score > bestScore) bestScore = score;
   }
 
-  const parses = listQueryParses(placeIndex, words);
-  for (const { key, isQualified, matchesQualifier, penalty } of parses) {
+  function addParseMatches({ key, isQualified, matchesQualifier, penalty }) {
     for (const source of sources) {
       const keyList = placeIndex.keyLists[source.listName];
       const isExactOnly = isQualified || key.length < (source.minPrefixLength ?? 1);
@@ -44,6 +46,15 @@ export function scoreMatches(placeIndex, words, sources) {
         addMatch(rowIndex, penalty + source.penalty + (isExact ? 0 : PREFIX_PENALTY));
       });
     }
+  }
+
+  const parses = listQueryParses(placeIndex, words);
+  const descriptorParse = createDescriptorParse(placeIndex, words);
+  if (descriptorParse) parses.push(descriptorParse);
+  parses.forEach(addParseMatches);
+  if (descriptorParse && scores.size === 0) {
+    // "Lake Bracciano": the index has no such lake, but has the town that it is named after.
+    addParseMatches({ ...descriptorParse, matchesQualifier: () => true });
   }
   if (bestScore >= CONFIDENT_SCORE) return scores;
 
@@ -59,14 +70,31 @@ export function scoreMatches(placeIndex, words, sources) {
   }
   if (scores.size > 0) return scores;
 
+  const primaryKeyList = placeIndex.keyLists[sources[0].listName];
+  const addWeakMatch = (rowIndex) => addMatch(rowIndex, TYPO_PENALTY);
+  if (parses[0].key.length >= MIN_RARE_TYPO_KEY_LENGTH) {
+    visitDoubleTypoMatches(primaryKeyList, parses[0].key, addWeakMatch);
+  }
+
   // "Patagonia Chile": the name is known, although the index puts it elsewhere.
   for (const { key } of parses.filter(({ isNameFirst }) => isNameFirst)) {
-    visitKeyMatches(placeIndex.keyLists[sources[0].listName], key, 0, (rowIndex) =>
-      addMatch(rowIndex, TYPO_PENALTY),
-    );
-    if (scores.size > 0) break;
+    // The article in "La Ventana" must not match Los Angeles.
+    if (scores.size > 0 || key.length < MIN_LEADING_NAME_KEY_LENGTH) break;
+    visitKeyMatches(primaryKeyList, key, 0, addWeakMatch);
   }
   return scores;
+}
+
+/** Reads "Isle of Capri" as an island named Capri. Returns null if `words` has no descriptor. */
+function createDescriptorParse(placeIndex, words) {
+  const { nameWords, kinds } = splitDescriptors(words);
+  if (kinds.length === 0) return null;
+  return {
+    key: joinSearchWords(nameWords),
+    isQualified: true,
+    matchesQualifier: (rowIndex) => kinds.includes(readKind(placeIndex, rowIndex)),
+    penalty: DESCRIPTOR_PENALTY,
+  };
 }
 
 /** Lists the readings of a query: a name alone, then each split into name and qualifier. */

@@ -24,6 +24,11 @@ const ABBREVIATIONS = new Map([
   ['ste', 'sainte'],
   ['sankt', 'saint'],
   ['mt', 'mount'],
+  ['mtn', 'mountain'],
+  ['mtns', 'mountains'],
+  ['natl', 'national'],
+  ['pt', 'point'],
+  ['sta', 'santa'],
   ['ft', 'fort'],
   ['ko', 'koh'],
 ]);

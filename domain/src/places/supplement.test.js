@@ -12,7 +12,6 @@ const NEIGHBOUR_COUNTRY_CODES = {
   'Abisko National Park': 'NO',
   Aconcagua: 'CL',
   'Amboseli National Park': 'TZ',
-  'Big Bend National Park': 'MX',
   'Bohemian Switzerland': 'DE',
   'Isla del Sol': 'PE',
   'Koh Lipe': 'MY',
