@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useContentBottomPadding } from '../../../components/Screen';
@@ -16,6 +16,9 @@ import { DayFooter, DayHeader } from './dayRows';
 import { HighlightedItemContext, ItemRow } from './ItemRow';
 
 const CELL_ANIMATIONS = { opacity: 0.94 };
+
+/** The rows are frozen during a drag and its drop, so edits in that time render no cell. */
+const MemoizedList = memo(ReorderableList);
 
 /** Browsers report no layout for a row that only moved, so a new offset has to remount it. */
 function getRowKey(row) {
@@ -57,6 +60,10 @@ export const ItineraryList = memo(function ItineraryList({
   const [listHeight, setListHeight] = useState(window.height);
   // Leaves room for the last day to scroll to the top, so that its chip can become active.
   const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));
+  const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+  const handleLayout = useCallback(({ nativeEvent: { layout } }) => {
+    if (layout.height > 0) setListHeight(layout.height);
+  }, []);
 
   const renderRow = useCallback(
     ({ item: { type, day, item, itemIndex, entry, listedItemCount, height } }) => (
@@ -111,7 +118,7 @@ export const ItineraryList = memo(function ItineraryList({
 
   return (
     <HighlightedItemContext value={draggedItemId ?? selectedItemId}>
-      <ReorderableList
+      <MemoizedList
         {...dragProps}
         {...scrollProps}
         testID="itinerary-list"
@@ -123,9 +130,9 @@ export const ItineraryList = memo(function ItineraryList({
         // Memoizes FlatList's row renderer; without it every list render renders every cell.
         strictMode
         maxToRenderPerBatch={4}
-        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
+        onLayout={handleLayout}
         style={styles.list}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={contentStyle}
       />
     </HighlightedItemContext>
   );
