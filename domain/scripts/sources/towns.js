@@ -7,8 +7,8 @@ import { findMinimum, groupBy } from '../collections.js';
 const require = createRequire(import.meta.url);
 
 /** Tourist villages are small, but have names in many languages. */
-const MIN_POPULATION = 5000;
-const MIN_ALIAS_COUNT = 5;
+const MIN_POPULATION = 1000;
+const MIN_ALIAS_COUNT = 3;
 const CELL_DEGREES = 0.5;
 
 /** Aliases of lower-ranked towns would double the index, and are mostly transliterations. */

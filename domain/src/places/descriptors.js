@@ -17,6 +17,9 @@ const KINDS_BY_DESCRIPTOR = new Map(
     text.split(/\s+/).map((word) => [word, kind]),
   ),
 );
+const OTHER_GENERIC_WORDS = new Set(
+  'hotel hostel resort spa marina port harbour harbor station central old town city'.split(' '),
+);
 const PREPOSITIONS = new Set('of de del des di do da du'.split(' '));
 
 const AIRPORT_WORDS = '(airport|aeropuerto|aeroporto?|flughafen|luchthaven)';
@@ -44,7 +47,16 @@ export function splitDescriptors(words) {
   );
   const hasPreposition =
     startIndex > 0 && endIndex - startIndex > 1 && PREPOSITIONS.has(words[startIndex]);
-  return { nameWords: words.slice(hasPreposition ? startIndex + 1 : startIndex, endIndex), kinds };
+  return {
+    nameWords: words.slice(hasPreposition ? startIndex + 1 : startIndex, endIndex),
+    kinds,
+    isNameAfterDescriptor: startIndex > 0 && !hasPreposition,
+  };
+}
+
+/** "Museum" and "Old Town" are aliases in the index, but do not identify one place. */
+export function isGenericWord(word) {
+  return KINDS_BY_DESCRIPTOR.has(word) || OTHER_GENERIC_WORDS.has(word);
 }
 
 /** Returns `words` without those that ask for an airport: "aeropuerto de", "terminal 5". */

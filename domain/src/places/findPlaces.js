@@ -1,5 +1,5 @@
 import { getDistanceKm, hasPosition } from '../geo/index.js';
-import { removeAirportDescriptors } from './descriptors.js';
+import { isGenericWord, removeAirportDescriptors } from './descriptors.js';
 import { readKind, readPlace, readPosition, readRank } from './records.js';
 import { scoreMatches } from './scoreMatches.js';
 import { splitSearchWords } from './searchKeys.js';
@@ -40,29 +40,34 @@ const TOP_PLACE_SCORE = 70;
 /** Of the airports named Florence, prefers the one that serves the best-known Florence. */
 const NAMESAKE_AIRPORT_BONUS = 5;
 
+/** A village such as Home, Washington reaches this score only with the proximity bonus. */
+const MIN_EXACT_PLACE_SCORE = 35;
+
 function sortMatches(scores) {
   return [...scores].sort((a, b) => b[1] - a[1]);
 }
 
-function scorePlaces(placeIndex, words, query) {
+function scorePlaces(placeIndex, words, query, isExactOnly) {
   const isCode = IATA_CODE_PATTERN.test(query.trim());
   const codePenalty = isCode ? -UPPER_CASE_CODE_BONUS : LOWER_CASE_CODE_PENALTY;
   const nameWords = removeAirportDescriptors(words);
-  if (nameWords.length < words.length) return scoreAirports(placeIndex, nameWords, codePenalty);
-  return scoreMatches(placeIndex, words, [
-    ...PLACE_SOURCES,
-    AIRPORT_SOURCE,
-    { ...AIRPORT_CODE_SOURCE, penalty: codePenalty },
-  ]);
+  if (nameWords.length < words.length) {
+    return scoreAirports(placeIndex, nameWords, codePenalty, isExactOnly);
+  }
+  const sources = [...PLACE_SOURCES, AIRPORT_SOURCE];
+  // Words such as "gym" and "bus" are also airport codes.
+  if (isCode || !isExactOnly) sources.push({ ...AIRPORT_CODE_SOURCE, penalty: codePenalty });
+  return scoreMatches(placeIndex, words, sources, isExactOnly);
 }
 
 /** Scores airports by code and name, and those that serve the best place for `words` (Kyoto). */
-function scoreAirports(placeIndex, words, codePenalty) {
-  const scores = scoreMatches(placeIndex, words, [
+function scoreAirports(placeIndex, words, codePenalty, isExactOnly) {
+  const sources = [
     { ...AIRPORT_SOURCE, penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
     { ...AIRPORT_CODE_SOURCE, penalty: codePenalty },
-  ]);
-  const [placeMatch] = sortMatches(scoreMatches(placeIndex, words, PLACE_SOURCES));
+  ];
+  const scores = scoreMatches(placeIndex, words, sources, isExactOnly);
+  const [placeMatch] = sortMatches(scoreMatches(placeIndex, words, PLACE_SOURCES, isExactOnly));
   if (!placeMatch) return scores;
 
   const [placeRowIndex, placeScore] = placeMatch;
@@ -79,6 +84,22 @@ function scoreAirports(placeIndex, words, codePenalty) {
   return scores;
 }
 
+function scoreQuery(placeIndex, query, { near, isAirportOnly, isExactOnly }) {
+  const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH));
+  if (words.length === 0) return new Map();
+
+  const scores = isAirportOnly
+    ? scoreAirports(placeIndex, words, -AIRPORT_SEARCH_CODE_BONUS, isExactOnly)
+    : scorePlaces(placeIndex, words, query, isExactOnly);
+  if (hasPosition(near)) {
+    scores.forEach((score, rowIndex) => {
+      const distanceKm = getDistanceKm(near, readPosition(placeIndex, rowIndex));
+      scores.set(rowIndex, score + MAX_PROXIMITY_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM));
+    });
+  }
+  return scores;
+}
+
 /**
  * Returns the places that `query` most likely means, best first, as
  * `{ name, regionName, countryCode, lat, lng, timezone, kind, iataCode? }`.
@@ -86,20 +107,22 @@ function scoreAirports(placeIndex, words, codePenalty) {
  * @param {{ near?: { lat: number, lng: number }, isAirportOnly?: boolean }} [options]
  *   `near` prefers that position's surroundings.
  */
-export function findPlaces(placeIndex, query, maxResultCount, { near, isAirportOnly } = {}) {
-  const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH));
-  if (words.length === 0) return [];
-
-  const scores = isAirportOnly
-    ? scoreAirports(placeIndex, words, -AIRPORT_SEARCH_CODE_BONUS)
-    : scorePlaces(placeIndex, words, query);
-  if (hasPosition(near)) {
-    scores.forEach((score, rowIndex) => {
-      const distanceKm = getDistanceKm(near, readPosition(placeIndex, rowIndex));
-      scores.set(rowIndex, score + MAX_PROXIMITY_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM));
-    });
-  }
-  return sortMatches(scores)
+export function findPlaces(placeIndex, query, maxResultCount, options = {}) {
+  return sortMatches(scoreQuery(placeIndex, query, options))
     .slice(0, maxResultCount)
     .map(([rowIndex]) => readPlace(placeIndex, rowIndex));
+}
+
+/**
+ * Returns the first result of `findPlaces` if it is safe to select unseen, and otherwise null.
+ * `query` must name it in full, and it must be well known or close to `options.near`.
+ */
+export function findExactPlace(placeIndex, query, options = {}) {
+  const [bestMatch] = sortMatches(scoreQuery(placeIndex, query, options));
+  if (!bestMatch || splitSearchWords(query).every(isGenericWord)) return null;
+  const [rowIndex] = bestMatch;
+  const exactScores = scoreQuery(placeIndex, query, { ...options, isExactOnly: true });
+  return exactScores.get(rowIndex) >= MIN_EXACT_PLACE_SCORE
+    ? readPlace(placeIndex, rowIndex)
+    : null;
 }

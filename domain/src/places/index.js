@@ -1,4 +1,4 @@
-export { findPlaces } from './findPlaces.js';
+export { findExactPlace, findPlaces } from './findPlaces.js';
 export { formatPlaceContext } from './formatPlaceContext.js';
 export { loadPlaceIndex } from './loadPlaceIndex.js';
 export { findNearestPlace, findPlacesInBounds } from './spatialSearch.js';

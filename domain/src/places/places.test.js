@@ -1,6 +1,7 @@
 import { assert, property, string } from 'fast-check';
 import { isValidTimezone } from '../time/index.js';
 import {
+  findExactPlace,
   findNearestPlace,
   findPlaces,
   findPlacesInBounds,
@@ -55,7 +56,11 @@ test.each([
   ['Parque Nacional Tayrona', 'Tayrona National Park', 'CO'],
   ['Rocky Mtn Natl Park', 'Rocky Mountain National Park', 'US'],
   ['Lake Victoria', 'Lake Victoria', 'TZ'],
-  ['Lake Bracciano', 'Bracciano', 'IT'],
+  ['Lake Viverone', 'Viverone', 'IT'],
+  ['Lake George', 'Lake George', 'US'],
+  ['Lipari', 'Lipari', 'IT'],
+  ['Flachau', 'Flachau', 'AT'],
+  ['Lavenham', 'Lavenham', 'GB'],
   ['Phillipines', 'Philippines', 'PH'],
 ])('%p finds %s in %s first', (query, name, countryCode) => {
   expect(findFirstPlace(query)).toMatchObject({ name, countryCode });
@@ -74,6 +79,41 @@ test.each([
 
 test('the article of an unknown name is not read as an abbreviation', () => {
   expect(findPlaces(placeIndex, 'La Qqqqzzzz', 5)).toEqual([]);
+});
+
+test.each(['Lake George', 'Mount George'])('%p does not find George, South Africa', (query) => {
+  expect(findPlaces(placeIndex, query, 5).map(({ name }) => name)).not.toContain('George');
+});
+
+test.each(['lisboa', '京都', 'Paris Texas', 'Isle of Capri', 'LIS', 'Lisbon airport'])(
+  'findExactPlace returns the first result for %p',
+  (query) => {
+    expect(findExactPlace(placeIndex, query)).toEqual(findFirstPlace(query));
+  },
+);
+
+test.each([
+  '',
+  'Hotel Avenida',
+  "Grandma's house",
+  'Home',
+  'Paris Bakery',
+  'Barce',
+  'Barcelna',
+  'Lake Viverone',
+  'gym',
+  'Hotel',
+  'Museum',
+  'Old Town',
+])('findExactPlace returns null for %p', (query) => {
+  expect(findExactPlace(placeIndex, query)).toBeNull();
+});
+
+test('findExactPlace returns a little-known village only if it is close to near', () => {
+  expect(findExactPlace(placeIndex, 'Home', { near: { lat: 38.7, lng: -9.1 } })).toBeNull();
+  expect(findExactPlace(placeIndex, 'Home', { near: { lat: 47.3, lng: -122.5 } }).name).toBe(
+    'Home',
+  );
 });
 
 test('a result has its region, position and zone', () => {

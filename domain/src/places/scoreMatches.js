@@ -25,8 +25,9 @@ const CONFIDENT_SCORE = 38;
  * @param sources `{ listName, penalty, minPrefixLength, maxPrefixMatchCount, typoPolicy }`.
  *   A `typoPolicy` of 'eager' searches for typos unless a match is confident; 'fallback' only when
  *   nothing matches.
+ * @param isExactOnly Excludes prefixes, typos and the matches that ignore a word of the query.
  */
-export function scoreMatches(placeIndex, words, sources) {
+export function scoreMatches(placeIndex, words, sources, isExactOnly) {
   const scores = new Map();
   let bestScore = -Infinity;
 
@@ -39,8 +40,9 @@ export function scoreMatches(placeIndex, words, sources) {
   function addParseMatches({ key, isQualified, matchesQualifier, penalty }) {
     for (const source of sources) {
       const keyList = placeIndex.keyLists[source.listName];
-      const isExactOnly = isQualified || key.length < (source.minPrefixLength ?? 1);
-      const maxPrefixMatchCount = isExactOnly ? 0 : source.maxPrefixMatchCount;
+      const isCompleteKey =
+        isExactOnly || isQualified || key.length < (source.minPrefixLength ?? 1);
+      const maxPrefixMatchCount = isCompleteKey ? 0 : source.maxPrefixMatchCount;
       visitKeyMatches(keyList, key, maxPrefixMatchCount, (rowIndex, isExact) => {
         if (!matchesQualifier(rowIndex)) return;
         addMatch(rowIndex, penalty + source.penalty + (isExact ? 0 : PREFIX_PENALTY));
@@ -52,8 +54,13 @@ export function scoreMatches(placeIndex, words, sources) {
   const descriptorParse = createDescriptorParse(placeIndex, words);
   if (descriptorParse) parses.push(descriptorParse);
   parses.forEach(addParseMatches);
-  if (descriptorParse && scores.size === 0) {
-    // "Lake Bracciano": the index has no such lake, but has the town that it is named after.
+  if (isExactOnly) return scores;
+  if (
+    descriptorParse &&
+    scores.size === 0 &&
+    allowsNamesake(placeIndex, descriptorParse, sources)
+  ) {
+    // "Lake Viverone": the index has no such lake, but has the town that it is named after.
     addParseMatches({ ...descriptorParse, matchesQualifier: () => true });
   }
   if (bestScore >= CONFIDENT_SCORE) return scores;
@@ -85,13 +92,27 @@ export function scoreMatches(placeIndex, words, sources) {
   return scores;
 }
 
+/**
+ * "Heidelberg Castle" and "Lago di Bolsena" name their town. "Lake George" may be named after a
+ * person, so that form requires a name that only one place has.
+ */
+function allowsNamesake(placeIndex, { key, isNameAfterDescriptor }, sources) {
+  if (!isNameAfterDescriptor) return true;
+  const rowIndexes = new Set();
+  for (const { listName } of sources) {
+    visitKeyMatches(placeIndex.keyLists[listName], key, 0, (rowIndex) => rowIndexes.add(rowIndex));
+  }
+  return rowIndexes.size === 1;
+}
+
 /** Reads "Isle of Capri" as an island named Capri. Returns null if `words` has no descriptor. */
 function createDescriptorParse(placeIndex, words) {
-  const { nameWords, kinds } = splitDescriptors(words);
+  const { nameWords, kinds, isNameAfterDescriptor } = splitDescriptors(words);
   if (kinds.length === 0) return null;
   return {
     key: joinSearchWords(nameWords),
     isQualified: true,
+    isNameAfterDescriptor,
     matchesQualifier: (rowIndex) => kinds.includes(readKind(placeIndex, rowIndex)),
     penalty: DESCRIPTOR_PENALTY,
   };

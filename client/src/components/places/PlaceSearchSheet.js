@@ -1,4 +1,4 @@
-import { findPlaces } from '@roamfold/domain/places';
+import { findExactPlace, findPlaces } from '@roamfold/domain/places';
 import { MAX_PLACE_NAME_LENGTH } from '@roamfold/domain/validation';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -66,11 +66,9 @@ export function PlaceSearchSheet({
     onClose();
   }
 
-  function selectBestMatch() {
-    if (!placeIndex || !query) return;
-    const [bestPlace] = findPlaces(placeIndex, query, 1, { near, isAirportOnly });
-    if (bestPlace) selectPlace(bestPlace);
-    else if (allowsFreeText) selectPlace(createFreeTextPlace(query));
+  function selectExactMatch() {
+    const place = placeIndex && findExactPlace(placeIndex, query, { near, isAirportOnly });
+    if (place) selectPlace(place);
   }
 
   return (
@@ -86,7 +84,7 @@ export function PlaceSearchSheet({
         maxLength={MAX_PLACE_NAME_LENGTH}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={selectBestMatch}
+        onSubmitEditing={selectExactMatch}
       />
       {error ? (
         <Banner
