@@ -113,7 +113,15 @@ export default defineConfig([
     rules: hermesRules,
   },
   {
-    files: ['functions/**', 'dev/**', 'e2e/**', 'bench/**', '**/scripts/**', 'simulation/**'],
+    files: [
+      'functions/**',
+      'dev/**',
+      'e2e/**',
+      'bench/**',
+      '**/scripts/**',
+      'simulation/**',
+      '**/*.cjs',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
