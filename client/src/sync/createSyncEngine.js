@@ -31,7 +31,10 @@ export function createSyncEngine(context) {
     onStored: () => sender.sendAll(),
     onAdopted: settleTrip,
   });
-  const sender = createMutationSender(context, queueStorage);
+  const sender = createMutationSender(context, {
+    queueStorage,
+    onUnconfirmed: (tripId) => subscriptions.restartListener(tripId),
+  });
   const tripCaches = createTripCaches(context, { cacheStorage, queueStorage });
   const subscriptions = createTripSubscriptions(context, {
     tripCaches,

@@ -7,6 +7,9 @@ import {
 import { createRetryingTask } from './retryingTask.js';
 import { syncEvents } from './syncSlice.js';
 
+const CONFIRMATION_TIMEOUT_MS = 4000;
+const MAX_CONFIRMATION_TIMEOUT_MS = 120_000;
+
 /** Returns the longest prefix of `entries` that fits one request, as protocol mutations. */
 export function takeBatch(entries) {
   const mutations = [];
@@ -25,9 +28,14 @@ export function takeBatch(entries) {
  * Sends one trip's queue in order, one request at a time. A response only advances the position to
  * send from; entries leave the queue when a snapshot confirms them.
  */
-function createTripSender({ store, backend, clock, connectivity, scope }, queueStorage, tripId) {
+function createTripSender(
+  { store, backend, clock, connectivity, scope },
+  { queueStorage, onUnconfirmed },
+  tripId,
+) {
   const deliveredSequences = new Map();
   const acknowledgedIds = new Set();
+  let cancelConfirmationTimer = null;
 
   /** The server may forget a refusal only after this device has stored it. */
   function listRejectionIdsToAcknowledge({ caches, queues }) {
@@ -44,6 +52,17 @@ function createTripSender({ store, backend, clock, connectivity, scope }, queueS
   const isUndelivered = ({ rejection, clientId, sequence }) =>
     !rejection && sequence > (deliveredSequences.get(clientId) ?? 0);
 
+  /** A delivered mutation that no snapshot confirms means that a listener missed its commit. */
+  function watchConfirmation(timeoutMs) {
+    cancelConfirmationTimer?.();
+    cancelConfirmationTimer = scope.setTimer(() => {
+      const entries = store.getState().sync.queues[tripId] ?? [];
+      if (entries.every((entry) => entry.rejection || isUndelivered(entry))) return;
+      if (connectivity.getIsOnline()) onUnconfirmed(tripId);
+      watchConfirmation(Math.min(timeoutMs * 2, MAX_CONFIRMATION_TIMEOUT_MS));
+    }, timeoutMs);
+  }
+
   async function sendBatches() {
     while (connectivity.getIsOnline() && !scope.isClosed) {
       const { sync } = store.getState();
@@ -59,6 +78,7 @@ function createTripSender({ store, backend, clock, connectivity, scope }, queueS
       });
       mutations.forEach(({ clientId, sequence }) => deliveredSequences.set(clientId, sequence));
       acknowledgedRejectionIds.forEach((id) => acknowledgedIds.add(id));
+      watchConfirmation(CONFIRMATION_TIMEOUT_MS);
     }
   }
 
@@ -68,12 +88,12 @@ function createTripSender({ store, backend, clock, connectivity, scope }, queueS
   });
 }
 
-export function createMutationSender(context, queueStorage) {
+export function createMutationSender(context, options) {
   const senders = new Map();
   return {
     sendTrip(tripId) {
       if (!senders.has(tripId)) {
-        senders.set(tripId, createTripSender(context, queueStorage, tripId));
+        senders.set(tripId, createTripSender(context, options, tripId));
       }
       senders.get(tripId).schedule();
     },

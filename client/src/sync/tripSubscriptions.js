@@ -91,6 +91,10 @@ export function createTripSubscriptions(context, { tripCaches, cacheStorage, onS
         scheduleUpdate();
       };
     },
+    restartListener(tripId) {
+      listeners.get(tripId)?.stop();
+      startListener(tripId);
+    },
     loadNextPage: (tripId, collectionName) => listeners.get(tripId)?.loadNextPage(collectionName),
   };
 }

@@ -27,6 +27,8 @@ export function getDayLabel(trip, dayId) {
 /** Returns `count` ascending sort keys for an insertion at `targetIndex` of the sorted `items`. */
 export function createPositions(items, targetIndex, count = 1) {
   const lowerBound = items[targetIndex - 1]?.position ?? null;
-  const upperBound = items[targetIndex]?.position ?? null;
+  // A damaged cache can hold equal positions, between which no key exists.
+  const upperBound =
+    items.slice(targetIndex).find(({ position }) => position !== lowerBound)?.position ?? null;
   return generateNKeysBetween(lowerBound, upperBound, count);
 }

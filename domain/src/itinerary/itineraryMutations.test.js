@@ -77,3 +77,14 @@ test('moving an item that a damaged cache has on two days leaves one copy', () =
   moveItem('a', 'day-2', null);
   expect(listIds()).toEqual([[], ['a'], []]);
 });
+
+test('an item can move between two that a damaged cache gives one position', () => {
+  ['a', 'b', 'c'].forEach((id) => addItem(id));
+  const [a, b, c] = trip.listDays()[0].items;
+  trip.documents.set('days', 'day-1', {
+    id: 'day-1',
+    items: [a, b, { ...c, position: b.position }],
+  });
+  moveItem('a', 'day-1', 'b');
+  expect(listIds()[0]).toEqual(['b', 'c', 'a']);
+});
