@@ -35,5 +35,6 @@ export async function setPageOffline(page, isOffline) {
     });
   }
   await context.setOffline(isOffline);
-  if (!isOffline) await context.unroute(appFilePattern);
+  // A request in flight goes on to the network, so its handler's late answer must be ignored.
+  if (!isOffline) await context.unrouteAll({ behavior: 'ignoreErrors' });
 }
