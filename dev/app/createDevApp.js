@@ -5,12 +5,21 @@ import { DevPanelHandle } from './DevPanelHandle';
 
 /**
  * Tests and benchmarks pass options: `credentials` to sign in before the first screen,
- * `isPanelHidden`, and `onServicesCreated` to instrument the services before their first use.
+ * `isPanelHidden`, `onServicesCreated` to instrument the services before their first use, and
+ * `navigationRef` to open screens.
  */
-export function createDevApp({ credentials, isPanelHidden, onServicesCreated } = {}) {
+export function createDevApp({
+  credentials,
+  isPanelHidden,
+  onServicesCreated,
+  navigationRef,
+} = {}) {
   const services = createDevServices();
   onServicesCreated?.(services);
-  const App = createApp(services, { Overlay: isPanelHidden ? undefined : DevPanelHandle });
+  const App = createApp(services, {
+    Overlay: isPanelHidden ? undefined : DevPanelHandle,
+    navigationRef,
+  });
   if (!credentials) return App;
 
   const signInPromise = services.auth.signIn(credentials.email, credentials.password);

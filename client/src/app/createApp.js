@@ -5,8 +5,11 @@ import { ServicesContext } from '../hooks/useServices';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppFrame } from './AppFrame';
 
-/** Returns the root component. `Overlay` is drawn above every screen, signed in or not. */
-export function createApp(services, { Overlay } = {}) {
+/**
+ * Returns the root component. `Overlay` is drawn above every screen, signed in or not, and
+ * `navigationRef` receives the current navigation container.
+ */
+export function createApp(services, { Overlay, navigationRef } = {}) {
   const accountStore = createAccountStore(services);
   return function App() {
     const account = useSyncExternalStore(accountStore.subscribe, accountStore.getAccount);
@@ -14,7 +17,7 @@ export function createApp(services, { Overlay } = {}) {
       <ServicesContext value={services}>
         <AccountContext value={account}>
           <AppFrame>
-            <RootNavigator />
+            <RootNavigator ref={navigationRef} />
             {Overlay && <Overlay />}
           </AppFrame>
         </AccountContext>

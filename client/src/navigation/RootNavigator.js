@@ -18,14 +18,20 @@ const signedOutScreens = signedOutRoutes.map(({ name, loadScreen }) => ({
   component: createLazyComponent(loadScreen, LAZY_OPTIONS),
 }));
 
-export function RootNavigator() {
+export function RootNavigator({ ref }) {
   const services = useServices();
   const { status, userId } = useAccount();
   const [pendingUrl, clearPendingUrl] = usePendingUrl(status);
 
   if (status === 'restoring') return null;
   if (status === 'signedOut') {
-    return <StackContainer screens={signedOutScreens} linkingConfig={signedOutLinking.config} />;
+    return (
+      <StackContainer
+        ref={ref}
+        screens={signedOutScreens}
+        linkingConfig={signedOutLinking.config}
+      />
+    );
   }
   if (status === 'loadingProfile') return <ProfileLoadingScreen />;
   if (status === 'needsProfile') return <ProfileSetupScreen />;
@@ -34,7 +40,7 @@ export function RootNavigator() {
       {status === 'deleted' ? (
         <DeletedAccountSignOut />
       ) : (
-        <SignedInNavigator initialUrl={pendingUrl} onReady={clearPendingUrl} />
+        <SignedInNavigator ref={ref} initialUrl={pendingUrl} onReady={clearPendingUrl} />
       )}
     </SessionProvider>
   );

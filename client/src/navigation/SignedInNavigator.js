@@ -52,13 +52,14 @@ function TabNavigator({ navigation }) {
   );
 }
 
-export function SignedInNavigator({ initialUrl, onReady }) {
+export function SignedInNavigator({ ref, initialUrl, onReady }) {
   const [initialState] = useState(() =>
     initialUrl ? linking.getStateFromUrl(initialUrl) : undefined,
   );
   usePreload(lazyComponents, PRELOAD_DELAY_MS);
   return (
     <StackContainer
+      ref={ref}
       screens={rootScreens}
       linkingConfig={linking.config}
       initialState={initialState}

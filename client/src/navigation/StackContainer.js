@@ -18,7 +18,7 @@ export function renderScreenLayout({ children, navigation, route }) {
 }
 
 /** A navigation container with one stack. `screens` are `{ name, component, options? }`. */
-export function StackContainer({ screens, linkingConfig, initialState, onReady }) {
+export function StackContainer({ ref, screens, linkingConfig, initialState, onReady }) {
   const { colors, isDark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -39,6 +39,7 @@ export function StackContainer({ screens, linkingConfig, initialState, onReady }
   );
   return (
     <NavigationContainer
+      ref={ref}
       theme={theme}
       linking={linking}
       initialState={initialState}

@@ -9,7 +9,7 @@ import { enforceBlock } from '../safety/blockActions.js';
 import { deleteTripContent } from '../trips/deleteTrip.js';
 
 /** Job name to `(dependencies, input) => Promise`. */
-const JOB_HANDLERS = {
+export const JOB_HANDLERS = {
   deleteAccountData,
   deleteCommentContent,
   deleteParentMedia,
