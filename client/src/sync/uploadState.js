@@ -4,6 +4,9 @@ import { createSlice } from '@reduxjs/toolkit';
 export const UPLOAD_KEY_PREFIX = 'upload:';
 /** Device values under this prefix are unsaved drafts. The photos that they name are kept. */
 export const DRAFT_KEY_PREFIX = 'draft:';
+/** Device values under these prefixes are the unsent text of an input bar. */
+export const COMMENT_DRAFT_KEY_PREFIX = 'commentDraft:';
+export const PACKING_DRAFT_KEY_PREFIX = 'packingDraft:';
 
 /** Media key to `{ progress }` during an attempt, or `{ error }` after a failed one. */
 export const uploadAttemptsSlice = createSlice({
@@ -17,7 +20,7 @@ export const uploadAttemptsSlice = createSlice({
   },
 });
 
-function selectValues({ deviceValues }, prefix) {
+export function selectValues({ deviceValues }, prefix) {
   return Object.keys(deviceValues)
     .filter((name) => name.startsWith(prefix) && deviceValues[name])
     .map((name) => deviceValues[name]);

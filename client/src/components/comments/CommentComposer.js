@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 import { useSession } from '../../store/SessionProvider';
 import { sizes } from '../../styles/tokens';
+import { COMMENT_DRAFT_KEY_PREFIX } from '../../sync/uploadState';
 import { IconButton } from '../Button';
 import { Field } from '../form/Field';
 import { TextInput } from '../form/TextInput';
@@ -30,7 +31,7 @@ export function CommentComposer({
   ...inputProps
 }) {
   const { deviceValues } = useSession();
-  const storageKey = `commentDraft:${draftKey}`;
+  const storageKey = COMMENT_DRAFT_KEY_PREFIX + draftKey;
   const inputRef = useRef(null);
   const [cursorIndex, setCursorIndex] = useState(0);
   const [contentHeight, setContentHeight] = useState(null);

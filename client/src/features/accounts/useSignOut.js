@@ -1,21 +1,7 @@
-import { formatCount } from '@roamfold/domain/text';
 import { confirmAction } from '../../components/Dialog';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../store/SessionProvider';
-import { selectUnsavedCount } from '../../sync/selectors';
-import { selectDrafts, selectUploadKeys } from '../../sync/uploadState';
-
-function describeUnsavedWork(state) {
-  const countsByNoun = {
-    change: selectUnsavedCount(state),
-    photo: selectUploadKeys(state).length,
-    draft: selectDrafts(state).length,
-  };
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
-    .join(' and ');
-}
+import { describeUnsavedWork } from './describeUnsavedWork';
 
 function createDialog(state) {
   const unsavedWork = describeUnsavedWork(state);

@@ -10,13 +10,14 @@ import { Row } from '../../../components/Stack';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { createStyles } from '../../../styles/theme';
+import { PACKING_DRAFT_KEY_PREFIX } from '../../../sync/uploadState';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 
 /** Keeps the focus after each item, so that a whole list can be typed in one go. */
 export function QuickAddBar({ tripId, items, onOpenForm }) {
   const styles = useStyles();
   const editor = usePackingEditor(tripId);
-  const [draft, setDraft] = useDeviceValue(`packingDraft:${tripId}`);
+  const [draft, setDraft] = useDeviceValue(PACKING_DRAFT_KEY_PREFIX + tripId);
   const [errorMessage, setErrorMessage] = useState(null);
   const text = draft ?? '';
 
