@@ -1,5 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { getMutationId, isMutationProcessed } from '@roamfold/domain/mutations';
+import { retainOlderDocuments } from './retainedDocuments.js';
+import { selectTripDocuments } from './tripView.js';
 
 const initialState = {
   /** Trip documents by id; null until a stored or live list has arrived. */
@@ -64,6 +66,9 @@ export const syncSlice = createSlice({
     tripCacheRestored(state, { payload: { tripId, storedCache } }) {
       const cache = ensureCache(state, tripId);
       if (!cache.isRestored) Object.assign(cache, storedCache, { isRestored: true });
+      else if (cache.isConfirmed && storedCache) {
+        cache.documents = retainOlderDocuments(storedCache.documents, original(cache).documents);
+      }
     },
     tripCacheReleased(state, { payload: tripId }) {
       delete state.caches[tripId];
@@ -79,7 +84,14 @@ export const syncSlice = createSlice({
         state.departures[tripId] = { title, ownerId, reason: syncState.accessEndReason };
         delete state.listedTrips?.[tripId];
       }
-      state.caches[tripId] = { documents, syncState, isRestored: true, isConfirmed: true };
+      // With the pending edits, since no listener reports their effect on a retained document.
+      const knownDocuments = selectTripDocuments({ sync: original(state) }, tripId);
+      state.caches[tripId] = {
+        documents: retainOlderDocuments(knownDocuments, documents),
+        syncState,
+        isRestored: true,
+        isConfirmed: true,
+      };
       settleQueue(state, tripId, getQueue(state, tripId), syncState);
     },
     departureDismissed(state, { payload: tripId }) {

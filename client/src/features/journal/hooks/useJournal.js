@@ -5,10 +5,23 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useSession } from '../../../store/SessionProvider';
 import { selectPageBoundary } from '../../../sync/pageBoundary';
+import { selectTripDocuments } from '../../../sync/tripView';
 import { useJourneyParts, useOpenParts, usePartRecords } from '../../journeys/useJourneyParts';
+
+/** Loads pages until the entries kept from earlier visits are live again. */
+function useRetainedEntryRefresh(parts, collectionName, entryLists) {
+  const { engine, store } = useSession();
+  useEffect(() => {
+    for (const { id } of parts) {
+      const page = selectTripDocuments(store.getState(), id).pages?.[collectionName];
+      if (page?.hasRetainedDocuments) engine.loadNextPage(id, collectionName);
+    }
+  }, [engine, store, parts, collectionName, entryLists]);
+}
 
 function useSources(parts, { collection }) {
   const entryLists = usePartRecords(parts, collection.name);
+  useRetainedEntryRefresh(parts, collection.name, entryLists);
   const boundaries = useSelector(
     (state) => parts.map(({ id }) => selectPageBoundary(state, id, collection)),
     shallowEqual,
