@@ -17,15 +17,14 @@ function previewEntry(state, entry) {
     // Older and larger history is only on the server, which can still undo it.
     if (error.reason !== 'history-unavailable') throw error;
   }
-  const { summary, changes, shouldReplayAfterRestore } = preview;
+  const { summary, changes } = preview;
   const [{ kind, before, after } = {}] = changes;
   const isRecordEdit = changes.length === 1 && before && after && kind.name !== 'Trip';
   return {
     summary,
     tripTitle: overlay.get('trips', entry.tripId).title,
     recordIds: changes.map(({ id }) => id),
-    restoreMutation: isRecordEdit ? kind.createInsertMutation(after, { isRestore: true }) : null,
-    ...(shouldReplayAfterRestore && { shouldReplayAfterRestore }),
+    restoreMutation: isRecordEdit ? kind.createRestoreMutation(before) : null,
   };
 }
 
@@ -70,6 +69,17 @@ export function createMutationQueue(context, { queueStorage, sender }) {
     return getMutationId(entry);
   }
 
+  /** Enqueues `edit`, after its `restoreMutation` if its record is deleted. */
+  function enqueueEdit(tripId, edit, replacedMutationId) {
+    try {
+      return { mutationId: enqueueMutation(tripId, edit, replacedMutationId) };
+    } catch (error) {
+      if (error.reason !== 'record-deleted' || !edit.restoreMutation) throw error;
+      enqueueMutation(tripId, edit.restoreMutation);
+      return { mutationId: enqueueMutation(tripId, edit, replacedMutationId), isRestored: true };
+    }
+  }
+
   function removeFromQueue(entry) {
     const payload = { tripId: entry.tripId, mutationId: getMutationId(entry) };
     store.dispatch(syncEvents.mutationDiscarded(payload));
@@ -79,24 +89,18 @@ export function createMutationQueue(context, { queueStorage, sender }) {
 
   return {
     enqueueMutation,
+    enqueueEdit,
     discardRejectedEntry(entry) {
       queueStorage.removeEntry(entry);
       removeFromQueue(entry);
     },
     /**
-     * Queues a refused edit again. If its record is still deleted, that brings the record back with
-     * the edit. The refused entry's key is removed with the next snapshot, once the new one is safe.
+     * Queues a refused edit again. The refused entry's key is removed with the next snapshot, once
+     * the new one is safe.
      */
     retryRejectedEntry(entry) {
       if (!isQueued(entry)) return null;
-      let mutationId;
-      try {
-        mutationId = enqueueMutation(entry.tripId, entry, getMutationId(entry));
-      } catch (error) {
-        if (error.reason !== 'record-deleted' || !entry.restoreMutation) throw error;
-        mutationId = enqueueMutation(entry.tripId, entry.restoreMutation, getMutationId(entry));
-        if (entry.shouldReplayAfterRestore) enqueueMutation(entry.tripId, entry);
-      }
+      const { mutationId } = enqueueEdit(entry.tripId, entry, getMutationId(entry));
       removeFromQueue(entry);
       return mutationId;
     },

@@ -17,7 +17,6 @@ export const ANSWER_CHOICES = {
  */
 const setItemAnswer = {
   isUndoable: false,
-  shouldReplayAfterRestore: true,
   schema: z.object({
     id: idSchema,
     dayId: idSchema,

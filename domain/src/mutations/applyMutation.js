@@ -1,5 +1,5 @@
 import { assertCondition } from '../errors/index.js';
-import { writeActivityEntry } from '../history/index.js';
+import { logDeletions, writeActivityEntry } from '../history/index.js';
 import { createDocumentOverlay, createTransaction } from '../records/index.js';
 import { parseInput } from '../validation/index.js';
 import { getMutationId } from './protocol.js';
@@ -10,8 +10,7 @@ import { mutationsByName } from './registry.js';
  * ReasonError and writes nothing. The caller has checked membership.
  *
  * @param {{tripId, userId, now, isAuthoritative}} context
- * @returns {{summary: string, changes: {kind, id, before, after}[], shouldReplayAfterRestore}} The
- *   last marks a mutation of fields that restoring its deleted record does not bring back.
+ * @returns {{summary: string, changes: {kind, id, before, after}[]}}
  */
 export function applyMutation(documents, mutation, context) {
   const definition = mutationsByName.get(mutation.name);
@@ -29,9 +28,10 @@ export function applyMutation(documents, mutation, context) {
     if (after) kind.validate?.(transaction, after, before);
   }
   writeActivityEntry(transaction, { summary, isUndoable: definition.isUndoable ?? true });
+  logDeletions(transaction);
 
   for (const { collection, id, document } of transaction.documents.listWrites()) {
     documents.set(collection, id, document);
   }
-  return { summary, changes, shouldReplayAfterRestore: definition.shouldReplayAfterRestore };
+  return { summary, changes };
 }

@@ -6,7 +6,7 @@ import {
   tripCommentKind,
 } from '../discussion/index.js';
 import { expenseKind } from '../expenses/index.js';
-import { createHistoryMutations } from '../history/index.js';
+import { createHistoryMutations, defineRestoreMutation } from '../history/index.js';
 import { itineraryItemKind, itineraryMutations } from '../itinerary/index.js';
 import {
   journalEntryKind,
@@ -50,6 +50,7 @@ const customMutations = {
   ...journalMutations,
   ...coverMutations,
   ...todayMutations,
+  restoreRecord: defineRestoreMutation(recordKinds, (name) => mutationsByName.get(name)),
 };
 
 function indexByName(entries) {

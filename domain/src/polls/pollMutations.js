@@ -22,7 +22,6 @@ function getManagedPoll(transaction, id) {
 /** Replaces the caller's own vote. Undo would write back every member's, so there is none. */
 const setPollVote = {
   isUndoable: false,
-  shouldReplayAfterRestore: true,
   schema: z.object({
     id: idSchema,
     optionIndexes: z.array(optionIndexSchema).max(MAX_POLL_OPTION_COUNT),

@@ -20,6 +20,7 @@ export const systemCollections = [
   }),
   defineCollection('collectionHeads'),
   defineCollection('changeChunks', { isListened: false }),
+  defineCollection('deletionLogs', { isListened: false }),
   defineCollection('recordCounts', { isListened: false }),
   defineCollection('members', { isListened: false }),
   defineCollection('jobs', { getPath: () => 'jobs', isListened: false }),

@@ -46,11 +46,10 @@ export function defineRecordKind(options) {
     ...options,
     collection,
     isPrivate,
-    createInsertMutation: (record, { isRestore } = {}) => ({
+    createInsertMutation: (record) => ({
       name: `create${name}`,
       args: {
         ...getLocator(record),
-        ...(isRestore && { isRestore }),
         fields: Object.fromEntries(
           Object.entries(record).filter(([fieldName]) => fieldName in fieldsSchema.shape),
         ),
@@ -61,6 +60,10 @@ export function defineRecordKind(options) {
       args: { ...getLocator(record), changes, base },
     }),
     createDeleteMutation: (record) => ({ name: `delete${name}`, args: getLocator(record) }),
+    createRestoreMutation: (record) => ({
+      name: 'restoreRecord',
+      args: { kindName: name, record },
+    }),
   };
   kind.mutations = createRecordMutations(kind);
   return kind;

@@ -1,5 +1,5 @@
 const TECHNICAL_KEY_PATTERN =
-  /^(id|base|kind|type|scope|choice|visibility)$|(Ids?|Keys?|[tT]imezone)$/;
+  /^(id|base|record|kind|kindName|type|scope|choice|visibility)$|(Ids?|Keys?|[tT]imezone)$/;
 
 function listTexts(value) {
   if (typeof value === 'string') return [value];

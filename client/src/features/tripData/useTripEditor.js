@@ -21,12 +21,6 @@ function createTripEditor(engine, tripId) {
   const offerUndo = (mutationId, message) =>
     showNotice({ message, action: { label: 'Undo', onPress: () => undoMutation(mutationId) } });
 
-  function restoreRecord(kind, record) {
-    const mutationId = enqueueMutation(kind.createInsertMutation(record, { isRestore: true }));
-    showNotice({ message: 'This was deleted while you edited it. Saving brought it back.' });
-    return mutationId;
-  }
-
   return {
     runMutation: (name, args) => enqueueMutation({ name, args }),
     /** An itinerary item's `fields` include its `dayId`. */
@@ -38,12 +32,15 @@ function createTripEditor(engine, tripId) {
      */
     updateRecord(kind, baseRecord, values) {
       const fieldChanges = getFieldChanges(kind, baseRecord, values);
-      try {
-        return fieldChanges && enqueueMutation(kind.createUpdateMutation(baseRecord, fieldChanges));
-      } catch (error) {
-        if (error.reason !== 'record-deleted' || !kind.isUndoable) throw error;
-        return restoreRecord(kind, { ...baseRecord, ...values });
+      if (!fieldChanges) return null;
+      const { mutationId, isRestored } = engine.enqueueEdit(tripId, {
+        ...kind.createUpdateMutation(baseRecord, fieldChanges),
+        restoreMutation: kind.isUndoable && kind.createRestoreMutation(baseRecord),
+      });
+      if (isRestored) {
+        showNotice({ message: 'This was deleted while you edited it. Saving brought it back.' });
       }
+      return mutationId;
     },
     /** Shows the outcome, with Undo where the kind allows it. */
     deleteRecord(kind, record) {
