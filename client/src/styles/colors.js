@@ -1,3 +1,5 @@
+import { getColorIndex } from '@roamfold/domain/trips';
+
 const fixedColors = {
   accent: '#FF9F1C',
   onAccent: '#172C43',
@@ -96,7 +98,5 @@ export const MEMBER_COLORS = [
 
 /** Returns the same colour for `userId` on every device and screen. */
 export function getMemberColor(userId) {
-  let hash = 0;
-  for (const character of userId) hash = (hash * 31 + character.codePointAt(0)) % 1_000_003;
-  return MEMBER_COLORS[hash % MEMBER_COLORS.length];
+  return MEMBER_COLORS[getColorIndex(userId)];
 }

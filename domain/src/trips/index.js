@@ -1,5 +1,5 @@
 export { createInitialSchedule } from './initialSchedule.js';
-export { createMemberDocument, MAX_MEMBER_COUNT } from './members.js';
+export { createMemberDocument, getColorIndex, MAX_MEMBER_COUNT } from './members.js';
 export { getCurrentDayIndex } from './progress.js';
 export { createScheduleFields, planDateChange, sumDayCounts } from './schedule.js';
 export { tripKind } from './tripKind.js';

@@ -3,7 +3,7 @@ import { assertCondition } from '../errors/index.js';
 import { resolveFieldChanges } from '../records/index.js';
 import { formatDateRange } from '../time/index.js';
 import { assertDateRange, createInitialSchedule } from './initialSchedule.js';
-import { createMemberDocument } from './members.js';
+import { createMemberDocument, getColorIndex } from './members.js';
 import { planDateChange } from './schedule.js';
 import { tripKind } from './tripKind.js';
 import { legSchema, MAX_TRIP_DAY_COUNT, tripFieldsSchema } from './tripSchemas.js';
@@ -23,7 +23,7 @@ const createTrip = {
       id: tripId,
       ownerId: userId,
       memberIds: [userId],
-      memberColorIndexes: { [userId]: 0 },
+      memberColorIndexes: { [userId]: getColorIndex(userId) },
       inviteCode: null,
     });
     const member = createMemberDocument({ tripId, userId, role: 'owner', joinedAt: now });

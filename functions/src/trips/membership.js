@@ -1,6 +1,6 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { DOCUMENT_FORMAT_VERSION, getExpiryTime } from '@roamfold/domain/records';
-import { createMemberDocument, MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
+import { createMemberDocument, getColorIndex, MAX_MEMBER_COUNT } from '@roamfold/domain/trips';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getInvitationReference } from '../invites/invitationDocuments.js';
 import { enqueueNotification } from '../notifications/sendNotification.js';
@@ -35,9 +35,9 @@ export function addActivityEntry({ firestore, getNow }, batch, { tripId, actorId
   });
 }
 
-function getFreeColorIndex({ memberIds, memberColorIndexes }) {
+function getFreeColorIndex({ memberIds, memberColorIndexes }, userId) {
   const usedIndexes = memberIds.map((memberId) => memberColorIndexes[memberId]);
-  return [...Array(MAX_MEMBER_COUNT).keys()].find((index) => !usedIndexes.includes(index));
+  return getColorIndex(userId, usedIndexes);
 }
 
 export function assertMemberCapacity(trip) {
@@ -72,6 +72,6 @@ export function addMember(dependencies, batch, trip, userId) {
   return {
     type: 'group',
     memberIds: [...trip.memberIds, userId],
-    memberColorIndexes: { ...trip.memberColorIndexes, [userId]: getFreeColorIndex(trip) },
+    memberColorIndexes: { ...trip.memberColorIndexes, [userId]: getFreeColorIndex(trip, userId) },
   };
 }
