@@ -1,11 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationIndependentTree } from '@react-navigation/native';
 import { ReasonError } from '@roamfold/domain/errors';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { PushAlerts } from '../features/notifications/PushAlerts';
 import { TripHubScreen } from '../features/tripHub/TripHubScreen';
 import { TripSettingsScreen } from '../features/trips/screens/TripSettingsScreen';
 import { useDeviceValue } from '../hooks/useDeviceValue';
+import { createSignedInLinking } from '../navigation/linking';
+import { StackContainer } from '../navigation/StackContainer';
 import { selectTrip, selectUnsavedCount } from '../sync/selectors';
 import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_ACCOUNT, TEST_TRIP_ID } from '../testing/renderScreen';
@@ -29,19 +33,29 @@ function createItemMutations(dayId, itemCount) {
   }));
 }
 
+/** Renders the whole app, signed out. */
+async function renderApp() {
+  const services = createFakeServices();
+  const { auth, database } = services;
+  await services.storage.clear();
+  const App = createApp(services);
+  render(<App />);
+  const [emitUser] = auth.subscribe.mock.lastCall;
+  await act(async () => emitUser(null));
+  async function completeSignIn(profile = TEST_ACCOUNT.profile) {
+    await act(async () => emitUser({ userId: TEST_ACCOUNT.userId }));
+    await act(async () => database.listenToDocument.mock.lastCall[1].onData(profile));
+  }
+  return { ...services, completeSignIn };
+}
+
 test('a build without configuration names the missing variables', async () => {
   render(<ConfigurationError {...readFirebaseConfig()} />);
   expect(await screen.findByText(/EXPO_PUBLIC_FIREBASE_PROJECT_ID/)).toBeOnTheScreen();
 });
 
 test('a timed-out sign-in keeps the input, and the launch link opens after sign-in', async () => {
-  const services = createFakeServices();
-  const { auth, database } = services;
-  const App = createApp(services);
-  render(<App />);
-  const [emitUser] = auth.subscribe.mock.lastCall;
-  await act(async () => emitUser(null));
-
+  const { auth, completeSignIn } = await renderApp();
   auth.signIn.mockRejectedValueOnce(new ReasonError('timeout'));
   fireEvent.changeText(await screen.findByLabelText('E-mail'), ' Ana@Example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
@@ -50,9 +64,36 @@ test('a timed-out sign-in keeps the input, and the launch link opens after sign-
   await pressButton('Sign in');
   expect(auth.signIn).toHaveBeenNthCalledWith(2, 'ana@example.com', 'a password');
 
-  await act(async () => emitUser({ userId: TEST_ACCOUNT.userId }));
-  await act(async () => database.listenToDocument.mock.lastCall[1].onData(TEST_ACCOUNT.profile));
+  await completeSignIn();
   expect(await screen.findByRole('button', { name: 'Create trip' })).toBeOnTheScreen();
+});
+
+test('the e-mail address and password follow the user between the signed-out screens', async () => {
+  const { auth } = await renderApp();
+  await typeText('E-mail', 'ana@example.com');
+  await pressButton('Forgot your password?');
+  await pressButton('Send reset link');
+  expect(auth.sendPasswordReset).toHaveBeenCalledWith('ana@example.com');
+  await pressButton('Back to sign in');
+
+  await pressButton('Create an account');
+  await screen.findByText('Create your account');
+  await typeText('Password', 'a password');
+  await pressButton('I already have an account');
+  await pressButton('Sign in');
+  expect(auth.signIn).toHaveBeenCalledWith('ana@example.com', 'a password');
+});
+
+test('signing out of a half-filled profile asks first', async () => {
+  const { auth, completeSignIn } = await renderApp();
+  await completeSignIn(null);
+  await typeText('Display name', 'Ana');
+  await pressButton('Sign out');
+  await pressButton('Keep editing');
+  expect(auth.signOut).not.toHaveBeenCalled();
+  await pressButton('Sign out');
+  await pressButton('Discard');
+  expect(auth.signOut).toHaveBeenCalled();
 });
 
 test('the native date picker shortens a trip after a confirmation', async () => {
@@ -97,6 +138,55 @@ test('a close request asks before discarding a form, and iOS nests no modal', as
   await act(async () => void onRequestClose());
   await pressButton('Discard');
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a link or notification covers an open form, which returns with its text', async () => {
+  const linking = createSignedInLinking([], [{ name: 'TripHub', path: 'trips/:tripId' }]);
+  const HomeScreen = ({ navigation }) => <PushAlerts navigation={navigation} />;
+  const screens = [
+    { name: 'Tabs', component: HomeScreen },
+    { name: 'TripHub', component: TripHubScreen },
+  ];
+  const tripUrl = `roamfold://trips/${TEST_TRIP_ID}`;
+  const LinkedStack = () => (
+    <NavigationIndependentTree>
+      <StackContainer
+        screens={screens}
+        linkingConfig={linking.config}
+        initialState={linking.getStateFromUrl(tripUrl)}
+      />
+    </NavigationIndependentTree>
+  );
+  const addLinkListener = jest.spyOn(Linking, 'addEventListener').mockClear();
+  const { services } = await renderScreen(LinkedStack, { trip: { dayCount: 1 } });
+  const openLink = (url) =>
+    act(async () => addLinkListener.mock.calls.forEach(([, listener]) => listener({ url })));
+  const waitUntilUncovered = () =>
+    waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
+  await pressButton('Add to Day 1');
+  await typeText('Title', 'Dinner');
+
+  await openLink(`${tripUrl}?tab=packing`);
+  await waitUntilUncovered();
+  expect(await screen.findByLabelText('New packing item')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Dinner');
+
+  services.database.getDocument.mockResolvedValue({ displayName: 'Ben' });
+  const [emitMessage] = services.pushGateway.onMessage.mock.lastCall;
+  const target = { tripId: TEST_TRIP_ID, listName: 'packing' };
+  await act(() => emitMessage({ kind: 'tripAssignment', actorId: 'ben', subject: 'Tent', target }));
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'View' })[0]));
+  await waitUntilUncovered();
+
+  // A form without changes is closed, and stays closed.
+  await pressButton('Add with details');
+  await openLink(tripUrl);
+  await waitUntilUncovered();
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Dinner');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 
 test('the error boundary recovers a screen with its queued changes', async () => {

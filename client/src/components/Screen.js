@@ -16,14 +16,10 @@ export function useContentBottomPadding() {
 }
 
 /** A bar of main actions, fixed below the content. */
-export function ScreenFooter({ children }) {
+export function ScreenFooter({ style, ...viewProps }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      {children}
-    </View>
-  );
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return <View style={[styles.footer, { paddingBottom }, style]} {...viewProps} />;
 }
 
 /** `header` is `detail`, `hero` or `none`. Without `isScrollable`, `children` fill the screen. */

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,28 +8,69 @@ import { createStyles } from '../styles/theme';
 import { durationsMs, spacing } from '../styles/tokens';
 import { IconButton } from './Button';
 import { confirmDiscard, DialogHost } from './Dialog';
+import { DiscardGuard } from './form/DiscardGuard';
 import { InputComponentContext } from './form/TextInput';
 import { NoticeHost } from './Notice';
+import { ScreenFooter } from './Screen';
+import { useScreenModal } from './screenModals';
 import { SheetTextInput } from './SheetTextInput';
 import { Row } from './Stack';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const HANDLE_HEIGHT = 24;
 
 /**
- * A bottom sheet as tall as its scrollable `children`, which are mounted only while it is open and
- * keep the React context of the caller. With `isDirty`, dismissing it asks for confirmation.
+ * A bottom sheet as tall as its scrollable `children`, which are mounted only while it is visible
+ * and keep the React context of the caller. `footer` stays in view below them. With `isDirty`,
+ * dismissing the sheet or its screen asks for confirmation, and another screen only hides it, so
+ * the caller must hold the input.
  */
 export function Sheet({ isOpen = true, ...sheetProps }) {
   return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
-function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = false, children }) {
+function OpenSheet({ isDirty = false, onClose, ...modalProps }) {
+  const isVisible = useScreenModal({ onClose, shouldRestore: isDirty });
+  return (
+    <>
+      {isDirty && <DiscardGuard isDirty />}
+      {isVisible && <SheetModal isDirty={isDirty} onClose={onClose} {...modalProps} />}
+    </>
+  );
+}
+
+/**
+ * The library's `footerComponent` overlays the scroll view, where it can cover the focused input.
+ * This footer is laid out below the scroll view instead, in the box that the library keeps above
+ * the keyboard. Dynamic sizing measures only the scroll view, so the sum becomes the snap point.
+ */
+function useSnapPoints({ isFullHeight, hasFooter }) {
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const snapPoints = useMemo(() => {
+    if (isFullHeight) return FULL_HEIGHT_SNAP_POINTS;
+    const isMeasured = hasFooter && contentHeight > 0 && footerHeight > 0;
+    return isMeasured ? [HANDLE_HEIGHT + contentHeight + footerHeight] : undefined;
+  }, [isFullHeight, hasFooter, contentHeight, footerHeight]);
+  return {
+    snapPoints,
+    onContentSizeChange: (_width, height) => setContentHeight(Math.ceil(height)),
+    onFooterLayout: ({ nativeEvent }) => setFooterHeight(Math.ceil(nativeEvent.layout.height)),
+  };
+}
+
+function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const animatedIndex = useSharedValue(-1);
+  const { snapPoints, onContentSizeChange, onFooterLayout } = useSnapPoints({
+    isFullHeight,
+    hasFooter: Boolean(footer),
+  });
+  const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   async function requestClose() {
@@ -58,8 +99,8 @@ function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = f
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION_CONFIG}
             topInset={insets.top + spacing.xxl}
-            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            enableDynamicSizing={!isFullHeight}
+            snapPoints={snapPoints}
+            enableDynamicSizing={!snapPoints}
             enablePanDownToClose={!isDirty}
             enableContentPanningGesture={false}
             // Over-drag adds hidden padding, which a browser scrolls into view on an early focus.
@@ -70,7 +111,10 @@ function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = f
             handleComponent={SheetHandle}
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={onContentSizeChange}
+            >
               <Row align="flex-start" style={styles.header}>
                 <View style={styles.titles}>
                   <Text role="heading" aria-level={2} variant="section">
@@ -80,10 +124,15 @@ function OpenSheet({ title, subtitle, onClose, isDirty = false, isFullHeight = f
                 </View>
                 <IconButton icon="close" label="Close" onPress={requestClose} />
               </Row>
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+              <View style={[styles.content, { paddingBottom }]}>
                 <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
               </View>
             </BottomSheetScrollView>
+            {footer && (
+              <ScreenFooter onLayout={onFooterLayout} style={styles.footer}>
+                {footer}
+              </ScreenFooter>
+            )}
           </BottomSheet>
         </View>
         <NoticeHost />
@@ -116,11 +165,12 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginVertical: 10,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm },
   titles: { flex: 1, paddingTop: spacing.sm },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, gap: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl },
 }));

@@ -1,4 +1,5 @@
 import { createLazyComponent } from '../components/createLazyComponent';
+import { CredentialDraftProvider } from '../features/accounts/CredentialDraft';
 import { DeletedAccountSignOut } from '../features/accounts/DeletedAccountSignOut';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { ProfileLoadingScreen } from '../features/accounts/screens/ProfileLoadingScreen';
@@ -26,11 +27,13 @@ export function RootNavigator({ ref }) {
   if (status === 'restoring') return null;
   if (status === 'signedOut') {
     return (
-      <StackContainer
-        ref={ref}
-        screens={signedOutScreens}
-        linkingConfig={signedOutLinking.config}
-      />
+      <CredentialDraftProvider>
+        <StackContainer
+          ref={ref}
+          screens={signedOutScreens}
+          linkingConfig={signedOutLinking.config}
+        />
+      </CredentialDraftProvider>
     );
   }
   if (status === 'loadingProfile') return <ProfileLoadingScreen />;

@@ -1,8 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, getActionFromState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { getModalSafeAction } from '../components/screenModals';
 import { useTheme } from '../styles/theme';
 
 const Stack = createStackNavigator();
@@ -34,6 +35,7 @@ export function StackContainer({ ref, screens, linkingConfig, initialState, onRe
       config: linkingConfig,
       prefixes: [Linking.createURL('/'), 'roamfold://'],
       getInitialURL: () => null,
+      getActionFromState: (state, config) => getModalSafeAction(getActionFromState(state, config)),
     }),
     [linkingConfig],
   );

@@ -1,19 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { confirmDiscard } from '../Dialog';
 import { Screen } from '../Screen';
+import { DiscardGuard } from './DiscardGuard';
 import { SubmitButton } from './SubmitButton';
 
 /** A screen for a `useSchemaForm` form. Navigating from within `onSubmit` needs no confirmation. */
 export function FormScreen({ form, submitLabel, ...screenProps }) {
-  const navigation = useNavigation();
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    if (form.getIsSubmitting() || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
   return (
-    <Screen
-      isScrollable
-      footer={<SubmitButton form={form} label={submitLabel} />}
-      {...screenProps}
-    />
+    <>
+      <DiscardGuard isDirty={form.isDirty} getIsSubmitting={form.getIsSubmitting} />
+      <Screen
+        isScrollable
+        footer={<SubmitButton form={form} label={submitLabel} />}
+        {...screenProps}
+      />
+    </>
   );
 }

@@ -1,13 +1,13 @@
 import { Sheet } from '../Sheet';
 import { SubmitButton } from './SubmitButton';
 
-/** A sheet for a `useSchemaForm` form. `footer` is rendered below the submit button. */
-export function FormSheet({ form, submitLabel, footer, children, ...sheetProps }) {
+/** A sheet for a `useSchemaForm` form, whose submit button stays in view. */
+export function FormSheet({ form, submitLabel, onDelete, ...sheetProps }) {
   return (
-    <Sheet isDirty={form.isDirty} {...sheetProps}>
-      {children}
-      <SubmitButton form={form} label={submitLabel} />
-      {footer}
-    </Sheet>
+    <Sheet
+      isDirty={form.isDirty}
+      footer={<SubmitButton form={form} label={submitLabel} onDelete={onDelete} />}
+      {...sheetProps}
+    />
   );
 }

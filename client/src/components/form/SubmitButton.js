@@ -1,12 +1,16 @@
 import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 
-/** The submit button of a `useSchemaForm` form, below the reason of its last failure. */
-export function SubmitButton({ form, label = 'Save', ...buttonProps }) {
+/**
+ * The submit button of a `useSchemaForm` form, below the reason of its last failure. `onDelete`
+ * adds a Delete button beside it.
+ */
+export function SubmitButton({ form, label = 'Save', onDelete, ...buttonProps }) {
+  const action = { label, isLoading: form.isSubmitting, onPress: form.submit, ...buttonProps };
   return (
     <>
       {form.submitError && <Banner tone="danger" message={form.submitError} />}
-      <Button label={label} isLoading={form.isSubmitting} onPress={form.submit} {...buttonProps} />
+      <ButtonRow actions={[action]} onDelete={onDelete} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkColors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/tokens';
 import { IconButton } from '../Button';
+import { useScreenModal } from '../screenModals';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Photo } from './Photo';
@@ -43,6 +44,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
     pageCount: photos.length,
     onIndexChange: setIndex,
   });
+  useScreenModal({ onClose });
   const position = `${index + 1} of ${photos.length}`;
 
   // The thumbnail stays under the full photo, so a page shows at once and offline.

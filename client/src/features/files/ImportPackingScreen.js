@@ -1,9 +1,10 @@
 import { parsePackingList } from '@roamfold/domain/formats';
 import { planPackingAddition } from '@roamfold/domain/packing';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { z } from 'zod/v3';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -38,6 +39,7 @@ function ImportPacking({ tripId, navigation }) {
   const existingItems = useTripRecords(tripId, 'packingItems');
   const editor = usePackingEditor(tripId);
   const [items, setItems] = useState(null);
+  const isAddedRef = useRef(false);
   const { errorMessage, isRunning, runTask } = useFileTask();
   const form = useSchemaForm({
     schema: formSchema,
@@ -52,17 +54,21 @@ function ImportPacking({ tripId, navigation }) {
 
   function addItems() {
     editor.addItems(items.filter(({ problem }) => !problem));
+    isAddedRef.current = true;
     navigation.popTo('TripHub', { tripId, tab: 'packing' });
   }
 
   if (items) {
     return (
-      <ImportPreview
-        noun="item"
-        rows={listPreviewRows(existingItems, items)}
-        onAccept={() => attemptEdit(addItems)}
-        onCancel={() => setItems(null)}
-      />
+      <>
+        <DiscardGuard isDirty={form.isDirty} getIsSubmitting={() => isAddedRef.current} />
+        <ImportPreview
+          noun="item"
+          rows={listPreviewRows(existingItems, items)}
+          onAccept={() => attemptEdit(addItems)}
+          onCancel={() => setItems(null)}
+        />
+      </>
     );
   }
   return (

@@ -107,7 +107,6 @@ export function OptionsSheet({ tripId, kind, onSubmit, onClose }) {
       title={title}
       subtitle={`${trip.destinationName} · ${formatDateRange(trip.startDate, trip.endDate)}`}
       submitLabel={title}
-      footer={<QuotaText />}
       onClose={onClose}
     >
       {!isOnline && (
@@ -122,6 +121,7 @@ export function OptionsSheet({ tripId, kind, onSubmit, onClose }) {
         label="Anything else? (optional)"
         placeholder="Vegetarian, travelling with a toddler…"
       />
+      <QuotaText />
     </FormSheet>
   );
 }

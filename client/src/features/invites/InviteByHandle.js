@@ -1,11 +1,13 @@
 import { handleSchema } from '@roamfold/domain/accounts';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/fields';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ListRow } from '../../components/ListRow';
@@ -51,8 +53,12 @@ export function InviteByHandle({ trip }) {
       setInviteeId(user.id);
     },
   });
+  const typedHandle = handleSchema.safeParse(useWatch({ control: form.control, name: 'handle' }));
+  const isLookedUp =
+    typedHandle.success && typedHandle.data.toLowerCase() === invitee?.handle?.toLowerCase();
   return (
     <Card>
+      <DiscardGuard isDirty={form.isDirty && !isLookedUp} />
       <Stack gap="sm">
         <TextField
           control={form.control}

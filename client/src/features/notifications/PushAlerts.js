@@ -1,6 +1,7 @@
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showNotice } from '../../components/Notice';
+import { getModalSafeAction } from '../../components/screenModals';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../store/SessionProvider';
 import { NOTIFICATION_KINDS } from './notificationKinds';
@@ -34,9 +35,11 @@ export function PushAlerts({ navigation }) {
         if (!route || isTargetVisible(navigation, kind, route)) return;
         const actorPath = `users/${notification.actorId}`;
         const actor = await services.database.getDocument(actorPath).catch(() => null);
+        const openTarget = () =>
+          navigation.dispatch(getModalSafeAction(CommonActions.navigate(...route)));
         showNotice({
           message: `${actor?.displayName ?? 'Someone'} ${kind.describe(notification)}`,
-          action: { label: 'View', onPress: () => navigation.navigate(...route) },
+          action: { label: 'View', onPress: openTarget },
         });
       }),
     [services, navigation],

@@ -6,6 +6,7 @@ import { confirmDiscard } from '../../components/Dialog';
 import { ChoiceField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useUnloadWarning } from '../../components/form/useUnloadWarning';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount } from '../../hooks/useAccount';
@@ -46,6 +47,7 @@ export function PublishForm({
   });
   const audience = useWatch({ control: form.control, name: 'audience' });
 
+  useUnloadWarning(form.isDirty);
   usePreventRemove(form.isDirty || Boolean(previewedDraft), async ({ data }) => {
     if (isPublishedRef.current) navigation.dispatch(data.action);
     else if (previewedDraft) setPreviewedDraft(null);

@@ -8,7 +8,6 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { EditingPresence } from '../presence/EditingPresence';
 import { AssigneeField } from '../tripData/AssigneeField';
-import { DeleteRecordButton } from '../tripData/DeleteRecordButton';
 import { useTrip } from '../tripData/useTrip';
 import { useTripEditor } from '../tripData/useTripEditor';
 
@@ -39,11 +38,7 @@ export function TaskFormSheet({ task, onClose }) {
       form={form}
       title={id ? 'Edit task' : 'New task'}
       onClose={onClose}
-      footer={
-        id && (
-          <DeleteRecordButton tripId={tripId} kind={taskKind} record={task} onDeleted={onClose} />
-        )
-      }
+      onDelete={id && (() => editor.deleteRecord(taskKind, task) && onClose())}
     >
       {id && <EditingPresence tripId={tripId} recordId={id} />}
       <TextField control={control} name="title" label="Task" placeholder="What needs doing?" />

@@ -1,5 +1,6 @@
 import { formatCount } from '@roamfold/domain/text';
 import { Banner } from '../../components/Banner';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { SwitchField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { ListRow } from '../../components/ListRow';
@@ -23,6 +24,7 @@ export function DeleteAccountScreen({ navigation }) {
   ];
   return (
     <Screen title="Delete account" isScrollable>
+      <DiscardGuard isDirty={form.isDirty} />
       <Banner
         tone="danger"
         title="This can’t be undone"

@@ -2,18 +2,17 @@ import { passwordResetSchema } from '@roamfold/domain/accounts';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../hooks/useServices';
 import { AuthLayout } from '../components/AuthLayout';
 import { EmailField } from '../components/credentialFields';
+import { useCredentialForm } from '../useCredentialForm';
 
 export function PasswordResetScreen({ navigation }) {
   const { auth } = useServices();
   const [recipientEmail, setRecipientEmail] = useState(null);
-  const form = useSchemaForm({
+  const form = useCredentialForm({
     schema: passwordResetSchema,
-    defaultValues: { email: '' },
     async onSubmit({ email }) {
       await auth.sendPasswordReset(email);
       setRecipientEmail(email);

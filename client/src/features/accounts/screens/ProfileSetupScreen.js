@@ -1,8 +1,10 @@
 import { MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH, newProfileSchema } from '@roamfold/domain/accounts';
 import { Button } from '../../../components/Button';
+import { confirmDiscard } from '../../../components/Dialog';
 import { TextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useUnloadWarning } from '../../../components/form/useUnloadWarning';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../hooks/useServices';
 import { AUTH_TIMEOUT_MS } from '../../../services/authRequest';
@@ -16,6 +18,12 @@ export function ProfileSetupScreen() {
     onSubmit: (profile) => backend.call('createProfile', profile, { timeoutMs: AUTH_TIMEOUT_MS }),
     errorFields: { 'handle-taken': 'handle' },
   });
+  useUnloadWarning(form.isDirty);
+
+  async function signOut() {
+    if (!form.isDirty || (await confirmDiscard())) await auth.signOut();
+  }
+
   return (
     <AuthLayout title="Introduce yourself" message="This is how fellow travellers will see you.">
       <TextField
@@ -41,7 +49,7 @@ export function ProfileSetupScreen() {
       />
       <Stack gap="sm">
         <SubmitButton form={form} label="Continue" />
-        <Button label="Sign out" variant="plain" isCompact onPress={auth.signOut} />
+        <Button label="Sign out" variant="plain" isCompact onPress={signOut} />
       </Stack>
     </AuthLayout>
   );

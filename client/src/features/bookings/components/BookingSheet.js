@@ -1,9 +1,7 @@
 import { bookingKind, getBookingType } from '@roamfold/domain/bookings';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
 import { ParticipantsLine } from '../../participants/ParticipantsLine';
 import { useTrip, useTripDocuments } from '../../tripData/useTrip';
 import { useTripEditor } from '../../tripData/useTripEditor';
@@ -31,30 +29,27 @@ export function BookingSheet({ tripId, bookingId, onClose }) {
       <BookingFormSheet tripId={tripId} type={type} booking={editedBooking} onClose={onClose} />
     );
   }
+  const editAction = {
+    label: 'Edit',
+    icon: 'create-outline',
+    variant: 'primary',
+    onPress: () => setEditedBooking(booking),
+  };
   return (
-    <Sheet title={booking.title} subtitle={formatBookingSummary(booking)} onClose={onClose}>
+    <Sheet
+      title={booking.title}
+      subtitle={formatBookingSummary(booking)}
+      onClose={onClose}
+      footer={
+        <ButtonRow
+          isCompact
+          actions={[editAction]}
+          onDelete={() => editor.deleteRecord(bookingKind, booking)}
+        />
+      }
+    >
       <BookingDetails booking={booking} />
       <ParticipantsLine tripId={tripId} record={booking} />
-      <Row>
-        <Button
-          isCompact
-          variant="primary"
-          icon="create-outline"
-          label="Edit"
-          onPress={() => setEditedBooking(booking)}
-          style={styles.action}
-        />
-        <Button
-          isCompact
-          variant="danger"
-          icon="trash-outline"
-          label="Delete"
-          onPress={() => editor.deleteRecord(bookingKind, booking)}
-          style={styles.action}
-        />
-      </Row>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -9,7 +9,6 @@ import { ChoiceField, DateField, TextField } from '../../../components/form/fiel
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { EditingPresence } from '../../presence/EditingPresence';
-import { DeleteRecordButton } from '../../tripData/DeleteRecordButton';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { useExpensePeople } from '../useExpensePeople';
 import { AmountFields } from './AmountFields';
@@ -47,16 +46,7 @@ export function ExpenseFormSheet({ trip, expense, currencyCode, onClose }) {
       title={isRepayment ? 'Repayment' : `${expense.id ? 'Edit' : 'New'} expense`}
       subtitle={isRepayment && namedUserIds.map((id) => people.get(id).label).join(' → ')}
       onClose={onClose}
-      footer={
-        expense.id && (
-          <DeleteRecordButton
-            tripId={trip.id}
-            kind={expenseKind}
-            record={expense}
-            onDeleted={onClose}
-          />
-        )
-      }
+      onDelete={expense.id && (() => editor.deleteRecord(expenseKind, expense) && onClose())}
     >
       {expense.id && <EditingPresence tripId={trip.id} recordId={expense.id} />}
       <AmountFields control={control} />

@@ -1,13 +1,12 @@
 import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
 import { z } from 'zod/v3';
-import { TextField, TimeField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { PlaceField } from '../../../components/places/PlaceField';
 import { ParticipantsField } from '../../participants/ParticipantsField';
 import { EditingPresence } from '../../presence/EditingPresence';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
+import { ItemFields } from './ItemFields';
 
 const formSchema = itineraryItemKind.fieldsSchema
   .pick({ title: true, time: true, note: true, participantIds: true })
@@ -52,23 +51,7 @@ export function ItemFormSheet({ tripId, day, item, onClose }) {
       onClose={onClose}
     >
       {item && <EditingPresence tripId={tripId} recordId={item.id} />}
-      <TextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="What’s the plan?"
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
-      <TimeField control={control} name="time" label="Time (optional)" placeholder="9:30 or 2 pm" />
-      <PlaceField
-        control={control}
-        name="place"
-        label="Place (optional)"
-        near={day.leg}
-        isClearable
-      />
-      <TextField control={control} name="note" label="Note (optional)" multiline />
+      <ItemFields control={control} near={day.leg} onSubmit={form.submit} />
       <ParticipantsField control={control} tripId={tripId} />
     </FormSheet>
   );

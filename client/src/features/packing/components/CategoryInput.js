@@ -7,7 +7,7 @@ const NEW_CATEGORY_OPTION = { value: '', label: 'New category', icon: 'add' };
 
 /** Chooses one of `categories`, or takes a new one as text. */
 export function CategoryInput({ label, categories, value, onChange, hasError }) {
-  const [isNew, setIsNew] = useState(false);
+  const [isNew, setIsNew] = useState(Boolean(value) && !categories.includes(value));
   const options = categories.map((category) => ({ value: category, label: category }));
 
   function selectCategory(category) {

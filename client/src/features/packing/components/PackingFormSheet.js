@@ -1,24 +1,14 @@
-import {
-  MAX_PACKING_QUANTITY,
-  PACKING_CATEGORIES,
-  packingFormSchema,
-  suggestPackingCategory,
-} from '@roamfold/domain/packing';
+import { packingFormSchema, suggestPackingCategory } from '@roamfold/domain/packing';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { ControlledField, StepperField, TextField } from '../../../components/form/fields';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { EditingPresence } from '../../presence/EditingPresence';
-import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
 import { useTrip } from '../../tripData/useTrip';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 import { usePackingItems } from '../hooks/usePackingItems';
-import { CategoryInput } from './CategoryInput';
 import { GroupPackingFields } from './GroupPackingFields';
+import { PackingItemFields } from './PackingItemFields';
 
 function getFormValues({ name, category, quantity, scope = 'shared', assigneeId = null }) {
   return { name, category, quantity, scope, assigneeId };
@@ -28,7 +18,7 @@ function getFormValues({ name, category, quantity, scope = 'shared', assigneeId 
 export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose }) {
   const trip = useTrip(tripId);
   const editor = usePackingEditor(tripId);
-  const usedCategories = usePackingItems(tripId).map(({ category }) => category);
+  const listItems = usePackingItems(tripId);
   const [isCategoryChosen, setIsCategoryChosen] = useState(Boolean(item));
   const form = useSchemaForm({
     schema: packingFormSchema,
@@ -53,40 +43,20 @@ export function PackingFormSheet({ tripId, item, initialValues, onSaved, onClose
   }
 
   return (
-    <Sheet title={item ? 'Edit item' : 'New item'} isDirty={form.isDirty} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={item ? 'Edit item' : 'New item'}
+      submitLabel={item ? 'Save' : 'Add item'}
+      onDelete={item && deleteItem}
+      onClose={onClose}
+    >
       {item && item.scope !== 'private' && <EditingPresence tripId={tripId} recordId={item.id} />}
-      <TextField
+      <PackingItemFields
         control={control}
-        name="name"
-        label="Name"
-        enterKeyHint="done"
-        placeholder="What do you need?"
-      />
-      <StepperField
-        control={control}
-        name="quantity"
-        label="Quantity"
-        min={1}
-        max={MAX_PACKING_QUANTITY}
-      />
-      <ControlledField
-        as={CategoryInput}
-        control={control}
-        name="category"
-        label="Category"
-        categories={[...new Set([...PACKING_CATEGORIES, ...usedCategories])]}
-        onChange={() => setIsCategoryChosen(true)}
+        listItems={listItems}
+        onCategoryChange={() => setIsCategoryChosen(true)}
       />
       {trip.type === 'group' && <GroupPackingFields control={control} trip={trip} item={item} />}
-      {form.submitError && <Banner tone="danger" message={form.submitError} />}
-      <Row>
-        {item && (
-          <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteItem} />
-        )}
-        <Button label={item ? 'Save' : 'Add item'} onPress={form.submit} style={styles.submit} />
-      </Row>
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ submit: { flex: 1 } });

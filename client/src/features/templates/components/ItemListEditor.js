@@ -22,14 +22,14 @@ function ItemSheet({
       submitLabel="Done"
       {...sheetProps}
     >
-      <Fields control={form.control} {...context} />
+      <Fields control={form.control} onSubmit={form.submit} {...context} />
     </FormSheet>
   );
 }
 
 /**
  * Adds, edits, reorders and removes `items`. `itemType` is `{ schema, getValues(item),
- * describeItem(item), Fields }`, and `Fields` gets `control` and the props in `context`.
+ * describeItem(item), Fields }`, and `Fields` gets `control`, `onSubmit` and the props in `context`.
  */
 export function ItemListEditor({ heading, items, maxCount, onChange, ...sheetProps }) {
   const [editedIndex, setEditedIndex] = useState(null);
@@ -79,15 +79,7 @@ export function ItemListEditor({ heading, items, maxCount, onChange, ...sheetPro
           item={items[editedIndex]}
           onSave={(item) => spliceItems(editedIndex, 1, item)}
           onClose={() => setEditedIndex(null)}
-          footer={
-            items[editedIndex] && (
-              <Button
-                label="Remove item"
-                variant="danger"
-                onPress={() => spliceItems(editedIndex, 1)}
-              />
-            )
-          }
+          onDelete={items[editedIndex] && (() => spliceItems(editedIndex, 1))}
         />
       )}
     </Card>

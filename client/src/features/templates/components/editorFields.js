@@ -1,7 +1,6 @@
 import { itineraryItemSchema, MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
 import {
   MAX_PACKING_ITEM_COUNT,
-  MAX_PACKING_QUANTITY,
   PACKING_CATEGORIES,
   packingContentSchema,
 } from '@roamfold/domain/packing';
@@ -12,15 +11,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { Banner } from '../../../components/Banner';
 import { Field } from '../../../components/form/Field';
-import {
-  ControlledField,
-  StepperField,
-  TextField,
-  TimeField,
-} from '../../../components/form/fields';
-import { PlaceField } from '../../../components/places/PlaceField';
+import { ControlledField } from '../../../components/form/fields';
+import { ItemFields } from '../../itinerary/components/ItemFields';
 import { RouteInput } from '../../journeys/components/RouteInput';
-import { CategoryInput } from '../../packing/components/CategoryInput';
+import { PackingItemFields } from '../../packing/components/PackingItemFields';
 import { ItemListEditor } from './ItemListEditor';
 
 const ITINERARY_ITEM_TYPE = {
@@ -42,14 +36,7 @@ const ITINERARY_ITEM_TYPE = {
     title,
     subtitle: [time, placeName].filter(Boolean).join(' · '),
   }),
-  Fields: ({ control, stop }) => (
-    <>
-      <TextField control={control} name="title" label="Title" placeholder="What’s the plan?" />
-      <TimeField control={control} name="time" label="Time (optional)" />
-      <PlaceField control={control} name="place" label="Place (optional)" near={stop} isClearable />
-      <TextField control={control} name="note" label="Note (optional)" multiline />
-    </>
-  ),
+  Fields: ItemFields,
 };
 
 const PACKING_ITEM_TYPE = {
@@ -59,25 +46,7 @@ const PACKING_ITEM_TYPE = {
     title: quantity > 1 ? `${name} ×${quantity}` : name,
     subtitle: category,
   }),
-  Fields: ({ control, categories }) => (
-    <>
-      <TextField control={control} name="name" label="Name" placeholder="What do you need?" />
-      <StepperField
-        control={control}
-        name="quantity"
-        label="Quantity"
-        min={1}
-        max={MAX_PACKING_QUANTITY}
-      />
-      <ControlledField
-        as={CategoryInput}
-        control={control}
-        name="category"
-        label="Category"
-        categories={categories}
-      />
-    </>
-  ),
+  Fields: PackingItemFields,
 };
 
 export function ItineraryFields({ control }) {
@@ -109,7 +78,7 @@ export function ItineraryFields({ control }) {
           key={dayId}
           heading={`Day ${index + 1} · ${stop.destinationName}`}
           itemType={ITINERARY_ITEM_TYPE}
-          context={{ stop }}
+          context={{ near: stop }}
           items={dayDocuments[dayId]?.items ?? []}
           maxCount={MAX_DAY_ITEM_COUNT}
           onChange={(items) => onChange({ ...dayDocuments, [dayId]: { items } })}
@@ -124,15 +93,12 @@ export function PackingFields({ control }) {
     field: { value: items, onChange },
     fieldState,
   } = useController({ control, name: 'items' });
-  const categories = [
-    ...new Set([...PACKING_CATEGORIES, ...items.map(({ category }) => category)]),
-  ];
   return (
     <Field error={fieldState.error?.message}>
       <ItemListEditor
         heading="Things to pack"
         itemType={PACKING_ITEM_TYPE}
-        context={{ categories }}
+        context={{ listItems: items }}
         items={items}
         maxCount={MAX_PACKING_ITEM_COUNT}
         onChange={onChange}
