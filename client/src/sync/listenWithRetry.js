@@ -1,12 +1,12 @@
 import { getRetryDelayMs } from './retryingTask.js';
 
-/** An error ends a Firestore listener for good, so `listen(observer)` is called again after one. */
-export function listenWithRetry(clock, listen, { onData, onStale, onError }) {
+/** An error ends a Firestore listener for good, so `startListener(observer)` runs again after one. */
+export function listenWithRetry(clock, startListener, { onData, onStale, onError }) {
   let failureCount = 0;
   let cancelCurrent;
 
-  function startListener() {
-    cancelCurrent = listen({
+  function startAttempt() {
+    cancelCurrent = startListener({
       onStale,
       onData(data) {
         failureCount = 0;
@@ -14,7 +14,7 @@ export function listenWithRetry(clock, listen, { onData, onStale, onError }) {
       },
       onError(error) {
         cancelCurrent();
-        cancelCurrent = clock.setTimer(startListener, getRetryDelayMs(failureCount));
+        cancelCurrent = clock.setTimer(startAttempt, getRetryDelayMs(failureCount));
         failureCount += 1;
         onStale?.();
         onError?.(error);
@@ -22,6 +22,6 @@ export function listenWithRetry(clock, listen, { onData, onStale, onError }) {
     });
   }
 
-  startListener();
+  startAttempt();
   return () => cancelCurrent();
 }

@@ -85,8 +85,8 @@ function joinTrip(context, tripId, getLocation) {
     updateMembers();
   }
 
-  const listen = (observer) => database.listenToQuery({ path }, observer);
-  scope.addCleanup(listenWithRetry(clock, listen, { onData: receiveDocuments }));
+  const startListener = (observer) => database.listenToQuery({ path }, observer);
+  scope.addCleanup(listenWithRetry(clock, startListener, { onData: receiveDocuments }));
   scope.addCleanup(connectivity.subscribe(publishLocation));
   scope.addCleanup(connectivity.subscribe(updateMembers));
   scope.addCleanup(

@@ -1,7 +1,7 @@
 import { listenWithRetry } from './listenWithRetry.js';
 import { createStorageWriter } from './storageWriter.js';
 import { syncEvents } from './syncSlice.js';
-import { indexById } from './tripListener.js';
+import { indexById } from './sourceGroup.js';
 import { watchSyncState } from './watchSyncState.js';
 
 const STORAGE_KEY = 'tripList';

@@ -1,17 +1,7 @@
 import { collectionsByName } from '@roamfold/domain/mutations';
-import { isMatchingHead } from '@roamfold/domain/records';
-import { listenWithRetry } from './listenWithRetry.js';
-import { createScope } from './scope.js';
-
-const SYNC_STATE = 'syncState';
-const MIN_INCREMENTAL_RECORD_COUNT = 10;
-
-/** The Firestore SDK processes a query's first result in one task, which must stay short. */
-const MAX_WINDOW_SIZE = 120;
-
-export function indexById(documents) {
-  return Object.fromEntries(documents.map((document) => [document.id, document]));
-}
+import { listenToIncrementalCollection } from './incrementalCollection.js';
+import { listenToPagedCollection } from './pagedCollection.js';
+import { createSourceGroup, indexById } from './sourceGroup.js';
 
 /**
  * Listens to one trip. `onSnapshot({ documents, syncState })` receives only states in which every
@@ -19,186 +9,91 @@ export function indexById(documents) {
  * Content is listened to only while the sync state grants membership. `getKnownDocuments()`
  * returns the documents on the device, which spare reading the unchanged ones again.
  */
-export function listenToTrip(
-  { database, clock, userId },
-  tripId,
-  { onSnapshot, getKnownDocuments },
-) {
-  const scope = createScope(clock);
-  /** Name to `{ value, isCurrent, stop }` and the properties given to `startSource`. */
-  const sources = new Map();
-  let hasChanged = false;
+export function listenToTrip(context, tripId, { onSnapshot, getKnownDocuments }) {
+  const { database, userId } = context;
+  /** Collection name to `{ getDocuments }` and the methods of its way of listening. */
+  const readers = new Map();
   /** Paged collection name to `{ documentCount, isFull }`. It is cached with the trip. */
   let pages = {};
+  let syncStateSource;
+  let hasChanged = false;
 
-  function startSource(name, { listen, convertData, onValue, ...properties }) {
-    sources.get(name)?.stop();
-    const source = { ...properties, isCurrent: false };
-    sources.set(name, source);
-    const observer = {
-      onStale: () => (source.isCurrent = false),
-      // A denial can arrive without the change that explains it, so the sync state is read again.
-      onError({ reason }) {
-        if (reason === 'permission-denied' && sources.get(SYNC_STATE).isCurrent) startSyncState();
-      },
-      onData(data) {
-        Object.assign(source, { value: convertData(data), isCurrent: true });
-        hasChanged = true;
-        onValue?.(source.value);
-      },
-    };
-    source.stop = scope.addCleanup(listenWithRetry(clock, listen, observer));
-  }
+  const groupObserver = {
+    onChange: () => (hasChanged = true),
+    // A denial can arrive without the change that explains it, so the sync state is read again.
+    onError({ reason }) {
+      if (reason === 'permission-denied' && syncStateSource.isCurrent) startSyncState();
+    },
+  };
+  const accessGroup = createSourceGroup(context, groupObserver);
+  const contentGroup = createSourceGroup(context, groupObserver);
 
-  /** A collection that the device holds whole stays whole, up to its `paging.completeSize`. */
-  function getDefaultLimit({ name, paging }) {
-    const page = pages[name] ?? getKnownDocuments()?.pages?.[name];
-    return (page && !page.isFull && paging.completeSize) || paging?.size;
-  }
-
-  /** Returns the `listen` function for the paging values in [lowerBound, upperBound). */
-  function createListen({ getPath, getFilters, paging }, { lowerBound, upperBound, limit }) {
-    const where = [...(getFilters?.({ tripId, userId }) ?? [])];
-    if (lowerBound !== undefined) where.push([paging.field, '>=', lowerBound]);
-    if (upperBound !== undefined) where.push([paging.field, '<', upperBound]);
-    const query = {
-      path: getPath({ tripId, userId }),
-      where,
-      ...(paging && { orderBy: [[paging.field, 'desc']], limit }),
-    };
-    return (observer) => database.listenToQuery(query, observer);
-  }
-
-  /** Returns the sources that precede a paged collection's window, newest first. */
-  const listRanges = ({ name }) => [...sources.values()].filter(({ rangeOf }) => rangeOf === name);
-
-  function updatePage(collection) {
-    const source = sources.get(collection.name);
-    if (!source.value) return;
-    const isFull = Object.keys(source.value).length >= source.limit;
-    if (isFull && source.limit < getDefaultLimit(collection)) {
-      startCollection(collection);
-      return;
+  function startCollection({ name, getPath, getFilters, paging, isIncremental }) {
+    const location = { tripId, userId };
+    const query = { path: getPath(location), where: getFilters?.(location) ?? [] };
+    if (isIncremental) {
+      return listenToIncrementalCollection(contentGroup, query, getKnownDocuments()?.[name]);
     }
-    const values = [...listRanges(collection), source].map(({ value }) => value);
-    source.mergedValue = Object.assign({}, ...values);
-    const documentCount = Object.keys(source.mergedValue).length;
-    pages = { ...pages, [collection.name]: { documentCount, isFull } };
-  }
-
-  function startCollection(collection, limit = getDefaultLimit(collection)) {
-    const upperBound = listRanges(collection).at(-1)?.lowerBound;
-    startSource(collection.name, {
-      listen: createListen(collection, { upperBound, limit }),
-      convertData: indexById,
-      onValue: collection.paging && (() => updatePage(collection)),
-      upperBound,
-      limit,
-    });
-  }
-
-  /**
-   * Doubles a paged collection's window, so total reads stay linear in what is shown. A large
-   * window becomes a range with fixed bounds instead, and a new window starts below it.
-   */
-  function loadNextPage(name) {
-    const { isCurrent, value, limit, upperBound } = sources.get(name) ?? {};
-    if (!isCurrent || Object.keys(value).length < limit) return;
-    const collection = collectionsByName[name];
-    if (limit >= MAX_WINDOW_SIZE) {
-      const lowerBound = Object.values(value)
-        .map((document) => document[collection.paging.field])
-        .reduce((lowest, pagingValue) => (pagingValue < lowest ? pagingValue : lowest));
-      startSource(`${name}:${lowerBound}`, {
-        listen: createListen(collection, { lowerBound, upperBound }),
-        convertData: indexById,
-        onValue: () => updatePage(collection),
-        rangeOf: name,
-        lowerBound,
+    if (paging) {
+      return listenToPagedCollection(contentGroup, query, {
+        paging,
+        getPage: () => pages[name] ?? getKnownDocuments()?.pages?.[name],
+        onPage: (page) => (pages = { ...pages, [name]: page }),
       });
     }
-    startCollection(collection, Math.min(limit * 2, MAX_WINDOW_SIZE));
-  }
-
-  /** Listens only for records saved after `knownRecords`, if these are many. Returns whether it does. */
-  function startIncrementally({ name, getPath }, knownRecords = {}) {
-    const savedTimes = Object.values(knownRecords).map(({ savedAt }) => savedAt);
-    if (savedTimes.length < MIN_INCREMENTAL_RECORD_COUNT) return false;
-    const query = { path: getPath({ tripId }), where: [['savedAt', '>', Math.max(...savedTimes)]] };
-    startSource(name, {
-      listen: (observer) => database.listenToQuery(query, observer),
-      convertData: (records) => ({ ...knownRecords, ...indexById(records) }),
-      isIncremental: true,
-    });
-    return true;
-  }
-
-  /** A deletion, a commit out of time order or a damaged cache shows as a mismatch with the head. */
-  function restartMismatchedSources() {
-    for (const [name, { isIncremental, value }] of sources) {
-      if (!isIncremental) continue;
-      const head = sources.get('collectionHeads').value[name];
-      if (!isMatchingHead(head, Object.values(value))) startCollection(collectionsByName[name]);
-    }
+    const source = contentGroup.startQuery(query);
+    return { getDocuments: () => source.value };
   }
 
   function startContent() {
-    startSource('trips', {
-      listen: (observer) => database.listenToDocument(`trips/${tripId}`, observer),
-      convertData: (trip) => indexById(trip ? [trip] : []),
-    });
+    let trips;
+    contentGroup.startDocument(
+      `trips/${tripId}`,
+      (trip) => (trips = indexById(trip ? [trip] : [])),
+    );
+    readers.set('trips', { getDocuments: () => trips });
     for (const collection of Object.values(collectionsByName)) {
-      const { name, isListened, isIncremental } = collection;
-      if (
-        !isListened ||
-        (isIncremental && startIncrementally(collection, getKnownDocuments()?.[name]))
-      )
-        continue;
-      startCollection(collection);
-      sources.get(name).canBeIncremental = isIncremental;
+      if (collection.isListened) readers.set(collection.name, startCollection(collection));
     }
   }
 
   function stopContent() {
-    for (const [name, source] of sources) {
-      if (name === SYNC_STATE) continue;
-      source.stop();
-      sources.delete(name);
-    }
-  }
-
-  const areSourcesCurrent = () => [...sources.values()].every(({ isCurrent }) => isCurrent);
-
-  function emitSnapshot() {
-    if (!hasChanged || !areSourcesCurrent()) return;
-    restartMismatchedSources();
-    if (!areSourcesCurrent()) return;
-    hasChanged = false;
-    const { syncState, ...documents } = Object.fromEntries(
-      [...sources]
-        .filter(([, { rangeOf }]) => !rangeOf)
-        .map(([name, { value, mergedValue }]) => [name, mergedValue ?? value]),
-    );
-    onSnapshot({ documents: { ...documents, pages }, syncState });
-    for (const [name, { canBeIncremental, value }] of sources) {
-      if (canBeIncremental) startIncrementally(collectionsByName[name], value);
-    }
+    contentGroup.stopAll();
+    readers.clear();
   }
 
   function startSyncState() {
-    startSource(SYNC_STATE, {
-      listen: (observer) =>
-        database.listenToDocument(`trips/${tripId}/syncStates/${userId}`, observer),
-      convertData: (syncState) => syncState,
-      onValue(syncState) {
-        if (!syncState?.isMember) stopContent();
-        else if (!sources.has('trips')) startContent();
-      },
+    accessGroup.stopAll();
+    const path = `trips/${tripId}/syncStates/${userId}`;
+    syncStateSource = accessGroup.startDocument(path, (syncState) => {
+      if (!syncState?.isMember) stopContent();
+      else if (readers.size === 0) startContent();
     });
   }
 
-  startSyncState();
-  scope.addCleanup(database.listenToConsistency(emitSnapshot));
+  const isCurrent = () => syncStateSource.isCurrent && contentGroup.areAllCurrent();
 
-  return { stop: scope.close, loadNextPage };
+  function emitSnapshot() {
+    if (!hasChanged || !isCurrent()) return;
+    const heads = readers.get('collectionHeads')?.getDocuments();
+    readers.forEach((reader, name) => reader.restartOnMismatch?.(heads[name]));
+    if (!isCurrent()) return;
+    hasChanged = false;
+    const entries = [...readers].map(([name, reader]) => [name, reader.getDocuments()]);
+    const documents = { ...Object.fromEntries(entries), pages };
+    onSnapshot({ documents, syncState: syncStateSource.value });
+    readers.forEach((reader) => reader.narrowQuery?.());
+  }
+
+  startSyncState();
+  const stopConsistencyListener = database.listenToConsistency(emitSnapshot);
+
+  return {
+    loadNextPage: (collectionName) => readers.get(collectionName)?.loadNextPage(),
+    stop() {
+      stopConsistencyListener();
+      accessGroup.stopAll();
+      stopContent();
+    },
+  };
 }

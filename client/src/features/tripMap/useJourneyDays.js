@@ -1,6 +1,6 @@
 import { listItineraryDays } from '@roamfold/domain/itinerary';
 import { useMemo } from 'react';
-import { indexById } from '../../sync/tripListener';
+import { indexById } from '../../sync/sourceGroup';
 import { usePartRecords } from '../journeys/useJourneyParts';
 
 /** Returns the itinerary days of the open `parts`, numbered through. A day's id is its date. */
