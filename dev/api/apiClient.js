@@ -1,9 +1,11 @@
+import { unpackDocument } from '@roamfold/domain/records';
+
 import { createAccount, signInAccount } from './accounts.js';
 import { getAdminFirestore } from './adminFirestore.js';
 import { createTrip } from './trips.js';
 
 const convertSnapshot = (snapshot) =>
-  snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+  snapshot.exists ? { ...unpackDocument(snapshot.data()), id: snapshot.id } : null;
 
 /**
  * A Node client for one stack, shared by demo data, end-to-end tests and benchmarks. It writes

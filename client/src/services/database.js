@@ -1,4 +1,5 @@
 import { ReasonError } from '@roamfold/domain/errors';
+import { unpackDocument } from '@roamfold/domain/records';
 import {
   collection,
   deleteDoc,
@@ -23,7 +24,7 @@ import {
 /** Returns plain JSON: the id is added, and top-level timestamps become epoch milliseconds. */
 function convertSnapshot(snapshot) {
   if (!snapshot.exists()) return null;
-  const data = { ...snapshot.data(), id: snapshot.id };
+  const data = { ...unpackDocument(snapshot.data()), id: snapshot.id };
   for (const field in data) {
     if (data[field] instanceof Timestamp) data[field] = data[field].toMillis();
   }

@@ -1,9 +1,13 @@
 import { assertCondition } from '@roamfold/domain/errors';
+import { unpackDocument } from '@roamfold/domain/records';
 import { readSnapshots } from '../platform/paging.js';
 import { readJourneyParts } from '../trips/changeTrip.js';
 
 async function readRecords(query) {
-  return (await query.get()).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+  return (await query.get()).docs.map((snapshot) => ({
+    ...unpackDocument(snapshot.data()),
+    id: snapshot.id,
+  }));
 }
 
 /** Loads what a tip is built from: the journey's parts, the chosen entries and the codes. */

@@ -1,26 +1,27 @@
+import { packDocument, unpackDocument } from '@roamfold/domain/records';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 /** A time-to-live policy needs a timestamp; domain code uses epoch milliseconds. */
 function decodeDocument(data) {
-  return data?.expiresAt ? { ...data, expiresAt: data.expiresAt.toMillis() } : (data ?? null);
+  const document = unpackDocument(data);
+  return data.expiresAt ? { ...document, expiresAt: data.expiresAt.toMillis() } : document;
 }
 
 /** Firestore rejects a lone surrogate, which would fail every retry of its batch. */
-function encodeDocument(document) {
-  const data = JSON.parse(
-    JSON.stringify(document, (_key, value) => value?.toWellFormed?.() ?? value),
-  );
+function encodeDocument(collectionId, document) {
+  const json = JSON.stringify(document, (_key, value) => value?.toWellFormed?.() ?? value);
+  const data = packDocument(collectionId, JSON.parse(json));
   return data.expiresAt ? { ...data, expiresAt: Timestamp.fromMillis(data.expiresAt) } : data;
 }
 
 function addWrite(batch, reference, { data, patch, previous }) {
   if (patch) return batch.update(reference, patch);
-  if (!previous?.data) return data && batch.create(reference, encodeDocument(data));
+  const fields = data && encodeDocument(reference.parent.id, data);
+  if (!previous?.data) return data && batch.create(reference, fields);
   const precondition = { lastUpdateTime: previous.version };
   if (!data) return batch.delete(reference, precondition);
   const deletions = Object.keys(previous.data).map((field) => [field, FieldValue.delete()]);
-  const fields = { ...Object.fromEntries(deletions), ...encodeDocument(data) };
-  return batch.update(reference, fields, precondition);
+  return batch.update(reference, { ...Object.fromEntries(deletions), ...fields }, precondition);
 }
 
 /**
@@ -33,7 +34,7 @@ export function createDocumentStore(firestore) {
     async getAll(paths) {
       const snapshots = await firestore.getAll(...paths.map((path) => firestore.doc(path)));
       return snapshots.map((snapshot) => ({
-        data: decodeDocument(snapshot.data()),
+        data: snapshot.exists ? decodeDocument(snapshot.data()) : null,
         version: snapshot.updateTime,
       }));
     },

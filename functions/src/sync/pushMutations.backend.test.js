@@ -50,6 +50,14 @@ describe('pushMutations', () => {
     expect(await readItems()).toEqual([]);
   });
 
+  test('a packed field keeps any text, and a lone surrogate is replaced', async () => {
+    const note = '"quoted" \\ \u0001 \n 東京 🚋';
+    await owner.pushMutations(tripId, [createItem('tram', { title: 'Tram \ud83d', note })]);
+    expect(await readItems()).toMatchObject([{ title: 'Tram \ufffd', note }]);
+    const storedDay = (await firestore.doc(`trips/${tripId}/days/day-1`).get()).data();
+    expect(Object.keys(storedDay).sort()).toEqual(['formatVersion', 'id', 'packedFields']);
+  });
+
   test.each([600_000, 31_536_000_000])(
     'an edit from a clock %d ms ahead does not beat a later edit',
     async (clockOffsetMs) => {

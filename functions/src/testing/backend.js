@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createInviteCode, INVITE_CODE_LENGTH } from '@roamfold/domain/invites';
 import { PROTOCOL_VERSION } from '@roamfold/domain/mutations';
+import { unpackDocument } from '@roamfold/domain/records';
 import { createTripArguments } from '@roamfold/domain/testing';
 import { routeAction } from '../actions.js';
 import { runJob } from '../jobs/runJob.js';
@@ -13,11 +14,13 @@ export const { firestore } = dependencies;
 afterAll(() => firestore.terminate());
 
 export async function readDocument(path) {
-  return (await firestore.doc(path).get()).data();
+  const data = (await firestore.doc(path).get()).data();
+  return data && unpackDocument(data);
 }
 
 export async function readCollection(path) {
-  return (await firestore.collection(path).get()).docs.map((snapshot) => snapshot.data());
+  const { docs } = await firestore.collection(path).get();
+  return docs.map((snapshot) => unpackDocument(snapshot.data()));
 }
 
 /** Does what the job trigger does in production, until no job is left. */
