@@ -16,12 +16,14 @@ import { startFakeAiServer } from './fakeAiServer.js';
 let server;
 let requests;
 let aiService;
+let logger;
 let owner;
 let member;
 let tripId;
 
 beforeEach(async () => {
   requests = [];
+  logger = { warn: jest.fn() };
   server = await startFakeAiServer(0, (request) => requests.push(request));
   const baseUrl = `http://127.0.0.1:${server.address().port}/v1/`;
   aiService = createAiService({ baseUrl, model: 'fake', getApiKey: () => 'key' });
@@ -47,7 +49,7 @@ async function runJob(wishes, elapsedMs = 0) {
   const path = await startJob(wishes);
   const { createdAt } = await readDocument(path);
   await runGeneration(
-    { ...dependencies, aiService, getNow: () => createdAt + elapsedMs },
+    { ...dependencies, aiService, logger, getNow: () => createdAt + elapsedMs },
     firestore.doc(path),
   );
   return readDocument(path);
@@ -81,6 +83,7 @@ test.each([
   async (mode, reason, requestCount) => {
     expect(await runJob(`fake:${mode}`)).toMatchObject({ status: 'failed', reason });
     expect(requests).toHaveLength(requestCount);
+    expect(logger.warn.mock.calls).toEqual([[expect.stringContaining(reason)]]);
     expect(await readCollection(`trips/${tripId}/days`)).toEqual([]);
   },
 );

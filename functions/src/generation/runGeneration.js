@@ -5,14 +5,14 @@ import {
   packingGenerator,
 } from '@roamfold/domain/generation';
 import { FieldValue } from 'firebase-admin/firestore';
-import { warn as logWarning } from 'firebase-functions/logger';
 import { generatePart } from './generatePart.js';
 import { getGenerationQuotaPath } from './startGeneration.js';
 
 const GENERATORS = { itinerary: itineraryGenerator, packing: packingGenerator };
 
 /** Resolves to the job's final fields. `isCharged` is false if no request reached the service. */
-async function generateOutcome({ aiService, getNow }, { id, kind, input, createdAt }, onProgress) {
+async function generateOutcome({ aiService, getNow, logger }, job, onProgress) {
+  const { id, kind, input, createdAt } = job;
   const remainingMs = createdAt + GENERATION_TIMEOUT_MS - getNow();
   if (remainingMs <= 0) return { status: 'failed', reason: 'ai-timeout', isCharged: false };
   const timeoutSignal = AbortSignal.timeout(remainingMs);
@@ -42,7 +42,7 @@ async function generateOutcome({ aiService, getNow }, { id, kind, input, created
   } catch (error) {
     failureController.abort();
     const reason = timeoutSignal.aborted ? 'ai-timeout' : (error.reason ?? 'ai-failed');
-    logWarning(`generation job ${id} failed with ${reason}: ${error.message}`);
+    logger.warn(`generation job ${id} failed with ${reason}: ${error.message}`);
     return { status: 'failed', reason, isCharged: hasResponse || timeoutSignal.aborted };
   }
 }

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { getConfiguredAppleService } from '../apple/appleService.js';
 import { getConfiguredAiService } from '../generation/aiService.js';
 
@@ -18,6 +19,7 @@ export function getDependencies() {
       aiService: getConfiguredAiService(),
       appleService: getConfiguredAppleService(),
       getNow: Date.now,
+      logger,
     };
   }
   return dependencies;

@@ -1,5 +1,4 @@
 import { pushRequestSchema } from '@roamfold/domain/mutations';
-import { error as logError } from 'firebase-functions/logger';
 import { retryOnContention } from '../platform/contention.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
@@ -10,13 +9,15 @@ export const pushMutations = defineCallable({
   access: 'deferred',
   schema: pushRequestSchema,
   rateLimit: { name: 'createTrip', maxCallCount: 300, windowMs: HOUR_MS },
-  async handle({ firestore, getNow }, { userId, input, authorizeAccount }) {
+  async handle({ firestore, getNow, logger }, { userId, input, authorizeAccount }) {
     const store = createDocumentStore(firestore);
     const call = { userId, request: input, receivedAt: getNow(), authorizeAccount };
     const { rejections, unexpectedErrors } = await retryOnContention(() =>
       commitMutations(store, call),
     );
-    unexpectedErrors.forEach((error) => logError(`mutation failed in trip ${input.tripId}`, error));
+    unexpectedErrors.forEach((error) =>
+      logger.error(`mutation failed in trip ${input.tripId}`, error),
+    );
     return { rejections };
   },
 });
