@@ -1,23 +1,23 @@
 import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { getPostRank } from '@roamfold/domain/social';
-import { idSchema } from '@roamfold/domain/validation';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import { enqueueNotification } from '../notifications/sendNotification.js';
 import { commitPreparedBatch, defineBatchCallable } from '../platform/defineBatchCallable.js';
 import { assertPostVisible } from '../posts/postAccess.js';
+import { postLocatorShape, readPostDocuments } from '../posts/postLocator.js';
 import { SOCIAL_RATE_LIMITS } from '../safety/socialRateLimits.js';
 
 /**
  * Only the like has a precondition, so likes of one post never wait for each other. `likeCount` is
  * exact; `rank` may lag concurrent likes until the next one.
  */
-async function prepareLike(dependencies, { userId, input: { postId, isLiked } }) {
-  const { firestore, reader = firestore, getNow } = dependencies;
-  const [post, like] = await reader.getAll(
-    firestore.doc(`posts/${postId}`),
-    firestore.doc(`posts/${postId}/likes/${userId}`),
-  );
+async function prepareLike(dependencies, call) {
+  const { firestore, getNow } = dependencies;
+  const { userId } = call;
+  const { postId, isLiked } = call.input;
+  const likeReference = firestore.doc(`posts/${postId}/likes/${userId}`);
+  const [post, like] = await readPostDocuments(dependencies, call, likeReference);
   if (isLiked) await assertPostVisible(dependencies, userId, post);
   if (!post.exists || like.exists === isLiked) return null;
 
@@ -41,7 +41,7 @@ async function prepareLike(dependencies, { userId, input: { postId, isLiked } })
 }
 
 export const setPostLike = defineBatchCallable({
-  schema: z.object({ postId: idSchema, isLiked: z.boolean() }),
+  schema: z.object({ ...postLocatorShape, isLiked: z.boolean() }),
   rateLimit: SOCIAL_RATE_LIMITS.like,
   prepareBatch: prepareLike,
 });

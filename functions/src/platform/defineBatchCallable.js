@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { assertHasProfile, readAdmission } from './admitCaller.js';
 import { retryOnContention } from './contention.js';
 import { defineCallable } from './defineCallable.js';
@@ -12,19 +13,13 @@ export function commitPreparedBatch(prepareBatch) {
   });
 }
 
-/** Returns a `getAll` whose calls before the next microtask share one request. */
+/** Returns a `getAll` whose concurrent calls share one request, and which reads a document once. */
 function createCombinedReader(firestore) {
-  const references = [];
-  let request;
+  const loader = new DataLoader((references) => firestore.getAll(...references), {
+    cacheKeyFn: ({ path }) => path,
+  });
   return {
-    async getAll(...requestedReferences) {
-      const startIndex = references.length;
-      const endIndex = references.push(...requestedReferences);
-      if (startIndex === 0) {
-        request = Promise.resolve().then(() => firestore.getAll(...references.splice(0)));
-      }
-      return (await request).slice(startIndex, endIndex);
-    },
+    getAll: (...references) => Promise.all(references.map((reference) => loader.load(reference))),
   };
 }
 
