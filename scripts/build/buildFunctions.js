@@ -5,10 +5,18 @@ import { pathToFileURL } from 'node:url';
 import { build } from 'esbuild';
 
 import { resolvePath, ROOT_DIRECTORY } from '../../dev/launcher/environment.js';
-import { LaunchError } from '../../dev/launcher/processes.js';
+import { LaunchError, runProcess } from '../../dev/launcher/processes.js';
 
 const NODE_VERSION = '22';
 const PARAMETER_FILE_PATTERN = /^\.env(?!\.local$)/;
+
+/** npm prunes a copy of the repository's lockfile, so a deployment installs the tested versions. */
+async function writeLockfile(outputDirectory) {
+  await copyFile(resolvePath('package-lock.json'), path.join(outputDirectory, 'package-lock.json'));
+  const args = ['install', '--package-lock-only', '--offline', '--no-audit', '--loglevel=error'];
+  const exitCode = await runProcess('npm', args, { cwd: outputDirectory });
+  if (exitCode !== 0) throw new LaunchError(`npm in ${outputDirectory} exited with ${exitCode}.`);
+}
 
 /** A deployment uploads one directory, so domain/ is bundled and the rest is installed there. */
 export async function buildFunctions(outputDirectory) {
@@ -38,6 +46,7 @@ export async function buildFunctions(outputDirectory) {
     path.join(outputDirectory, 'package.json'),
     JSON.stringify({ ...manifest, engines: { node: NODE_VERSION }, dependencies }, null, 2),
   );
+  await writeLockfile(outputDirectory);
   for (const fileName of await readdir(resolvePath('functions'))) {
     if (!PARAMETER_FILE_PATTERN.test(fileName)) continue;
     await copyFile(resolvePath('functions', fileName), path.join(outputDirectory, fileName));
