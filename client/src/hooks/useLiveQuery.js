@@ -12,8 +12,9 @@ export function useLiveQuery(query) {
   const [documents, setDocuments] = useState(null);
   const serializedQuery = JSON.stringify(query);
   useEffect(() => {
-    const listen = (observer) => database.listenToQuery(JSON.parse(serializedQuery), observer);
-    return listenWithRetry(systemClock, listen, { onData: setDocuments });
+    const startListener = (observer) =>
+      database.listenToQuery(JSON.parse(serializedQuery), observer);
+    return listenWithRetry(systemClock, startListener, { onData: setDocuments });
   }, [database, serializedQuery]);
   return documents;
 }

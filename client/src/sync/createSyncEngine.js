@@ -43,7 +43,7 @@ export function createSyncEngine(context) {
   });
 
   /** Resolves once the stored state is in the store. It never waits for the network. */
-  async function start() {
+  async function startEngine() {
     const restoreTask = createStorageTask(context, 'cacheRead', () =>
       Promise.all([restoreTripList(context), cacheStorage.loadUsage()]),
     );
@@ -60,7 +60,7 @@ export function createSyncEngine(context) {
   }
 
   return {
-    start,
+    start: startEngine,
     ...createMutationQueue(context, { queueStorage, sender }),
     openTrip: subscriptions.openTrip,
     loadNextPage: subscriptions.loadNextPage,

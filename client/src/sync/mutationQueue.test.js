@@ -9,14 +9,14 @@ import { selectTripDocuments } from './tripView.js';
 const TRAM = { id: 'tram', dayId: 'day-1' };
 const ignoreCall = () => {};
 
-/** Ben's queue, whose `synchronize` pushes to the in-memory `trip` and receives its snapshot. */
+/** Ben's queue, whose `synchronizeTrip` pushes to the in-memory `trip` and receives its snapshot. */
 function createDevice(trip) {
   const store = configureStore({ reducer: combineSlices(syncSlice), middleware: () => [] });
   const queue = createMutationQueue(
     { store, clock: { getNow: () => 1 }, clientId: 'phone', userId: 'ben' },
     { queueStorage: { saveEntry: ignoreCall }, sender: { sendTrip: ignoreCall } },
   );
-  function synchronize() {
+  function synchronizeTrip() {
     const syncState = { clients: {}, rejections: {} };
     for (const entry of store.getState().sync.queues.trip ?? []) {
       const reason = getThrownReason(() =>
@@ -34,9 +34,9 @@ function createDevice(trip) {
     );
     store.dispatch(syncEvents.tripSnapshotReceived({ tripId: 'trip', documents, syncState }));
   }
-  synchronize();
+  synchronizeTrip();
   return {
-    synchronize,
+    synchronizeTrip,
     enqueueMutation: (name, args) => queue.enqueueMutation('trip', { name, args }),
     retryRejectedEntry: () => queue.retryRejectedEntry(selectRejectedEntries(store.getState())[0]),
     getDocuments: () => selectTripDocuments(store.getState(), 'trip'),
@@ -58,14 +58,14 @@ describe('restoring a deleted record with an edit', () => {
     device.enqueueMutation('updateItineraryItem', { ...TRAM, ...edit });
     trip.runMutation('setItemAnswer', { ...TRAM, choice: 'must' }, { userId: 'cleo' });
     trip.runMutation(name, args);
-    device.synchronize();
+    device.synchronizeTrip();
 
     device.retryRejectedEntry();
     const findTram = () =>
       device.getDocuments().days['day-1'].items.find(({ id }) => id === 'tram');
     const expectedItem = { authorId: 'ana', isDone: true, note: 'Go early' };
     expect(findTram()).toMatchObject(expectedItem);
-    device.synchronize();
+    device.synchronizeTrip();
     expect(findTram()).toMatchObject({ ...expectedItem, answers: { cleo: { choice: 'must' } } });
   });
 
@@ -77,9 +77,9 @@ describe('restoring a deleted record with an edit', () => {
     const device = createDevice(trip);
     device.enqueueMutation('setPackingItemPacked', { id: 'hat', isPacked: true });
     const activityId = trip.runMutation('deletePackingItem', { id: 'hat' });
-    device.synchronize();
+    device.synchronizeTrip();
     device.retryRejectedEntry();
-    device.synchronize();
+    device.synchronizeTrip();
     const { packingItems, activityEntries } = device.getDocuments();
     expect(packingItems.hat).toMatchObject({ authorId: 'ana', packedUserIds: ['ana', 'ben'] });
     expect(activityEntries[activityId].undoneBy).toBe('ben');

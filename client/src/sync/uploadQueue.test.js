@@ -25,7 +25,7 @@ async function createFixture(stagedKeys) {
   for (const key of stagedKeys) await outbox.writePhoto({ key, full: 'AAAA', thumbnail: 'AAAA' });
   const failures = {};
   const uploadedKeys = [];
-  async function put({ key }) {
+  async function putMedia({ key }) {
     assertCondition(!failures[key], failures[key]);
     uploadedKeys.push(key);
   }
@@ -33,7 +33,7 @@ async function createFixture(stagedKeys) {
     store.dispatch({ type: 'valuesChanged', values: { [key]: value } });
   const connectivity = { getIsOnline: () => true, subscribe: () => () => {} };
   const queue = createUploadQueue(
-    { store, clock, connectivity, scope: createScope(clock), mediaStore: { put } },
+    { store, clock, connectivity, scope: createScope(clock), mediaStore: { put: putMedia } },
     { deviceValues: { setValue }, outbox },
   );
   const listFileKeys = async () => [...new Set((await outbox.listPhotos()).map(({ key }) => key))];

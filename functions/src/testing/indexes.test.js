@@ -30,13 +30,13 @@ function listFileQueries(fileName) {
   const source = readFileSync(`${CLIENT_DIRECTORY}/${fileName}`, 'utf8');
   if (!/\b(where|orderBy):/.test(source)) return [];
   const queries = [];
-  const create = ({ sourceCode }) => ({
+  const createVisitor = ({ sourceCode }) => ({
     'ObjectExpression > Property[key.name=/^(where|orderBy)$/]': ({ parent }) =>
       queries.push({ fileName, ...readQuery(parent, sourceCode) }),
   });
   const messages = new Linter().verify(source, {
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
-    plugins: { queries: { rules: { collect: { create } } } },
+    plugins: { queries: { rules: { collect: { create: createVisitor } } } },
     rules: { 'queries/collect': 'error' },
   });
   expect(messages.filter(({ fatal }) => fatal)).toEqual([]);

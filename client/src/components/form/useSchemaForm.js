@@ -43,7 +43,7 @@ export function useSchemaForm({
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
@@ -57,7 +57,7 @@ export function useSchemaForm({
   const errorSummary = hasErrorSummary && hasFieldError ? 'Check the marked fields above.' : null;
   return {
     ...form,
-    submit,
+    submit: submitForm,
     isDirty,
     isSubmitting,
     getIsSubmitting: () => isSubmittingRef.current,

@@ -10,7 +10,7 @@ const STORAGE_KEY = 'roamfold/v1/account';
 export function createAccountStore({ auth, database, storage }) {
   let account = { status: 'restoring' };
 
-  function subscribe(onChange) {
+  function subscribeToAccount(onChange) {
     let stopProfileListener;
 
     function setAccount(nextAccount) {
@@ -58,5 +58,5 @@ export function createAccountStore({ auth, database, storage }) {
     };
   }
 
-  return { subscribe, getAccount: () => account };
+  return { subscribe: subscribeToAccount, getAccount: () => account };
 }
