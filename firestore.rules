@@ -189,6 +189,12 @@ service cloud.firestore {
       match /snapshotChunks/{chunkId} {
         allow get: if canReadTemplateId(templateId);
       }
+
+      // The text of a public template before confirmation codes were removed.
+      match /originalChunks/{chunkId} {
+        allow get: if isUser(
+          get(/databases/$(database)/documents/templates/$(templateId)).data.ownerId);
+      }
     }
 
     match /follows/{followId} {

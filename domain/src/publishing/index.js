@@ -1,5 +1,11 @@
-export { buildPublication, getPublicationDigest, listPublicationPhotoKeys } from './publication.js';
+export {
+  buildPublication,
+  getPublicationDigest,
+  listPublicationPhotoKeys,
+  listPublicationRedactions,
+} from './publication.js';
 export { canPublishEntry, listDefaultHighlights, sortEntries } from './highlights.js';
+export { listRedactions } from './listRedactions.js';
 export {
   MAX_HIGHLIGHT_COUNT,
   MAX_POST_PHOTO_COUNT,

@@ -1,5 +1,6 @@
 import { assertCondition } from '../errors/index.js';
 import { listDestinationKeys } from '../social/index.js';
+import { listRedactions } from './listRedactions.js';
 import { MAX_POST_PHOTO_COUNT } from './postSchemas.js';
 import { createRedactor } from './redaction.js';
 
@@ -44,6 +45,12 @@ export function buildPublication(buildContent, { source, draft, authorId, now })
     { maxCount: MAX_POST_PHOTO_COUNT },
   );
   return { card, sections };
+}
+
+/** Returns the codes that `buildPublication` removes, given the same arguments. */
+export function listPublicationRedactions(buildContent, { source, ...context }) {
+  const unredactedContext = { ...context, source: { ...source, bookings: [] } };
+  return listRedactions(buildPublication(buildContent, unredactedContext), source.bookings);
 }
 
 /** A checksum (FNV-1a and length) with which the server confirms that it built what was previewed. */

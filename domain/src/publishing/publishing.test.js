@@ -7,6 +7,7 @@ import {
   createRedactor,
   getPublicationDigest,
   listDefaultHighlights,
+  listPublicationRedactions,
   splitSections,
   storyDraftSchema,
 } from './index.js';
@@ -155,4 +156,19 @@ test('sections are split in order by their size in bytes', () => {
 test('a placeholder in the code field is not treated as a code', () => {
   const redactText = createRedactor([{ confirmationCode: 'Pending' }, { confirmationCode: 'n/a' }]);
   expect(redactText('Spending a day in Na Trang')).toBe('Spending a day in Na Trang');
+});
+
+test('the author is told which codes were removed, and from which bookings', () => {
+  const bookings = [
+    { title: 'Casa', confirmationCode: 'lisbon' },
+    { title: 'Flight', confirmationCode: 'QX7P2M' },
+    { title: 'Tram', confirmationCode: null },
+  ];
+  const redactions = listPublicationRedactions(buildStoryContent, {
+    source: { parts: [trip], dayDocuments: [{}], entries: [], bookings },
+    draft: storyDraftSchema.parse({ tripId: trip.id }),
+    authorId: 'ana',
+    now: BEFORE_TRIP,
+  });
+  expect(redactions).toEqual([{ code: 'lisbon', bookingTitle: 'Casa' }]);
 });

@@ -38,7 +38,10 @@ const SECTION_PICKERS = {
 };
 
 /** The allowlist of every template, private or public: a field that it does not name is dropped. */
-export function pickTemplateContent({ kind, title, legs, sections }, redactCodes) {
+export function pickTemplateContent(
+  { kind, title, legs, sections },
+  redactCodes = createRedactor([]),
+) {
   // The mark is longer than a short code, and the result must still pass a trip's length limits.
   function redactText(text) {
     const redactedText = redactCodes(text);
@@ -74,7 +77,7 @@ export function createPackingSections(items) {
 
 /** Returns the itinerary or the shared packing list of `trip`, from its `documents` by collection. */
 export function convertTripToTemplate(trip, documents, { kind, title }) {
-  const { days = {}, packingItems = {}, bookings = {} } = documents;
+  const { days = {}, packingItems = {} } = documents;
   const body =
     kind === 'itinerary'
       ? { legs: trip.legs, sections: createDaySections(trip.dayIds, days) }
@@ -82,7 +85,7 @@ export function convertTripToTemplate(trip, documents, { kind, title }) {
           legs: trip.legs.slice(0, 1),
           sections: createPackingSections(Object.values(packingItems)),
         };
-  return pickTemplateContent({ kind, title, ...body }, createRedactor(Object.values(bookings)));
+  return pickTemplateContent({ kind, title, ...body });
 }
 
 /** A guide's `itemCount` is its number of sections. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildPublication } from '../publishing/index.js';
+import { buildPublication, createRedactor } from '../publishing/index.js';
 import { createTestTrip, createTripArguments } from '../testing/index.js';
 import {
   buildTemplateContent,
@@ -8,6 +8,7 @@ import {
   convertValuesToTemplate,
   listNewTripMutations,
   listTemplateDayIds,
+  pickTemplateContent,
   templateContentSchema,
 } from './index.js';
 
@@ -23,7 +24,7 @@ function createItinerary(days, bookings = []) {
 const fillFields = (value, fieldNames) =>
   Object.fromEntries(fieldNames.split(' ').map((name) => [name, value]));
 
-test('no secret planted in a private field, and no pasted code, reaches a template or its post', () => {
+test('no private field reaches a template, and no pasted code its public copy or post', () => {
   const property = fc.property(
     fc.uuid(),
     fc.stringMatching(/^[A-Z]\d[A-Z0-9]{4,8}$/),
@@ -58,6 +59,10 @@ test('no secret planted in a private field, and no pasted code, reaches a templa
           { kind, title: pasted },
         ),
       );
+      expect(JSON.stringify(templates)).not.toContain(secret);
+      const publicTemplates = templates.map((template) =>
+        pickTemplateContent(template, createRedactor(bookings)),
+      );
       const posts = Object.entries({
         itinerary: { dayNumber: 1, items: [dayItem] },
         packing: { items: [packingItem] },
@@ -80,7 +85,7 @@ test('no secret planted in a private field, and no pasted code, reaches a templa
           draft: { caption: pasted },
         });
       });
-      for (const output of [...templates, ...posts]) {
+      for (const output of [...publicTemplates, ...posts]) {
         const publicText = JSON.stringify(output).toLowerCase();
         expect(publicText).toContain('•••');
         for (const text of [secret, code, '2027-06'])
@@ -92,9 +97,10 @@ test('no secret planted in a private field, and no pasted code, reaches a templa
 });
 
 test('removing a code shorter than the mark keeps a title within its length limit', () => {
-  const template = createItinerary({ 'day-1': `${'x'.repeat(117)} AB` }, [
-    { confirmationCode: 'AB' },
-  ]);
+  const bookings = [{ confirmationCode: 'AB' }];
+  const original = createItinerary({ 'day-1': `${'x'.repeat(117)} AB` }, bookings);
+  expect(original.sections[0].items[0].title).toMatch(/x AB$/);
+  const template = pickTemplateContent(original, createRedactor(bookings));
   expect(templateContentSchema.parse(template).sections[0].items[0].title).toMatch(/x •$/);
 });
 

@@ -29,7 +29,8 @@ function listSections(firestore, userId) {
 }
 
 async function readWithSnapshot(snapshot) {
-  const { docs } = await snapshot.ref.collection('snapshotChunks').get();
+  const collectionName = snapshot.get('originalChunkCount') ? 'originalChunks' : 'snapshotChunks';
+  const { docs } = await snapshot.ref.collection(collectionName).get();
   return { ...snapshot.data(), snapshotChunks: docs.map((chunk) => chunk.data()) };
 }
 

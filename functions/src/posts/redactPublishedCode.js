@@ -3,7 +3,7 @@ import { pickFields } from '@roamfold/domain/records';
 import { FieldValue } from 'firebase-admin/firestore';
 import { retryOnContention } from '../platform/contention.js';
 import { storeTemplate } from '../templates/storeTemplate.js';
-import { readTemplateSections } from '../templates/templateSource.js';
+import { readOriginalTemplate } from '../templates/templateSource.js';
 
 async function readIds(query) {
   return (await query.select().get()).docs.map(({ id }) => id);
@@ -28,12 +28,12 @@ async function redactPost({ firestore }, postId, redactText) {
   await batch.commit();
 }
 
-/** A private template is redacted when it becomes public. */
+/** A private template only records the code, which is removed when it becomes public. */
 async function redactTemplate(dependencies, templateId, redactText) {
   const template = (await dependencies.firestore.doc(`templates/${templateId}`).get()).data();
-  if (template?.visibility !== 'public') return;
-  const sections = await readTemplateSections(dependencies, template);
-  if (redactPublishedContent({ title: template.title, sections }, redactText)) {
+  if (!template) return;
+  const { title, sections } = await readOriginalTemplate(dependencies, template);
+  if (redactPublishedContent({ title, sections }, redactText)) {
     await storeTemplate(dependencies, { userId: template.ownerId, templateId });
   }
 }

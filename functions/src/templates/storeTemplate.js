@@ -1,5 +1,5 @@
 import { assertCondition } from '@roamfold/domain/errors';
-import { createRedactor, splitSections } from '@roamfold/domain/publishing';
+import { createRedactor, listRedactions, splitSections } from '@roamfold/domain/publishing';
 import { DOCUMENT_FORMAT_VERSION as formatVersion } from '@roamfold/domain/records';
 import {
   getTemplateTotals,
@@ -9,12 +9,8 @@ import {
 import { attachMedia } from '../media/attachMedia.js';
 import { retryOnContention } from '../platform/contention.js';
 import { listLibraryTerms } from './searchLibrary.js';
-import {
-  assertTemplateOwner,
-  listChunkPaths,
-  readTemplateCodes,
-  readTemplateSections,
-} from './templateSource.js';
+import { readTemplateCodes } from './templateCodes.js';
+import { assertTemplateOwner, listChunkPaths, readOriginalTemplate } from './templateSource.js';
 
 async function assertTemplateQuota({ firestore }, userId) {
   const result = await firestore
@@ -30,6 +26,22 @@ async function assertTemplateQuota({ firestore }, userId) {
   );
 }
 
+function createChunks(sections, photosByKey) {
+  return splitSections(
+    sections.map((section) =>
+      section.photos
+        ? { ...section, photos: section.photos.map(({ key }) => photosByKey[key]) }
+        : section,
+    ),
+  ).map((chunkSections) => ({ formatVersion, sections: chunkSections }));
+}
+
+/** The first chunk's `card` holds the fields that the owner sees instead of the document's. */
+function createOriginalChunks({ title, legs, sections }, redactions, photosByKey) {
+  const [firstChunk, ...otherChunks] = createChunks(sections, photosByKey);
+  return [{ ...firstChunk, card: { title, legs, redactions } }, ...otherChunks];
+}
+
 async function commitTemplate(dependencies, request) {
   const { firestore, getNow } = dependencies;
   const { userId, templateId } = request;
@@ -39,14 +51,13 @@ async function commitTemplate(dependencies, request) {
   else await assertTemplateQuota(dependencies, userId);
   const visibility = request.visibility ?? previous.visibility;
 
-  const { record, bookings } = await readTemplateCodes(dependencies, request);
-  const content = pickTemplateContent(
-    request.content ?? {
-      ...previous,
-      sections: await readTemplateSections(dependencies, previous),
-    },
-    createRedactor(bookings),
+  const { bookings, createRecord } = await readTemplateCodes(dependencies, request);
+  const original = pickTemplateContent(
+    request.content ?? (await readOriginalTemplate(dependencies, previous)),
   );
+  const redactions = listRedactions(original, bookings);
+  const isPublic = visibility === 'public';
+  const content = isPublic ? pickTemplateContent(original, createRedactor(bookings)) : original;
   const { sections, ...card } = content;
 
   const batch = firestore.batch();
@@ -57,13 +68,11 @@ async function commitTemplate(dependencies, request) {
     keys: photoKeys,
     previousKeys: previous?.photoKeys,
   });
-  const chunks = splitSections(
-    sections.map((section) =>
-      section.photos
-        ? { ...section, photos: section.photos.map(({ key }) => photosByKey[key]) }
-        : section,
-    ),
-  );
+  const chunks = createChunks(sections, photosByKey);
+  const originalChunks =
+    isPublic && redactions.length > 0
+      ? createOriginalChunks(original, redactions, photosByKey)
+      : [];
   const fields = {
     ...card,
     ...getTemplateTotals(content),
@@ -73,9 +82,10 @@ async function commitTemplate(dependencies, request) {
     destinationName: card.legs[0]?.destinationName ?? null,
     cover: photosByKey[photoKeys[0]] ?? null,
     photoKeys,
-    terms: visibility === 'public' ? listLibraryTerms(card) : [],
+    terms: isPublic ? listLibraryTerms(card) : [],
     revision: (previous?.revision ?? 0) + 1,
     chunkCount: chunks.length,
+    originalChunkCount: originalChunks.length,
     updatedAt: getNow(),
   };
 
@@ -85,16 +95,17 @@ async function commitTemplate(dependencies, request) {
   } else {
     batch.create(snapshot.ref, { ...fields, ownerId: userId, copiedCount: 0, createdAt: getNow() });
   }
-  listChunkPaths(fields).forEach((path, index) =>
-    batch.set(firestore.doc(path), { formatVersion, sections: chunks[index] }),
-  );
-  batch.set(firestore.doc(`templateSources/${templateId}`), { formatVersion, ...record });
+  const allChunks = [...chunks, ...originalChunks];
+  listChunkPaths(fields).forEach((path, index) => batch.set(firestore.doc(path), allChunks[index]));
+  const record = { formatVersion, ...createRecord(redactions) };
+  batch.set(firestore.doc(`templateSources/${templateId}`), record);
   await batch.commit();
 }
 
 /**
- * Writes a revision in one commit, with codes removed anew. `request` is `{ userId, templateId,
- * visibility, content, sourceTripId }`; an omitted `visibility` or `content` keeps the stored one.
+ * Writes a revision in one commit. A public one has its codes removed anew, and keeps its full text
+ * for its owner. `request` is `{ userId, templateId, visibility, content, sourceTripId }`; an omitted
+ * `visibility` or `content` keeps the stored one.
  */
 export function storeTemplate(dependencies, request) {
   return retryOnContention(() => commitTemplate(dependencies, request));

@@ -1,25 +1,34 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { getSnapshotChunkId } from '@roamfold/domain/publishing';
 import { readSnapshots } from '../platform/paging.js';
+import { readTemplateCodes } from './templateCodes.js';
 
-const RECENT_TRIP_COUNT = 20;
-
-export function listChunkPaths({ id, revision, chunkCount }) {
-  return Array.from(
+const listPaths = ({ id, revision }, collectionName, chunkCount = 0) =>
+  Array.from(
     { length: chunkCount },
-    (_, index) => `templates/${id}/snapshotChunks/${getSnapshotChunkId(revision, index)}`,
+    (_, index) => `templates/${id}/${collectionName}/${getSnapshotChunkId(revision, index)}`,
   );
+
+const listSnapshotPaths = (template) => listPaths(template, 'snapshotChunks', template.chunkCount);
+const listOriginalPaths = (template) =>
+  listPaths(template, 'originalChunks', template.originalChunkCount);
+
+/** The chunks that the template's audience reads, then those that only its owner reads. */
+export function listChunkPaths(template) {
+  return [...listSnapshotPaths(template), ...listOriginalPaths(template)];
 }
 
-/** Resolves to the body of the `templates` document `template`. */
-export async function readTemplateSections({ firestore }, template) {
-  const chunks = await readSnapshots(firestore, listChunkPaths(template));
+/** Resolves to the `templates` document `template` as its owner wrote it, with its `sections`. */
+export async function readOriginalTemplate({ firestore }, template) {
+  const listOwnerPaths = template.originalChunkCount ? listOriginalPaths : listSnapshotPaths;
+  const chunks = await readSnapshots(firestore, listOwnerPaths(template));
   assertCondition(
     chunks.every(({ exists }) => exists),
     'template-changed',
     `revision ${template.revision} of template ${template.id} was replaced`,
   );
-  return chunks.flatMap((chunk) => chunk.get('sections'));
+  const sections = chunks.flatMap((chunk) => chunk.get('sections'));
+  return { ...template, ...chunks[0].get('card'), sections };
 }
 
 /** A deleted template and someone else's fail alike. */
@@ -31,55 +40,13 @@ export function assertTemplateOwner(snapshot, userId) {
   );
 }
 
-async function readCodes(tripSnapshots) {
-  const results = await Promise.all(
-    tripSnapshots.map(({ ref }) => ref.collection('bookings').select('confirmationCode').get()),
-  );
-  return results.flatMap(({ docs }) =>
-    docs.flatMap((booking) => booking.get('confirmationCode') ?? []),
-  );
-}
-
-/**
- * Resolves to the `bookings` whose codes a template must not hold, and its server-only `record`,
- * which keeps the source journey's codes for when the trip is gone. Only trips that `userId` is
- * still a member of are read, so redaction never reveals a code that they could not see.
- */
-export async function readTemplateCodes({ firestore }, { userId, templateId, sourceTripId }) {
-  const [stored, { docs: trips }] = await Promise.all([
-    firestore.doc(`templateSources/${templateId}`).get(),
-    firestore
-      .collection('trips')
-      .where('memberIds', 'array-contains', userId)
-      .select('journeyId', 'endDate')
-      .get(),
-  ]);
-  const tripId = stored.get('tripId') ?? sourceTripId ?? null;
-  const journeyId = trips.find(({ id }) => id === tripId)?.get('journeyId');
-  const isSource = (trip) =>
-    trip.id === tripId || (journeyId && trip.get('journeyId') === journeyId);
-  const recentTrips = trips
-    .filter((trip) => !isSource(trip))
-    .sort((first, second) => second.get('endDate').localeCompare(first.get('endDate')))
-    .slice(0, RECENT_TRIP_COUNT);
-  const [sourceCodes, recentCodes] = await Promise.all(
-    [trips.filter(isSource), recentTrips].map(readCodes),
-  );
-  const codes = [...new Set([...(stored.get('codes') ?? []), ...sourceCodes])];
-  return {
-    record: { tripId, codes },
-    bookings: [...codes, ...recentCodes].map((confirmationCode) => ({ confirmationCode })),
-  };
-}
-
 /** The `loadSource` of a template's post. */
 export async function loadTemplateSource(dependencies, { userId, draft: { templateId } }) {
   const snapshot = await dependencies.firestore.doc(`templates/${templateId}`).get();
   assertTemplateOwner(snapshot, userId);
-  const [sections, { bookings }] = await Promise.all([
-    readTemplateSections(dependencies, snapshot.data()),
+  const [template, { bookings }] = await Promise.all([
+    readOriginalTemplate(dependencies, snapshot.data()),
     readTemplateCodes(dependencies, { userId, templateId }),
   ]);
-  const template = { ...snapshot.data(), sections };
   return { template, bookings, entries: [], coverKeys: [], sourceIds: [templateId] };
 }

@@ -14,7 +14,7 @@ import {
 import { uploadTestPhoto } from '../testing/photos.js';
 import { getClientFirestore } from '../testing/rules.js';
 import { deleteUserTemplates } from './removeTemplates.js';
-import { readTemplateSections } from './templateSource.js';
+import { readOriginalTemplate } from './templateSource.js';
 
 const UNAVAILABLE = { reason: 'template-unavailable' };
 let owner;
@@ -45,7 +45,7 @@ const readAs = (user, path) => getClientFirestore(user).doc(path).get();
 const readStoredText = async (path) =>
   JSON.stringify([await readDocument(path), await readCollection(`${path}/snapshotChunks`)]);
 
-test('codes are removed at saving, at later publishing, and after the trip is deleted', async () => {
+test('codes are removed when a template is public, also after the trip is deleted', async () => {
   const { tripId } = await createSharedTrip(owner);
   const addBooking = (confirmationCode) =>
     owner.pushMutations(tripId, [
@@ -58,7 +58,7 @@ test('codes are removed at saving, at later publishing, and after the trip is de
   const sections = [{ text: 'k7q2xd and zz99yy' }];
   const templateId = await saveGuide({ sections, sourceTripId: tripId, visibility: 'private' });
   const path = `templates/${templateId}`;
-  expect(await readStoredText(path)).toContain('••• and zz99yy');
+  expect(await readStoredText(path)).toContain('k7q2xd and zz99yy');
 
   await addBooking('ZZ99YY');
   const postId = await publishTemplate({ templateId, caption: 'ZZ99YY' });
@@ -84,6 +84,38 @@ test('a code that is added later is removed from a public template and its post'
     expect(await readStoredText(path)).toContain('ref •••');
   }
   expect((await readDocument(`templates/${templateId}`)).visibility).toBe('public');
+});
+
+test('the owner keeps the text that a code hides, and correcting the booking shows it', async () => {
+  const [{ tripId }, otherTrip] = [await createSharedTrip(owner), await createSharedTrip(owner)];
+  const createBooking = (id, confirmationCode) => ({
+    name: 'createBooking',
+    args: { id, fields: { kind: 'lodging', title: id, confirmationCode } },
+  });
+  await owner.pushMutations(tripId, [createBooking('Casa', 'Lisbon')]);
+  await owner.pushMutations(otherTrip.tripId, [createBooking('Hostel', 'QXZPMB')]);
+  const content = { title: 'Lisbon on foot', sections: [{ text: 'In lisbon, quote QXZPMB' }] };
+  const templateId = await saveGuide({ ...content, sourceTripId: tripId });
+  const path = `templates/${templateId}`;
+  expect(await readStoredText(path)).not.toMatch(/lisb|qxzp/i);
+  const source = await owner.callAction('getTemplateSource', { templateId });
+  expect(source.template).toMatchObject(content);
+  expect(source.template.redactions).toEqual([
+    { code: 'Lisbon', bookingTitle: 'Casa' },
+    { code: 'QXZPMB', bookingTitle: 'Hostel' },
+  ]);
+  await assertSucceeds(readAs(owner, `${path}/originalChunks/1-0`));
+  await assertFails(readAs(reader, `${path}/originalChunks/1-0`));
+
+  const edit = { changes: { confirmationCode: null }, base: { confirmationCode: 'Lisbon' } };
+  await owner.pushMutations(tripId, [{ name: 'updateBooking', args: { id: 'Casa', ...edit } }]);
+  await owner.callAction('deleteTrip', { tripId: otherTrip.tripId });
+  await runPendingJobs();
+  await owner.callAction('setTemplateVisibility', { templateId, visibility: 'public' });
+  expect(await readStoredText(path)).toMatch(/Lisbon on foot.*In lisbon, quote •••/);
+
+  await owner.callAction('deleteTemplate', { templateId });
+  expect(await readCollection(`${path}/originalChunks`)).toEqual([]);
 });
 
 test('each use by someone else counts once, whatever the retries', async () => {
@@ -182,7 +214,7 @@ test('the largest itinerary is split across documents', async () => {
     `templates/${await saveGuide({ kind: 'itinerary', legs, sections })}`,
   );
   expect(template).toMatchObject({ itemCount: 720, chunkCount: 4 });
-  expect(await readTemplateSections(dependencies, template)).toHaveLength(60);
+  expect((await readOriginalTemplate(dependencies, template)).sections).toHaveLength(60);
 });
 
 test('an operator removes a reported guide with its post and photos', async () => {

@@ -2,6 +2,7 @@ import {
   buildPublication,
   getPublicationDigest,
   listPublicationPhotoKeys,
+  listPublicationRedactions,
 } from '@roamfold/domain/publishing';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -18,6 +19,7 @@ import { ElementList } from '../posts/components/ElementList';
 import { PostHeader } from '../posts/components/PostHeader';
 import { useSectionElements } from '../posts/useSectionElements';
 import { useActionCaller } from '../social/useSocialAction';
+import { RedactionBanner } from './RedactionBanner';
 
 /** Copying a story's photos can take most of the function's minute. A retry resumes it. */
 const PUBLISH_TIMEOUT_MS = 70_000;
@@ -34,13 +36,20 @@ function useWaitReason(source, publication) {
   return isUploading ? 'You can post once your photos have uploaded.' : null;
 }
 
-function Preview({ publication, source, request, isNew, onPublished }) {
+function Preview({ publication, redactions, source, request, isNew, onPublished }) {
   const { userId } = useSession();
   const callAction = useActionCaller();
   const [{ isSending, error }, setAttempt] = useState({});
   const waitReason = useWaitReason(source, publication);
   const post = { ...publication.card, kind: request.kind, authorId: userId };
   const sectionElements = useSectionElements(post, publication.sections);
+  const elements = [
+    redactions.length > 0 && (
+      <RedactionBanner key="redactions" redactions={redactions} nextStep="publish again" />
+    ),
+    <PostHeader key="header" post={post} />,
+    ...sectionElements,
+  ].filter(Boolean);
 
   function publishPost() {
     setAttempt({ isSending: true });
@@ -68,7 +77,7 @@ function Preview({ publication, source, request, isNew, onPublished }) {
         </>
       }
     >
-      <ElementList elements={[<PostHeader key="header" post={post} />, ...sectionElements]} />
+      <ElementList elements={elements} />
     </Screen>
   );
 }
@@ -77,17 +86,19 @@ export function PublishPreview({ postId, kind, draft, buildContent, ...previewPr
   const { userId: authorId } = useSession();
   const now = useNow();
   const { source } = previewProps;
-  const { publication, error } = useMemo(() => {
+  const { error, ...content } = useMemo(() => {
+    const context = { source, draft, authorId, now };
     try {
-      return { publication: buildPublication(buildContent, { source, draft, authorId, now }) };
+      return {
+        publication: buildPublication(buildContent, context),
+        redactions: listPublicationRedactions(buildContent, context),
+      };
     } catch (buildError) {
       return { error: buildError };
     }
   }, [buildContent, source, draft, authorId, now]);
-  if (publication) {
-    return (
-      <Preview {...previewProps} publication={publication} request={{ postId, kind, draft }} />
-    );
+  if (!error) {
+    return <Preview {...previewProps} {...content} request={{ postId, kind, draft }} />;
   }
   return (
     <Screen title="Preview">

@@ -4,25 +4,30 @@ import { getTemplateTotals } from '@roamfold/domain/templates';
 import { convertToQueryResult } from '../../store/backendApi';
 import { createTags, CURSOR_PAGING, socialApi } from '../social/socialApi';
 
-async function fetchWithSections(database, path) {
+/** The owner `userId` reads a public template's text as it was before codes were removed. */
+async function fetchWithSections(database, path, userId) {
   const document = await database.getDocument(path).catch((error) => {
     if (error.reason !== 'permission-denied') throw error;
   });
   assertCondition(document, 'template-unavailable', `${path} is missing or hidden`);
+  const [collectionName, chunkCount] =
+    document.originalChunkCount && document.ownerId === userId
+      ? ['originalChunks', document.originalChunkCount]
+      : ['snapshotChunks', document.chunkCount];
   const chunks = await Promise.all(
-    Array.from({ length: document.chunkCount }, (_, index) =>
+    Array.from({ length: chunkCount }, (_, index) =>
       database.getDocument(
-        `${path}/snapshotChunks/${getSnapshotChunkId(document.revision, index)}`,
+        `${path}/${collectionName}/${getSnapshotChunkId(document.revision, index)}`,
       ),
     ),
   );
   assertCondition(chunks.every(Boolean), 'template-changed', `${path} has a newer revision`);
-  return { ...document, sections: chunks.flatMap(({ sections }) => sections) };
+  return { ...document, ...chunks[0].card, sections: chunks.flatMap(({ sections }) => sections) };
 }
 
 /** With `postId`, resolves to the template as that post shows it. */
-export async function fetchTemplate(database, { templateId, postId }) {
-  if (!postId) return fetchWithSections(database, `templates/${templateId}`);
+export async function fetchTemplate(database, { templateId, postId, userId }) {
+  if (!postId) return fetchWithSections(database, `templates/${templateId}`, userId);
   const post = await fetchWithSections(database, `posts/${postId}`);
   const [{ kind, legs }, ...body] = post.sections;
   const sections = body.filter(({ type }) => type !== 'route');

@@ -27,9 +27,12 @@ function cacheTemplateList(deviceValues, database, liveTemplates) {
     if (!templates.some((other) => other.id === id)) deviceValues.setValue(getCacheKey(id), null);
   }
   deviceValues.setValue(LIST_KEY, templates);
-  for (const { id, revision, chunkCount } of templates.slice(0, PREFETCHED_TEMPLATE_COUNT)) {
+  for (const { id, ownerId, revision, chunkCount } of templates.slice(
+    0,
+    PREFETCHED_TEMPLATE_COUNT,
+  )) {
     if (chunkCount > 1 || deviceValues.getValue(getCacheKey(id))?.revision === revision) continue;
-    fetchTemplate(database, { templateId: id }).then(
+    fetchTemplate(database, { templateId: id, userId: ownerId }).then(
       (template) => cacheTemplate(deviceValues, template),
       // Opening the template fetches it again and shows the failure.
       () => {},
@@ -53,7 +56,7 @@ export function useTemplate({ templateId, postId }) {
   const { userId, deviceValues } = useSession();
   const [cachedTemplate] = useDeviceValue(getCacheKey(templateId));
   const query = useGetTemplateQuery(
-    { templateId, postId },
+    { templateId, postId, userId },
     { skip: !templateId, refetchOnMountOrArgChange: true },
   );
   const { currentData } = query;

@@ -16,6 +16,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { createId } from '../../../services/ids';
+import { selectQueueSummary } from '../../../sync/selectors';
 import { selectTripDocuments } from '../../../sync/tripView';
 import { useActionCaller } from '../../social/useSocialAction';
 import { createTripScreen } from '../../tripData/TripGate';
@@ -34,12 +35,15 @@ export function SaveTemplateForm({ tripId, kindPicker }) {
   const hasOverfullDay = useItineraryDays(tripId).some(
     ({ items }) => items.length > MAX_DAY_ITEM_COUNT,
   );
+  const isSaved = useSelector((state) => selectQueueSummary(state, tripId).pendingCount === 0);
   const [templateId] = useState(createId);
   const form = useSchemaForm({
     schema: templateFieldsSchema,
     defaultValues: { kind: 'itinerary', title: trip.title, visibility: 'private' },
     errorFields: { 'template-empty': 'kind' },
     async onSubmit({ visibility, ...fields }) {
+      // The server removes only the codes of bookings that have reached it.
+      assertCondition(isSaved || (visibility === 'private' && !kindPicker), 'unsent-changes');
       const content = convertTripToTemplate(trip, documents, fields);
       assertCondition(
         content.kind === 'itinerary' || content.sections.length > 0,
@@ -78,7 +82,7 @@ export function SaveTemplateForm({ tripId, kindPicker }) {
       <Banner
         tone="teal"
         icon="shield-checkmark"
-        message="Dates, people, bookings and their codes, and private packing items are left out. Notes are kept."
+        message="Dates, people, bookings and private packing items are left out. Notes are kept, and any booking code in them is hidden if you publish."
       />
       <ChoiceField
         control={control}

@@ -8,6 +8,7 @@ import { useSession } from '../../../store/SessionProvider';
 import { RouteMap } from '../../journeys/components/RouteMap';
 import { ElementList } from '../../posts/components/ElementList';
 import { useSectionElements } from '../../posts/useSectionElements';
+import { RedactionBanner } from '../../publishing/RedactionBanner';
 import { ContentMenuButton } from '../../safety/ContentMenuButton';
 import { LoadState } from '../../social/LoadState';
 import { PersonAvatar } from '../../social/PersonAvatar';
@@ -91,6 +92,7 @@ function TemplateDetail({ template }) {
   const header = (
     <Stack key="header" gap="sm">
       <TemplateSummary template={template} role="heading" aria-level={2} variant="page" />
+      <RedactionBanner redactions={template.redactions ?? []} nextStep="save this again" />
       <ListRow
         leading={<PersonAvatar person={owner} size={40} />}
         title={owner.displayName}
