@@ -11,6 +11,7 @@ import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { idSchema } from '@roamfold/domain/validation';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
+import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueNotification } from '../notifications/sendNotification.js';
 import { defineBatchCallable } from '../platform/defineBatchCallable.js';
 import { defineCallable } from '../platform/defineCallable.js';
@@ -41,7 +42,7 @@ async function resolveMentions(dependencies, authorId, typedText) {
     .join('');
 }
 
-/** Each person gets one notification per comment, and only if they can see the post. */
+/** Each person gets one notification per comment, and only if they can see its post and thread. */
 async function notifyReaders(dependencies, batch, { post, comment, parentAuthorId }) {
   const kindsByUserId = new Map([
     ...listMentionedUserIds(comment.text).map((userId) => [userId, 'commentMention']),
@@ -51,6 +52,8 @@ async function notifyReaders(dependencies, batch, { post, comment, parentAuthorI
   kindsByUserId.delete(comment.authorId);
   const notifyReader = async ([userId, kind]) => {
     if (!(await canViewPost(dependencies, userId, post))) return;
+    const isThirdParty = parentAuthorId && parentAuthorId !== userId;
+    if (isThirdParty && (await hasBlockBetween(dependencies, userId, parentAuthorId))) return;
     enqueueNotification(dependencies.firestore, batch, {
       kind,
       key: `${post.id}_${comment.id}`,

@@ -9,6 +9,7 @@ import { defineCallable } from '../platform/defineCallable.js';
 import { deleteMatches } from '../platform/paging.js';
 import { assertUserAvailable } from '../profiles/people.js';
 import { getPairId } from './hiddenUsers.js';
+import { removeInteractions } from './removeInteractions.js';
 import { createReadRateLimit, SOCIAL_RATE_LIMITS } from './socialRateLimits.js';
 
 async function removeMutualFollows(dependencies, [firstUserId, secondUserId]) {
@@ -16,11 +17,12 @@ async function removeMutualFollows(dependencies, [firstUserId, secondUserId]) {
   await removeFollow(dependencies, { followerId: secondUserId, followeeId: firstUserId });
 }
 
-/** A job that ends the follows of a blocked pair and clears each from the other's inbox. */
+/** A job that removes each of a blocked pair from the other's follows, posts, comments and inbox. */
 export async function enforceBlock(dependencies, { userIds }) {
   if (!(await hasBlockBetween(dependencies, ...userIds))) return;
   await removeMutualFollows(dependencies, userIds);
   for (const [recipientId, actorId] of [userIds, userIds.toReversed()]) {
+    await removeInteractions(dependencies, { actorId, recipientId });
     const notifications = dependencies.firestore.collection(`users/${recipientId}/notifications`);
     await deleteMatches(notifications.where('actorId', '==', actorId));
   }

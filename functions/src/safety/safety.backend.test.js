@@ -6,7 +6,9 @@ import {
   createTestUsers,
   dependencies,
   firestore,
+  readCollection,
   readDocument,
+  runPendingJobs,
 } from '../testing/backend.js';
 import { getClientFirestore } from '../testing/rules.js';
 import {
@@ -77,6 +79,40 @@ test('a block hides both ways, ends follows, and stops contact until it is lifte
       .doc(`posts/${postIds.get(ana)}`)
       .get(),
   );
+});
+
+test('a block removes what each left on the other’s posts and comments, and no more', async () => {
+  const [ana, ben, cleo] = await createTestUsers(3);
+  const postId = await publishTestTip(cleo);
+  const sides = [];
+  for (const [author, other] of [
+    [ana, ben],
+    [ben, ana],
+  ]) {
+    const ownPostId = await publishTestTip(author);
+    const commentId = await addTestComment(author, postId);
+    await author.callAction('setPostLike', { postId, isLiked: true });
+    await addTestComment(other, ownPostId);
+    await other.callAction('setPostLike', { postId: ownPostId, isLiked: true });
+    await addTestComment(other, postId, 'No', commentId);
+    await other.callAction('setCommentLike', { postId, commentId, isLiked: true });
+    sides.push({ author, other, ownPostId, commentId });
+  }
+  await ana.callAction('setBlock', { userId: ben.id, isBlocked: true });
+  await runPendingJobs();
+
+  expect(await readDocument(`posts/${postId}`)).toMatchObject({ commentCount: 2, likeCount: 2 });
+  expect(await readCollection(`posts/${postId}/postComments`)).toMatchObject(
+    Array(2).fill({ replyCount: 0, likeCount: 0 }),
+  );
+  for (const { author, other, ownPostId, commentId } of sides) {
+    const expectedCounts = { commentCount: 0, likeCount: 0 };
+    expect(await readDocument(`posts/${ownPostId}`)).toMatchObject(expectedCounts);
+    expect(await listPersonIds(author, { list: 'likers', postId })).toEqual([author.id]);
+    await addTestComment(cleo, postId, `@${other.handle}`, commentId);
+  }
+  for (const user of [ana, ben])
+    expect(await listNotificationKinds(user)).toEqual(['commentReply']);
 });
 
 test('a call over the rate limit, or by a deleted account, writes nothing', async () => {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../store/SessionProvider';
 import { ElementList } from '../posts/components/ElementList';
@@ -27,7 +28,8 @@ export function CommentedScreen({
   const sentAtRef = useRef(0);
   const [composition, setComposition] = useState(null);
   const { comments, hasEarlier, showEarlier } = useCommentPage(post.id, null);
-  const hiddenUsersQuery = useListHiddenUsersQuery();
+  // Nothing else tells this device of a block that the other person made.
+  const hiddenUsersQuery = useListHiddenUsersQuery(undefined, { refetchOnMountOrArgChange: true });
   const ownLikes = useLiveQuery({
     path: `posts/${post.id}/commentLikes`,
     where: [['userId', '==', userId]],
@@ -65,7 +67,12 @@ export function CommentedScreen({
       ...threads.map((comment) => (
         <CommentThread key={`comment-${comment.id}`} comment={comment} context={context} />
       )),
-      threads.length === 0 && !hasEarlier && (
+      threads.length < comments.length && (
+        <Text key="hidden" variant="meta" color="textMuted" align="center">
+          Some comments aren’t available.
+        </Text>
+      ),
+      comments.length === 0 && (
         <EmptyState
           key="empty"
           icon="chatbubbles-outline"

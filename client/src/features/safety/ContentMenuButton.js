@@ -19,8 +19,9 @@ export function ContentMenuButton({ label, color, target, author, actions = [], 
     const confirmation = {
       title: `Block ${author.displayName}?`,
       message:
-        'You won’t see each other’s posts or comments, any follows end, and they can’t mention ' +
-        'or invite you. Trips you already share stay shared.',
+        'You won’t see each other’s posts or comments, and they can’t mention or invite you. ' +
+        'Follows, likes, comments and replies between you are removed for good. ' +
+        'Trips you already share stay shared.',
       confirmLabel: 'Block',
     };
     const options = { confirmation, successMessage: `Blocked ${author.displayName}` };
