@@ -39,7 +39,10 @@ export function writeActivityEntry(transaction, { summary, isUndoable }) {
   if (sharedChanges.length === 0) return;
   const canUndo = isUndoable && allChanges.every(({ kind }) => kind.isUndoable);
   const changes = canUndo ? sharedChanges.map(serializeChange) : [];
-  const isInline = changes.length <= MAX_INLINE_CHANGE_COUNT;
+  // A device predicts an undo's effect on the trip document, which the journey's other parts follow.
+  const isInline = ({ kindName }) =>
+    changes.length <= MAX_INLINE_CHANGE_COUNT || kindName === 'Trip';
+  const chunkedChanges = changes.filter((change) => !isInline(change));
 
   transaction.documents.set('activityEntries', transaction.mutationId, {
     id: transaction.mutationId,
@@ -50,17 +53,21 @@ export function writeActivityEntry(transaction, { summary, isUndoable }) {
     isUndoable: canUndo,
     hasDeletion: sharedChanges.some(({ after }) => !after),
     undoneBy: null,
-    changes: isInline ? changes : [],
-    changeChunkCount: isInline ? 0 : writeChangeChunks(transaction, changes),
+    changes: changes.filter(isInline),
+    changeChunkCount: writeChangeChunks(transaction, chunkedChanges),
     createdAt: transaction.now,
     expiresAt: getExpiryTime(transaction.now),
   });
 }
 
-/** Returns the entry's changes, or null when a chunk has expired or is not on this device. */
-export function readActivityChanges({ documents }, entry) {
+/**
+ * Returns the entry's changes, or null when a chunk has expired. A device that lacks the chunks
+ * gets the inline changes, if there are any.
+ */
+export function readActivityChanges({ documents, isAuthoritative }, entry) {
   const chunks = Array.from({ length: entry.changeChunkCount }, (_, index) =>
     documents.get('changeChunks', `${entry.id}-${index}`),
   );
-  return chunks.includes(null) ? null : [entry, ...chunks].flatMap(({ changes }) => changes);
+  if (!chunks.includes(null)) return [entry, ...chunks].flatMap(({ changes }) => changes);
+  return !isAuthoritative && entry.changes.length > 0 ? entry.changes : null;
 }

@@ -1,3 +1,4 @@
+export { listPartMutations } from './listPartMutations.js';
 export {
   getJourneyProgress,
   getJourneyTotals,

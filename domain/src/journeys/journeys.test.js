@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { applyMutation } from '../mutations/index.js';
+import { createDocumentOverlay } from '../records/index.js';
 import { runInDeviceTimezone } from '../testing/deviceTimezone.js';
 import { createTestTrip, getThrownReason } from '../testing/index.js';
 import { addDaysToDate, getDayCount } from '../time/index.js';
@@ -6,6 +8,7 @@ import { getCurrentDayIndex } from '../trips/index.js';
 import {
   convertStopsToSchedule,
   getJourneyProgress,
+  listPartMutations,
   listRouteStops,
   mergeJourneyParts,
   previewReplan,
@@ -177,4 +180,25 @@ test('the parts of a year-long journey merge into one that opens on its current 
     otherTrip,
   ]);
   expect(getJourneyProgress(parts, now)).toMatchObject({ dayNumber: 110, dayCount: 371 });
+});
+
+test('a device predicts the dates that undoing a large replan restores, and later parts follow', () => {
+  const trip = createJourney();
+  const activityId = replanTrip(trip, listRouteStops(trip.getTrip()).slice(0, 1));
+  const device = createDocumentOverlay((collection, id) =>
+    collection === 'changeChunks' ? null : trip.documents.get(collection, id),
+  );
+  const mutation = { clientId: 'a', sequence: 1, name: 'undoActivity', args: { activityId } };
+  applyMutation(device, mutation, { tripId: 'trip', userId: 'ana', now: 0 });
+
+  const nextPart = createTestTrip({ startDate: '2027-04-03' });
+  const parts = [trip.getTrip(), { ...nextPart.getTrip(), id: 'next' }];
+  const [{ name, args }] = listPartMutations(parts, device.get('trips', 'trip'));
+  const shiftId = nextPart.runMutation(name, args);
+  trip.runMutation('undoActivity', { activityId });
+  expect(describeDays(trip).at(-1)).toBe('Rarotonga day-6');
+  expect(nextPart.getTrip().startDate).toBe(addDaysToDate(trip.getTrip().endDate, 1));
+  expect(getThrownReason(() => nextPart.runMutation('undoActivity', { activityId: shiftId }))).toBe(
+    'undo-unavailable',
+  );
 });

@@ -50,4 +50,16 @@ const replanTrip = {
   },
 };
 
-export const journeyMutations = { replanTrip };
+/** Follows a change to an earlier part, and is undone with that change, never alone. */
+const shiftJourneyPart = {
+  isUndoable: false,
+  schema: z.object({ startDate: calendarDateSchema }),
+  apply(transaction, { startDate }) {
+    const trip = transaction.getTrip();
+    const schedule = createScheduleFields({ ...trip, startDate });
+    transaction.updateRecord(tripKind, trip, schedule);
+    return `changed an earlier part, which moved this one to ${formatDateRange(startDate, schedule.endDate)}`;
+  },
+};
+
+export const journeyMutations = { replanTrip, shiftJourneyPart };

@@ -6,24 +6,30 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RichText } from '../../components/comments/RichText';
-import { showNotice } from '../../components/Notice';
+import { showErrorNotice, showNotice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useAccount } from '../../hooks/useAccount';
+import { useSession } from '../../store/SessionProvider';
 import { createStyles } from '../../styles/theme';
+import { undoJourneyMutation } from '../journeys/enqueueJourneyMutation';
 import { useTripEditor } from '../tripData/useTripEditor';
 import { useTripMember } from '../tripData/useTripMembers';
 
 export const ActivityRow = memo(function ActivityRow({ trip, entry, previousVisitTime, now }) {
   const styles = useStyles();
-  const { userId } = useAccount();
+  const session = useSession();
+  const { userId } = session;
   const actor = useTripMember(trip, entry.actorId);
   const editor = useTripEditor(trip.id);
   const isOwn = entry.actorId === userId;
   const actionLabel = entry.hasDeletion ? 'Restore' : 'Undo';
 
-  function undoEntry() {
-    if (!editor.undoMutation(entry.id)) return;
+  async function undoEntry() {
+    const mutationId =
+      entry.kindName === 'Trip'
+        ? await undoJourneyMutation(session, trip.id, entry.id).catch(showErrorNotice)
+        : editor.undoMutation(entry.id);
+    if (!mutationId) return;
     showNotice({ message: entry.hasDeletion ? 'Restored' : 'Undone', tone: 'success' });
   }
 

@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
+import { showErrorNotice } from '../../components/Notice';
 import { useProfile } from '../../hooks/useProfiles';
+import { useSession } from '../../store/SessionProvider';
+import { enqueueJourneyMutation } from '../journeys/enqueueJourneyMutation';
 import { useTripRecords } from '../tripData/useTrip';
 import { attemptEdit, useTripEditor } from '../tripData/useTripEditor';
 
@@ -9,10 +12,19 @@ export function useConflictNotices(tripId) {
   return useMemo(() => [...notices].sort((a, b) => b.createdAt - a.createdAt), [notices]);
 }
 
-export function useConflict(tripId, { id, winnerId, recipientId, recordLabel, restoreMutation }) {
+export function useConflict(tripId, notice) {
+  const { id, winnerId, recipientId, recordId, recordLabel, restoreMutation } = notice;
+  const session = useSession();
   const editor = useTripEditor(tripId);
   const winner = useProfile(winnerId);
   const dismissNotice = () => editor.runMutation('dismissConflictNotice', { id });
+
+  async function restoreOwnValue() {
+    if (recordId === tripId) await enqueueJourneyMutation(session, tripId, restoreMutation);
+    else editor.runMutation(restoreMutation.name, restoreMutation.args);
+    dismissNotice();
+  }
+
   return {
     message:
       winnerId === recipientId
@@ -20,10 +32,6 @@ export function useConflict(tripId, { id, winnerId, recipientId, recordLabel, re
         : `${winner.displayName}’s change to ${recordLabel} replaced yours.`,
     isWinnerKnown: 'isDeleted' in winner,
     keepCurrentValue: () => attemptEdit(dismissNotice),
-    restoreOwnValue: () =>
-      attemptEdit(() => {
-        editor.runMutation(restoreMutation.name, restoreMutation.args);
-        dismissNotice();
-      }),
+    restoreOwnValue: () => restoreOwnValue().catch(showErrorNotice),
   };
 }

@@ -17,13 +17,24 @@ import { StopSheet } from './StopSheet';
 
 const DEFAULT_DAY_COUNT = 3;
 
-/** Edits a list of stops. `savedStops` and `dayDocuments` are those of the trip being replanned. */
-export function RouteInput({ value: stops, onChange, startDate, savedStops = [], dayDocuments }) {
+/**
+ * Edits a list of stops. `savedStops` and `dayDocuments` are those of the trip being replanned, and
+ * its `fullPartGuide` replaces "Add a stop" once no day is free.
+ */
+export function RouteInput({
+  value: stops,
+  onChange,
+  startDate,
+  savedStops = [],
+  dayDocuments,
+  fullPartGuide,
+}) {
   const [isSearching, setIsSearching] = useState(false);
   const [selectedStopId, setSelectedStopId] = useState(null);
   const schedule = convertStopsToSchedule({ startDate, stops });
   const datedLegs = isCalendarDate(startDate) ? listDatedLegs(schedule) : [];
   const freeDayCount = MAX_TRIP_DAY_COUNT - schedule.dayIds.length;
+  const isGuideShown = freeDayCount <= 0 && Boolean(fullPartGuide);
   const selectedIndex = stops.findIndex(({ id }) => id === selectedStopId);
 
   function appendStop(place) {
@@ -60,21 +71,25 @@ export function RouteInput({ value: stops, onChange, startDate, savedStops = [],
           />
         ))}
       </View>
-      <Button
-        variant="secondary"
-        icon="add"
-        label="Add a stop"
-        isDisabled={freeDayCount <= 0}
-        onPress={() => setIsSearching(true)}
-      />
+      {!isGuideShown && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label="Add a stop"
+          isDisabled={freeDayCount <= 0}
+          onPress={() => setIsSearching(true)}
+        />
+      )}
       {stops.length > 0 && (
         <Text testID="route-total" color="textMuted" align="center">
           {formatCount(schedule.dayIds.length, 'day')}
           {datedLegs.length > 0 && `, ${formatDateRange(startDate, datedLegs.at(-1).endDate)}`}
           {freeDayCount <= 0 &&
-            '\nThat’s the most for one part. To go on, continue the journey from its overview.'}
+            !isGuideShown &&
+            '\nThat’s the most for one part. Save it, then continue the journey from its overview.'}
         </Text>
       )}
+      {isGuideShown && fullPartGuide}
       {isSearching && (
         <PlaceSearchSheet
           title="Add a stop"

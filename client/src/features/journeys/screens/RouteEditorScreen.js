@@ -1,29 +1,42 @@
 import { convertStopsToSchedule, listRouteStops, routeFormSchema } from '@roamfold/domain/journeys';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { createTripScreen } from '../../tripData/TripGate';
 import { useTrip, useTripDocuments } from '../../tripData/useTrip';
+import { FullPartGuide } from '../components/FullPartGuide';
 import { RouteFields } from '../components/RouteFields';
+import { useJourneyParts } from '../useJourneyParts';
 import { useReplan } from '../useReplan';
 
 function RouteEditor({ tripId, navigation }) {
   const [baseTrip] = useState(useTrip(tripId));
   const dayDocuments = useTripDocuments(tripId, 'days');
   const confirmReplan = useReplan(tripId);
+  const parts = useJourneyParts(tripId);
+  const nextRouteRef = useRef(null);
   const savedStops = listRouteStops(baseTrip);
   const form = useSchemaForm({
     schema: routeFormSchema,
     defaultValues: { startDate: baseTrip.startDate, stops: savedStops },
     async onSubmit(values) {
-      if (await confirmReplan(baseTrip, convertStopsToSchedule(values))) navigation.goBack();
+      if (!(await confirmReplan(baseTrip, convertStopsToSchedule(values)))) return;
+      if (nextRouteRef.current) navigation.replace(...nextRouteRef.current);
+      else navigation.goBack();
     },
   });
+
+  async function submitAndOpenRoute(route) {
+    nextRouteRef.current = route;
+    await form.submit();
+    nextRouteRef.current = null;
+  }
+
   return (
     <FormScreen
       form={form}
       title="Route and days"
-      subtitle={baseTrip.title}
+      subtitle={`${parts.length > 1 ? `Part ${baseTrip.partIndex + 1} · ` : ''}${baseTrip.title}`}
       submitLabel="Preview changes"
     >
       <RouteFields
@@ -31,6 +44,9 @@ function RouteEditor({ tripId, navigation }) {
         dateHint={`A new start date shifts ${baseTrip.partIndex ? 'this part and any later ones' : 'the whole plan'}.`}
         savedStops={savedStops}
         dayDocuments={dayDocuments}
+        fullPartGuide={
+          <FullPartGuide tripId={tripId} parts={parts} onOpenRoute={submitAndOpenRoute} />
+        }
       />
     </FormScreen>
   );

@@ -1,4 +1,3 @@
-import { assertCondition } from '@roamfold/domain/errors';
 import { isMajorJourney } from '@roamfold/domain/journeys';
 import { getFieldChanges, pickFields } from '@roamfold/domain/records';
 import { tripSettingsFormSchema } from '@roamfold/domain/tripForms';
@@ -12,8 +11,8 @@ import { ListRow } from '../../../components/ListRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSession } from '../../../store/SessionProvider';
 import { spacing } from '../../../styles/tokens';
+import { enqueueJourneyMutation } from '../../journeys/enqueueJourneyMutation';
 import { describeDates } from '../../journeys/journeyTexts';
-import { useJourneyParts, useOpenParts } from '../../journeys/useJourneyParts';
 import { CoverField } from '../../media/CoverField';
 import { createTripScreen } from '../../tripData/TripGate';
 import { useItineraryDays, useTrip } from '../../tripData/useTrip';
@@ -27,34 +26,23 @@ function TripSettings({ tripId, navigation }) {
   const trip = useTrip(tripId);
   const days = useItineraryDays(tripId);
   const editor = useTripEditor(tripId);
-  const { engine } = useSession();
-  const parts = useJourneyParts(tripId);
-  const arePartsAvailable = useOpenParts(parts);
+  const session = useSession();
   const [baseValues] = useState(() =>
     pickFields(trip, ['title', 'startDate', 'endDate', 'styleTags']),
   );
 
-  /** A journey has one title, which each of its parts stores. */
-  function renameOtherParts(title) {
-    for (const part of parts.filter(({ id }) => id !== tripId)) {
-      const args = getFieldChanges(tripKind, part, { title });
-      if (args) engine.enqueueMutation(part.id, { name: 'updateTrip', args });
-    }
-  }
-
   async function saveSettings(values) {
     const fieldChanges = getFieldChanges(tripKind, baseValues, values);
-    const newTitle = fieldChanges?.changes.title;
-    assertCondition(!newTitle || arePartsAvailable, 'journey-part-unavailable');
     if (fieldChanges?.changes.startDate) {
       const dateOptions = await confirmDateChange(trip, days, values);
       if (!dateOptions) return;
       const mutationId = editor.runMutation('updateTrip', { ...fieldChanges, ...dateOptions });
       editor.offerUndo(mutationId, 'Dates changed');
+    } else if (fieldChanges?.changes.title) {
+      await enqueueJourneyMutation(session, tripId, { name: 'updateTrip', args: fieldChanges });
     } else if (fieldChanges) {
       editor.runMutation('updateTrip', fieldChanges);
     }
-    if (newTitle) renameOtherParts(newTitle);
     navigation.goBack();
   }
 
