@@ -35,6 +35,16 @@ test.each([
   expect(findNextItem(day, new Date(`2027-06-02T${time}+09:00`))?.title).toBe(expectedTitle);
 });
 
+test('the next item is one that the user is going to', () => {
+  const items = [
+    { title: 'Surf', time: '09:00', participantIds: ['ana'] },
+    { title: 'Lunch', time: '13:00' },
+  ];
+  const day = { date: '2027-06-02', leg: { timezone: 'UTC' }, items };
+  const getNextTitle = (userId) => findNextItem(day, new Date('2027-06-02T08:00Z'), userId).title;
+  expect(['ana', 'ben'].map(getNextTitle)).toEqual(['Surf', 'Lunch']);
+});
+
 test('totals count only days that have come, and a date on two trips once', () => {
   const trips = [
     createTrip('2027-05-28'),
