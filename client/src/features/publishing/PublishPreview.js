@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useSession } from '../../store/SessionProvider';
+import { spacing } from '../../styles/tokens';
 import { selectIsUploadQueued } from '../../sync/uploadState';
 import { ElementList } from '../posts/components/ElementList';
 import { PostHeader } from '../posts/components/PostHeader';
@@ -45,7 +46,12 @@ function Preview({ publication, redactions, source, request, isNew, onPublished 
   const sectionElements = useSectionElements(post, publication.sections);
   const elements = [
     redactions.length > 0 && (
-      <RedactionBanner key="redactions" redactions={redactions} nextStep="publish again" />
+      <RedactionBanner
+        key="redactions"
+        redactions={redactions}
+        nextStep="publish again"
+        style={{ marginBottom: spacing.xl }}
+      />
     ),
     <PostHeader key="header" post={post} />,
     ...sectionElements,

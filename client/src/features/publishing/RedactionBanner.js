@@ -7,7 +7,7 @@ function describeRedaction({ code, bookingTitle }) {
 }
 
 /** Tells an author which codes are hidden. `nextStep` is what to do after correcting a booking. */
-export function RedactionBanner({ redactions, nextStep }) {
+export function RedactionBanner({ redactions, nextStep, style }) {
   if (redactions.length === 0) return null;
   const remedy = `Not a code? Clear it in the booking and ${nextStep}.`;
   return (
@@ -16,6 +16,7 @@ export function RedactionBanner({ redactions, nextStep }) {
       icon="eye-off-outline"
       title={`Others see ••• in place of ${formatCount(redactions.length, 'code')}`}
       message={[...redactions.map(describeRedaction), remedy].join('\n')}
+      style={style}
     />
   );
 }
