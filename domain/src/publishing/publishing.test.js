@@ -105,6 +105,9 @@ test.each([
   ['THEN', 'the night bus', 'the night bus'],
   ['A+(B1C[', 'x a+(b1c[ y', 'x ••• y'],
   ['HM3X9', '予約hm3x9です', '予約•••です'],
+  ['ЖД-77Б', 'билет жд 77б.', 'билет •••.'],
+  ['予約番号', 'x 予約番号 y', 'x ••• y'],
+  ['KS42', 'a \u212a\u017f42', 'a •••'],
   ['-', 'a - b', 'a - b'],
 ])('the code %s in "%s"', (confirmationCode, text, expected) => {
   expect(createRedactor([{ confirmationCode }, {}])(text)).toBe(expected);

@@ -15,6 +15,16 @@ const TEXT_FIELD_PATTERN =
 
 const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 
+/**
+ * The ASCII letters and digits of `text` in upper case. A text that holds a code has a key that
+ * holds the code's. Lower case comes first for the signs that fold to ASCII, such as kelvin.
+ */
+const getSearchKey = (text) =>
+  text
+    .toLowerCase()
+    .toUpperCase()
+    .replace(/[^A-Z0-9]+/g, '');
+
 function listCodePatterns(code) {
   const characters = code.match(new RegExp(WORD_CHARACTER, 'gu')) ?? [];
   if (characters.length === 0) return [];
@@ -39,13 +49,26 @@ function splitCodes(confirmationCode) {
  */
 export function createRedactor(bookings) {
   const codes = bookings.flatMap(({ confirmationCode }) => splitCodes(confirmationCode ?? ''));
-  const patterns = [...new Set(codes)]
+  const candidates = [...new Set(codes)]
     .sort()
     .sort((first, second) => second.length - first.length)
-    .flatMap(listCodePatterns);
-  if (patterns.length === 0) return (text) => text ?? null;
-  const codePattern = new RegExp(patterns.join('|'), 'giu');
-  return (text) => text?.replace(codePattern, REDACTION_MARK) ?? null;
+    .map((code) => ({ key: getSearchKey(code), patterns: listCodePatterns(code) }))
+    .filter(({ patterns }) => patterns.length > 0);
+  if (candidates.length === 0) return (text) => text ?? null;
+
+  // A code's patterns take milliseconds to compile, so only those that can match are compiled.
+  const keyPattern = new RegExp(candidates.map(({ key }) => key).join('|'));
+  const patternsBySource = new Map();
+  return function redactText(text) {
+    if (!text) return text ?? null;
+    const textKey = getSearchKey(text);
+    if (!keyPattern.test(textKey)) return text;
+    const source = candidates
+      .flatMap(({ key, patterns }) => (textKey.includes(key) ? patterns : []))
+      .join('|');
+    if (!patternsBySource.has(source)) patternsBySource.set(source, new RegExp(source, 'giu'));
+    return text.replace(patternsBySource.get(source), REDACTION_MARK);
+  };
 }
 
 /** Returns the JSON value `content` with `redactText` applied to its text, or null if unchanged. */
