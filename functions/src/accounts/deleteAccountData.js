@@ -1,5 +1,6 @@
 import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { deleteParentMedia, deleteUnreferencedMedia } from '../media/deleteMedia.js';
+import { deleteCollections } from '../platform/concurrency.js';
 import { removeAuthoredContent } from '../safety/moderation.js';
 import { deleteUserTemplates } from '../templates/removeTemplates.js';
 import {
@@ -16,9 +17,7 @@ async function deleteUserDocuments(dependencies, { userId }) {
   const user = firestore.doc(`users/${userId}`);
   await deleteParentMedia(dependencies, { parentPath: user.path });
   await deleteUnreferencedMedia(dependencies, { ownerId: userId, retentionMs: 0 });
-  for (const collection of await user.listCollections()) {
-    if (collection.id !== 'quotas') await firestore.recursiveDelete(collection);
-  }
+  await deleteCollections(user, 'quotas');
   await user.set({ formatVersion: DOCUMENT_FORMAT_VERSION, id: userId, isDeleted: true });
 }
 

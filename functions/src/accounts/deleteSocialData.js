@@ -1,8 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { removeFollow } from '../follows/followStorage.js';
+import { removeMatchingFollows } from '../follows/followStorage.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { removeCommentLike } from '../likes/commentLikes.js';
 import { removePostLike } from '../likes/postLikes.js';
+import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { deleteMatches, forEachMatch } from '../platform/paging.js';
 
 /** Takes the user's journal entries out of other people's posts. */
@@ -22,23 +23,20 @@ export function withdrawPublishedEntries({ firestore }, { userId }) {
 export async function removeLikes(dependencies, { userId }) {
   const removers = { likes: removePostLike, commentLikes: removeCommentLike };
   for (const [collectionName, removeLike] of Object.entries(removers)) {
-    await forEachMatch(
+    await forEachMatchConcurrently(
       dependencies.firestore.collectionGroup(collectionName).where('userId', '==', userId),
       (like) => removeLike(dependencies, like.data()),
     );
   }
 }
 
-export async function removeFollows(dependencies, { userId }) {
-  const { firestore } = dependencies;
+export async function removeFollows({ firestore }, { userId }) {
   const queries = [
     firestore.collection('follows').where('followerId', '==', userId),
     firestore.collection('follows').where('followeeId', '==', userId),
     firestore.collectionGroup('followRequests').where('followerId', '==', userId),
   ];
-  for (const query of queries) {
-    await forEachMatch(query, (follow) => removeFollow(dependencies, follow.data()));
-  }
+  for (const query of queries) await removeMatchingFollows(query);
 }
 
 /** Deletes the documents that name the user and that no count depends on. */

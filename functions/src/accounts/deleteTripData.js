@@ -5,6 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { removeTripMember } from '../members/changeMembers.js';
+import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { deleteMatches, forEachMatch } from '../platform/paging.js';
 import { markTripDeleted } from '../trips/deleteTrip.js';
 
@@ -43,7 +44,7 @@ function deleteSharedJournalEntries({ firestore }, trip, userId) {
 /** Deletes the user's own trips and ends their other memberships. Idempotent. */
 export function endMemberships(dependencies, { userId }) {
   const trips = dependencies.firestore.collection('trips');
-  return forEachMatch(trips.where('memberIds', 'array-contains', userId), (trip) =>
+  return forEachMatchConcurrently(trips.where('memberIds', 'array-contains', userId), (trip) =>
     trip.get('ownerId') === userId
       ? markTripDeleted(dependencies, trip.id)
       : removeTripMember(dependencies, { tripId: trip.id, userId }),

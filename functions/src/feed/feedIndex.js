@@ -21,12 +21,13 @@ export async function readLatestPostTime(firestore, authorId) {
   return docs[0]?.get('createdAt') ?? 0;
 }
 
-/** Returns the fields to merge into a feed index. A null `latestPostTime` removes the followee. */
-export function createFolloweeFields(followeeId, latestPostTime) {
+/** Returns the fields to merge into a feed index. A null `latestPostTime` removes the followees. */
+export function createFolloweeFields(followeeIds, latestPostTime) {
   const changeArray = latestPostTime === null ? FieldValue.arrayRemove : FieldValue.arrayUnion;
+  const time = latestPostTime ?? FieldValue.delete();
   return {
-    followeeIds: changeArray(followeeId),
-    latestPostTimes: { [followeeId]: latestPostTime ?? FieldValue.delete() },
+    followeeIds: changeArray(...followeeIds),
+    latestPostTimes: Object.fromEntries(followeeIds.map((followeeId) => [followeeId, time])),
   };
 }
 

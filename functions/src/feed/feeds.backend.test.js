@@ -106,3 +106,22 @@ test('saved posts and own likes are private, and a save needs a readable post', 
   await assertFails(getLike(author).get());
   await assertSucceeds(getSave(reader).delete());
 });
+
+test('the saved list leaves out a post after an unfollow or a block', async () => {
+  const [reader, author] = await createTestUsers(2);
+  const posts = await storeTestPosts([
+    { authorId: author.id, audience: 'followers', createdAt: 3 },
+    { authorId: author.id, createdAt: 2 },
+    { authorId: reader.id, audience: 'followers', createdAt: 1 },
+  ]);
+  for (const { id: postId, createdAt } of posts) {
+    await firestore.doc(`users/${reader.id}/savedPosts/${postId}`).set({ postId, createdAt });
+  }
+  const postIds = posts.map(({ id }) => id);
+  await followUser(reader, author);
+  expect(await listPostIds(reader, { list: 'saved' })).toEqual(postIds);
+  await followUser(reader, author, false);
+  expect(await listPostIds(reader, { list: 'saved' })).toEqual(postIds.slice(1));
+  await author.callAction('setBlock', { userId: reader.id, isBlocked: true });
+  expect(await listPostIds(reader, { list: 'saved' })).toEqual(postIds.slice(2));
+});

@@ -1,5 +1,5 @@
 import { readPage, readSnapshots } from '../platform/paging.js';
-import { canViewPost } from '../posts/postAccess.js';
+import { canViewPost, filterVisiblePosts } from '../posts/postAccess.js';
 
 /** Returns the query for the posts of `authorId` that `viewerId` may see, or null if blocked. */
 export async function queryAuthorPosts(dependencies, viewerId, authorId) {
@@ -26,8 +26,5 @@ export async function readSavedPage(dependencies, { userId, cursor }) {
   const page = await readPage(savedPosts, 'createdAt', cursor);
   const paths = page.docs.map(({ id }) => `posts/${id}`);
   const posts = (await readSnapshots(firestore, paths)).flatMap((post) => post.data() ?? []);
-  const visibilities = await Promise.all(
-    posts.map((post) => canViewPost(dependencies, userId, post)),
-  );
-  return { posts: posts.filter((_, index) => visibilities[index]), cursor: page.cursor };
+  return { posts: await filterVisiblePosts(dependencies, userId, posts), cursor: page.cursor };
 }

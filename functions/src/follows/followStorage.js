@@ -9,6 +9,7 @@ import {
 } from '../feed/feedIndex.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
+import { forEachPage } from '../platform/paging.js';
 
 export function getFollowReference(firestore, followerId, followeeId) {
   return firestore.doc(`follows/${followerId}_${followeeId}`);
@@ -18,10 +19,26 @@ export function getFollowRequestReference(firestore, followerId, followeeId) {
   return firestore.doc(`users/${followeeId}/followRequests/${followerId}`);
 }
 
-function changeFollowCounts(firestore, batch, { followerId, followeeId }, delta) {
-  const increment = FieldValue.increment(delta);
-  batch.update(firestore.doc(`users/${followerId}`), { followingCount: increment });
-  batch.update(firestore.doc(`users/${followeeId}`), { followerCount: increment });
+/** Returns a map from each `keyField` of `follows` to its `valueField`s. */
+function groupUserIds(follows, keyField, valueField) {
+  const groups = new Map(follows.map((follow) => [follow[keyField], []]));
+  follows.forEach((follow) => groups.get(follow[keyField]).push(follow[valueField]));
+  return groups;
+}
+
+/** Counts and indexes `follows`, or undoes that for a null `latestPostTime`. */
+function changeFollowers(firestore, batch, follows, latestPostTime) {
+  const sign = latestPostTime === null ? -1 : 1;
+  const changeCount = (userId, field, { length }) =>
+    batch.update(firestore.doc(`users/${userId}`), field, FieldValue.increment(sign * length));
+  for (const [followerId, followeeIds] of groupUserIds(follows, 'followerId', 'followeeId')) {
+    changeCount(followerId, 'followingCount', followeeIds);
+    const indexFields = createFolloweeFields(followeeIds, latestPostTime);
+    batch.set(getFeedIndexReference(firestore, followerId), indexFields, { merge: true });
+  }
+  for (const [followeeId, followerIds] of groupUserIds(follows, 'followeeId', 'followerId')) {
+    changeCount(followeeId, 'followerCount', followerIds);
+  }
 }
 
 /** Adds a follow to `batch`, which fails if it exists. `follower` is the user document. */
@@ -40,15 +57,23 @@ export async function addFollow({ firestore, getNow }, batch, follower, followee
     followeeId,
     createdAt: getNow(),
   });
-  changeFollowCounts(firestore, batch, { followerId, followeeId }, 1);
-  const indexFields = createFolloweeFields(followeeId, knownTime);
-  batch.set(getFeedIndexReference(firestore, followerId), indexFields, { merge: true });
+  changeFollowers(firestore, batch, [{ followerId, followeeId }], knownTime);
   // Catches a post that is published between the read above and the commit.
   enqueueJob(firestore, batch, 'updateFollowerFeeds', {
     authorId: followeeId,
     followerId,
     knownTime,
   });
+}
+
+function commitRemovals(firestore, snapshots) {
+  const batch = firestore.batch();
+  snapshots.forEach(({ ref, updateTime }) => batch.delete(ref, { lastUpdateTime: updateTime }));
+  const follows = snapshots
+    .filter(({ ref }) => ref.parent.id === 'follows')
+    .map((follow) => follow.data());
+  changeFollowers(firestore, batch, follows, null);
+  return batch.commit();
 }
 
 /** Ends a follow or a request to follow, and corrects both counts. Idempotent. */
@@ -59,14 +84,13 @@ export function removeFollow({ firestore }, { followerId, followeeId }) {
       getFollowRequestReference(firestore, followerId, followeeId),
     );
     const snapshots = [follow, request].filter(({ exists }) => exists);
-    if (snapshots.length === 0) return;
-    const batch = firestore.batch();
-    snapshots.forEach(({ ref, updateTime }) => batch.delete(ref, { lastUpdateTime: updateTime }));
-    if (follow.exists) {
-      changeFollowCounts(firestore, batch, { followerId, followeeId }, -1);
-      const indexFields = createFolloweeFields(followeeId, null);
-      batch.set(getFeedIndexReference(firestore, followerId), indexFields, { merge: true });
-    }
-    await batch.commit();
+    if (snapshots.length > 0) await commitRemovals(firestore, snapshots);
   });
+}
+
+/** `removeFollow` for every follow or request that `query` matches, with one commit per page. */
+export function removeMatchingFollows(query) {
+  return retryOnContention(() =>
+    forEachPage(query, (docs) => commitRemovals(query.firestore, docs)),
+  );
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { assertCondition } from '@roamfold/domain/errors';
 import { assertAttachable, setMediaParent } from '@roamfold/domain/media';
-import { storeMedia } from './mediaStorage.js';
+import { groupByCommit, storeMedia } from './mediaStorage.js';
 
 function getMediaSnapshots(firestore, keys) {
   if (keys.length === 0) return [];
@@ -53,26 +53,26 @@ export function getCopyKey(parentPath, sourceKey) {
  */
 export async function copyMedia(dependencies, { ownerId, parentPath, sourceKeys }) {
   const { firestore } = dependencies;
-
-  async function createCopy(key, sourceKey) {
-    const reference = firestore.doc(`media/${sourceKey}`);
-    const [source, { docs }] = await Promise.all([
-      reference.get(),
-      reference.collection('chunks').get(),
-    ]);
-    if (!source.get('thumbhash') || docs.length === 0) return null;
-    const chunks = docs.map((chunk) => ({ id: chunk.id, ...chunk.data() }));
-    const fields = setMediaParent(describePhoto(key, source.data()), parentPath);
-    return storeMedia(dependencies, { ...fields, ownerId, chunks });
-  }
-
   const uniqueSourceKeys = [...new Set(sourceKeys)];
   const copyKeys = uniqueSourceKeys.map((sourceKey) => getCopyKey(parentPath, sourceKey));
   const copies = {};
-  for (const [index, snapshot] of (await getMediaSnapshots(firestore, copyKeys)).entries()) {
-    const sourceKey = uniqueSourceKeys[index];
-    const media = snapshot.data() ?? (await createCopy(snapshot.id, sourceKey));
-    if (media) copies[sourceKey] = describePhoto(snapshot.id, media);
+  for (const [index, copy] of (await getMediaSnapshots(firestore, copyKeys)).entries()) {
+    if (copy.exists) copies[uniqueSourceKeys[index]] = describePhoto(copy.id, copy.data());
+  }
+
+  async function prepareCopy(source) {
+    const { docs } = await source.ref.collection('chunks').get();
+    if (docs.length === 0) return null;
+    copies[source.id] = describePhoto(getCopyKey(parentPath, source.id), source.data());
+    const chunks = docs.map((chunk) => ({ id: chunk.id, ...chunk.data() }));
+    return { ...setMediaParent(copies[source.id], parentPath), chunks };
+  }
+
+  const missingKeys = uniqueSourceKeys.filter((sourceKey) => !copies[sourceKey]);
+  const sources = await getMediaSnapshots(firestore, missingKeys);
+  for (const group of groupByCommit(sources.filter((source) => source.get('thumbhash')))) {
+    const photos = await Promise.all(group.map(prepareCopy));
+    await storeMedia(dependencies, ownerId, photos.filter(Boolean));
   }
   return copies;
 }

@@ -1,6 +1,6 @@
 import { UNREFERENCED_MEDIA_RETENTION_MS } from '@roamfold/domain/media';
 import { retryOnContention } from '../platform/contention.js';
-import { deleteMediaSnapshot } from './mediaStorage.js';
+import { deleteMediaSnapshots } from './mediaStorage.js';
 
 const PAGE_SIZE = 200;
 
@@ -10,7 +10,7 @@ async function deleteMatchingMedia(dependencies, filters, keptKeys = []) {
     .limit(PAGE_SIZE + keptKeys.length);
   const deletePage = async () => {
     const snapshots = (await query.get()).docs.filter(({ id }) => !keptKeys.includes(id));
-    for (const snapshot of snapshots) await deleteMediaSnapshot(dependencies, snapshot);
+    await deleteMediaSnapshots(dependencies, snapshots);
     return snapshots.length;
   };
   while ((await retryOnContention(deletePage)) >= PAGE_SIZE);

@@ -7,7 +7,7 @@ import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { deleteUnreferencedMedia } from './deleteMedia.js';
 import { encodePhoto } from './encodePhoto.js';
-import { deleteMediaSnapshot, storeMedia } from './mediaStorage.js';
+import { deleteMediaSnapshots, storeMedia } from './mediaStorage.js';
 
 function assertOwnKey(key, userId) {
   assertCondition(
@@ -30,12 +30,12 @@ export const uploadMedia = defineCallable({
       'photo-too-large',
       `byteCount must be <= ${MAX_PHOTO_BYTE_COUNT}, got ${bytes.length}`,
     );
-    const photo = { key, ownerId: userId, ...(await encodePhoto(bytes)) };
-    await storeMedia(dependencies, photo).catch(async (error) => {
+    const photo = { key, ...(await encodePhoto(bytes)) };
+    await storeMedia(dependencies, userId, [photo]).catch(async (error) => {
       if (error.reason !== 'photo-quota') throw error;
       // A full account gets the space of its deleted photos back without the usual wait.
       await deleteUnreferencedMedia(dependencies, { ownerId: userId, retentionMs: HOUR_MS });
-      await storeMedia(dependencies, photo);
+      await storeMedia(dependencies, userId, [photo]);
     });
     return { key };
   },
@@ -51,7 +51,7 @@ export const removeMedia = defineCallable({
     return retryOnContention(async () => {
       const snapshot = await dependencies.firestore.doc(`media/${key}`).get();
       assertCondition(!snapshot.get('parentPath'), 'photo-in-use', `media ${key} has a parent`);
-      if (snapshot.exists) await deleteMediaSnapshot(dependencies, snapshot);
+      if (snapshot.exists) await deleteMediaSnapshots(dependencies, [snapshot]);
     });
   },
 });

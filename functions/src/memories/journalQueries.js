@@ -39,6 +39,20 @@ async function createResults(firestore, { userId, entries, queryWords = [] }) {
     }));
 }
 
+/** Most candidates match, so the rest are read only if the first ones do not fill the result. */
+async function scanForMatches(query, queryWords) {
+  const listMatches = (snapshots) =>
+    snapshots
+      .map((snapshot) => snapshot.data())
+      .filter(({ text, placeName }) => matchesWords(`${text} ${placeName ?? ''}`, queryWords));
+  let { docs } = await query.limit(MAX_RESULT_COUNT + 1).get();
+  if (docs.length > MAX_RESULT_COUNT && listMatches(docs).length < docs.length) {
+    const remainder = query.startAfter(docs.at(-1)).limit(MAX_SCANNED_ENTRY_COUNT - docs.length);
+    docs = [...docs, ...(await remainder.get()).docs];
+  }
+  return { matches: listMatches(docs), scannedCount: docs.length };
+}
+
 /** Finds the caller's own entries, newest first. `isPartial` says that there may be more. */
 export const searchJournal = defineCallable({
   access: 'account',
@@ -47,17 +61,16 @@ export const searchJournal = defineCallable({
   async handle({ firestore }, { userId, input }) {
     const queryWords = listWords(input.query);
     if (queryWords.length === 0) return { entries: [], isPartial: false };
-    const { docs } = await queryOwnEntries(firestore, userId)
-      .where('terms', 'array-contains', getLookupTerm(queryWords))
-      .limit(MAX_SCANNED_ENTRY_COUNT)
-      .get();
-    const matches = docs
-      .map((snapshot) => snapshot.data())
-      .filter(({ text, placeName }) => matchesWords(`${text} ${placeName ?? ''}`, queryWords));
+    const query = queryOwnEntries(firestore, userId).where(
+      'terms',
+      'array-contains',
+      getLookupTerm(queryWords),
+    );
+    const { matches, scannedCount } = await scanForMatches(query, queryWords);
     const entries = matches.slice(0, MAX_RESULT_COUNT);
     return {
       entries: await createResults(firestore, { userId, entries, queryWords }),
-      isPartial: matches.length > MAX_RESULT_COUNT || docs.length === MAX_SCANNED_ENTRY_COUNT,
+      isPartial: matches.length > MAX_RESULT_COUNT || scannedCount === MAX_SCANNED_ENTRY_COUNT,
     };
   },
 });

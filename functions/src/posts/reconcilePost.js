@@ -1,17 +1,18 @@
 import { canPublishEntry, getSnapshotChunkId } from '@roamfold/domain/publishing';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteParentMedia } from '../media/deleteMedia.js';
+import { deleteCollections } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
 import { deleteMatches, readSnapshots } from '../platform/paging.js';
 
 async function deletePostContent(dependencies, postId) {
   const { firestore } = dependencies;
-  await deleteParentMedia(dependencies, { parentPath: `posts/${postId}` });
-  await firestore.recursiveDelete(firestore.doc(`posts/${postId}`));
-  await deleteMatches(firestore.collectionGroup('savedPosts').where('postId', '==', postId));
-  await deleteMatches(
-    firestore.collectionGroup('notifications').where('target.postId', '==', postId),
-  );
+  await Promise.all([
+    deleteParentMedia(dependencies, { parentPath: `posts/${postId}` }),
+    deleteCollections(firestore.doc(`posts/${postId}`)),
+    deleteMatches(firestore.collectionGroup('savedPosts').where('postId', '==', postId)),
+    deleteMatches(firestore.collectionGroup('notifications').where('target.postId', '==', postId)),
+  ]);
 }
 
 /** Adds the removal of the entries' sections and photos to `batch`. Resolves to the photo keys. */

@@ -10,9 +10,10 @@ import { SOCIAL_RATE_LIMITS } from '../safety/socialRateLimits.js';
 
 /**
  * Ends all access to a post at once; a job then deletes its content. Its tombstone stops a late
- * retry from publishing it again. Idempotent.
+ * retry from publishing it again. Idempotent. A caller that removes many posts of one author
+ * updates the followers' feeds itself, once.
  */
-export function removePost({ firestore }, postId) {
+export function removePost({ firestore }, postId, { shouldUpdateFeeds = true } = {}) {
   const references = [firestore.doc(`postSources/${postId}`), firestore.doc(`posts/${postId}`)];
   return retryOnContention(async () => {
     const [source, post] = await firestore.getAll(...references);
@@ -27,7 +28,7 @@ export function removePost({ firestore }, postId) {
     if (post.exists) {
       batch.delete(post.ref);
       batch.update(firestore.doc(`users/${authorId}`), { postCount: FieldValue.increment(-1) });
-      enqueueJob(firestore, batch, 'updateFollowerFeeds', { authorId });
+      if (shouldUpdateFeeds) enqueueJob(firestore, batch, 'updateFollowerFeeds', { authorId });
     }
     await batch.commit();
   });

@@ -1,4 +1,6 @@
 import { assertCondition } from '@roamfold/domain/errors';
+import { updateFollowerFeeds } from '../feed/feedIndex.js';
+import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { forEachPage } from '../platform/paging.js';
 import { removeComment } from '../postComments/commentStorage.js';
 import { removePost } from '../posts/removePost.js';
@@ -11,15 +13,14 @@ export const MAX_LISTED_REPORT_COUNT = 200;
 export async function removeAuthoredContent(dependencies, userId) {
   const { firestore } = dependencies;
   const postSources = firestore.collection('postSources').where('authorId', '==', userId);
-  await forEachPage(postSources, async (docs) => {
-    for (const { id } of docs) await removePost(dependencies, id);
-  });
+  await forEachMatchConcurrently(postSources, ({ id }) =>
+    removePost(dependencies, id, { shouldUpdateFeeds: false }),
+  );
+  await updateFollowerFeeds(dependencies, { authorId: userId });
   const comments = firestore.collectionGroup('postComments').where('authorId', '==', userId);
-  await forEachPage(comments, async (docs) => {
-    for (const comment of docs) {
-      await removeComment(dependencies, { postId: comment.get('postId'), commentId: comment.id });
-    }
-  });
+  await forEachMatchConcurrently(comments, (comment) =>
+    removeComment(dependencies, { postId: comment.get('postId'), commentId: comment.id }),
+  );
 }
 
 const TARGET_REMOVERS = {

@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteParentMedia } from '../media/deleteMedia.js';
+import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
-import { deleteMatches, forEachPage, readSnapshots } from '../platform/paging.js';
+import { deleteMatches, readSnapshots } from '../platform/paging.js';
 import { removePost } from '../posts/removePost.js';
 import { listChunkPaths } from './templateSource.js';
 
@@ -53,16 +54,8 @@ function removeCopy({ firestore }, copySnapshot) {
 /** Deletes a user's templates, and their copy records with the counts those raised. Idempotent. */
 export async function deleteUserTemplates(dependencies, userId) {
   const { firestore } = dependencies;
-  await forEachPage(
-    firestore.collection('templates').where('ownerId', '==', userId),
-    async (docs) => {
-      for (const { id } of docs) await removeTemplate(dependencies, id);
-    },
-  );
-  await forEachPage(
-    firestore.collection('templateCopies').where('userId', '==', userId),
-    async (docs) => {
-      for (const copy of docs) await removeCopy(dependencies, copy);
-    },
-  );
+  const templates = firestore.collection('templates').where('ownerId', '==', userId);
+  await forEachMatchConcurrently(templates, ({ id }) => removeTemplate(dependencies, id));
+  const copies = firestore.collection('templateCopies').where('userId', '==', userId);
+  await forEachMatchConcurrently(copies, (copy) => removeCopy(dependencies, copy));
 }

@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { deleteInvitations, queryTripInvitations } from '../invites/invitationDocuments.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
+import { deleteCollections } from '../platform/concurrency.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { changeTrip } from './changeTrip.js';
@@ -28,9 +29,7 @@ export function markTripDeleted(dependencies, tripId) {
 export async function deleteTripContent(dependencies, { tripId }) {
   const { firestore } = dependencies;
   await deleteParentMedia(dependencies, { parentPath: `trips/${tripId}` });
-  for (const collection of await firestore.doc(`trips/${tripId}`).listCollections()) {
-    if (collection.id !== 'syncStates') await firestore.recursiveDelete(collection);
-  }
+  await deleteCollections(firestore.doc(`trips/${tripId}`), 'syncStates');
 }
 
 export const deleteTrip = defineCallable({
