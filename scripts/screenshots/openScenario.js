@@ -1,7 +1,7 @@
 import { openAppPage } from '../../dev/browser/appPages.js';
 import { getContextOptions } from '../../dev/browser/browserOptions.js';
 import { getTestPorts } from '../../dev/launcher/environment.js';
-import { clickButton } from '../../e2e/harness/controls.js';
+import { getTextbox } from '../../e2e/harness/controls.js';
 import { collectPageErrors } from '../../e2e/harness/pageErrors.js';
 import { isFunctionUrl, SCENARIOS } from './scenarios.js';
 
@@ -39,6 +39,12 @@ function trackFunctionRequests(page) {
   return requests;
 }
 
+function runStep(scope, step) {
+  if (step.text) return getTextbox(scope, step.name).fill(step.text);
+  const getControl = (role) => scope.getByRole(role, { name: step, exact: true });
+  return getControl('button').or(getControl('tab')).or(getControl('radio')).first().click();
+}
+
 /** Loads the app once for a scenario. `errors` collects its console errors. */
 export async function openScenario({ browser, routes }, scenarioName, contextOptions) {
   const {
@@ -71,9 +77,13 @@ export async function openScenario({ browser, routes }, scenarioName, contextOpt
   }
 
   /** A history event makes React Navigation open the path, without a page load. */
-  async function showCapture({ routeName, params, buttons }) {
+  async function showCapture({ routeName, params, steps }) {
     while ((await page.getByRole('dialog').count()) > 0) {
-      await clickButton(page.getByRole('dialog').last(), 'Close');
+      const dialog = page.getByRole('dialog').last();
+      await dialog
+        .getByRole('button', { name: /^(Close|Discard)/ })
+        .last()
+        .click();
       await waitUntilIdle();
     }
     const pattern = routes.find(({ name }) => name === routeName).path;
@@ -85,10 +95,9 @@ export async function openScenario({ browser, routes }, scenarioName, contextOpt
       createPath(pattern, params, defaultParams),
     );
     await waitUntilIdle();
-    for (const [index, name] of buttons.entries()) {
-      const scope = index === 0 ? page : page.getByRole('dialog');
-      const getControl = (role) => scope.getByRole(role, { name, exact: true });
-      await getControl('button').or(getControl('tab')).first().click();
+    for (const step of steps) {
+      const dialogs = page.getByRole('dialog');
+      await runStep((await dialogs.count()) > 0 ? dialogs : page, step);
       await waitUntilIdle();
     }
   }

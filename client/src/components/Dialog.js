@@ -1,4 +1,4 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyles } from '../styles/theme';
 import { Button } from './Button';
@@ -74,10 +74,17 @@ function DialogLayer({ label, onRequestClose, children }) {
   );
 }
 
+/** Returns whether a dialog or a later sheet lies above the sheet that mounts the host `hostId`. */
+export function useIsHostCovered(hostId) {
+  return useSyncExternalStore(
+    subscribeToState,
+    () => state.requests.length > 0 || state.hostIds.slice(0, -1).includes(hostId),
+  );
+}
+
 /** The root and every Sheet mount a host, and the most recently mounted one renders the dialog. */
-export function DialogHost() {
+export function DialogHost({ hostId = 'root' }) {
   const styles = useStyles();
-  const hostId = useId();
   const { requests, hostIds } = useSyncExternalStore(subscribeToState, () => state);
 
   useEffect(() => {

@@ -20,19 +20,25 @@ export function HeroHeader({ title, subtitle, actions, children }) {
       style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <Row align="flex-start">
-        <View style={styles.heroTitles}>
-          <Text role="heading" variant="page" color="onHeader" numberOfLines={1}>
+      <View>
+        <Row>
+          <Text
+            role="heading"
+            variant="page"
+            color="onHeader"
+            numberOfLines={1}
+            style={styles.titles}
+          >
             {title}
           </Text>
-          {subtitle ? (
-            <Text color="onHeaderMuted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {actions}
-      </Row>
+          {actions}
+        </Row>
+        {subtitle ? (
+          <Text color="onHeaderMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {children}
     </LinearGradient>
   );
@@ -73,7 +79,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: radii.xl,
     borderBottomRightRadius: radii.xl,
   },
-  heroTitles: { flex: 1, paddingTop: spacing.xs },
   titles: { flex: 1 },
   detail: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
   detailBar: { minHeight: 60, padding: spacing.sm, paddingLeft: spacing.xs },

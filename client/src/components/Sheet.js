@@ -1,13 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useId, useRef } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../styles/theme';
 import { durationsMs, spacing } from '../styles/tokens';
 import { IconButton } from './Button';
-import { confirmDiscard, DialogHost } from './Dialog';
+import { confirmDiscard, DialogHost, useIsHostCovered } from './Dialog';
 import { DiscardGuard } from './form/DiscardGuard';
 import { InputComponentContext } from './form/TextInput';
 import { NoticeHost } from './Notice';
@@ -16,10 +16,9 @@ import { useScreenModal } from './screenModals';
 import { SheetTextInput } from './SheetTextInput';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { HANDLE_HEIGHT, useSheetSize } from './useSheetSize';
 
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const HANDLE_HEIGHT = 24;
 
 /**
  * A bottom sheet as tall as its scrollable `children`, which are mounted only while it is visible
@@ -41,35 +40,18 @@ function OpenSheet({ isDirty = false, onClose, ...modalProps }) {
   );
 }
 
-/**
- * The library's `footerComponent` overlays the scroll view, where it can cover the focused input.
- * This footer is laid out below the scroll view instead, in the box that the library keeps above
- * the keyboard. Dynamic sizing measures only the scroll view, so the sum becomes the snap point.
- */
-function useSnapPoints({ isFullHeight, hasFooter }) {
-  const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const snapPoints = useMemo(() => {
-    if (isFullHeight) return FULL_HEIGHT_SNAP_POINTS;
-    const isMeasured = hasFooter && contentHeight > 0 && footerHeight > 0;
-    return isMeasured ? [HANDLE_HEIGHT + contentHeight + footerHeight] : undefined;
-  }, [isFullHeight, hasFooter, contentHeight, footerHeight]);
-  return {
-    snapPoints,
-    onContentSizeChange: (_width, height) => setContentHeight(Math.ceil(height)),
-    onFooterLayout: ({ nativeEvent }) => setFooterHeight(Math.ceil(nativeEvent.layout.height)),
-  };
-}
-
 function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const animatedIndex = useSharedValue(-1);
-  const { snapPoints, onContentSizeChange, onFooterLayout } = useSnapPoints({
+  const { sizeProps, onContainerLayout, onContentSizeChange, onFooterLayout } = useSheetSize({
+    topInset: insets.top + spacing.xxl,
     isFullHeight,
     hasFooter: Boolean(footer),
   });
+  const hostId = useId();
+  const isCovered = useIsHostCovered(hostId);
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
@@ -84,13 +66,15 @@ function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, footer, c
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // Phones hide a covered modal from screen readers themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.scrim} />
         </Animated.View>
-        <View style={styles.column}>
+        <View onLayout={onContainerLayout} style={styles.column}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -98,9 +82,7 @@ function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, footer, c
             accessibilityLabel={null}
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION_CONFIG}
-            topInset={insets.top + spacing.xxl}
-            snapPoints={snapPoints}
-            enableDynamicSizing={!snapPoints}
+            {...sizeProps}
             enablePanDownToClose={!isDirty}
             enableContentPanningGesture={false}
             // Over-drag adds hidden padding, which a browser scrolls into view on an early focus.
@@ -136,7 +118,7 @@ function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, footer, c
           </BottomSheet>
         </View>
         <NoticeHost />
-        <DialogHost />
+        <DialogHost hostId={hostId} />
       </GestureHandlerRootView>
     </Modal>
   );

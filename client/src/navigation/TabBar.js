@@ -1,13 +1,16 @@
 import { View } from 'react-native';
+import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useAccount } from '../hooks/useAccount';
 import { createStyles } from '../styles/theme';
 import { spacing } from '../styles/tokens';
 import { TAB_ROUTES } from './tabs';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const { userId, profile } = useAccount();
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -27,7 +30,16 @@ export function TabBar({ state, navigation, insets }) {
         onPress={() => selectTab(route)}
         style={[styles.tab, isSelected && styles.selectedTab]}
       >
-        <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+        {route.name === 'Profile' && profile.avatarKey ? (
+          <Avatar
+            userId={userId}
+            name={profile.displayName}
+            avatarKey={profile.avatarKey}
+            size={24}
+          />
+        ) : (
+          <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+        )}
         <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {route.name}
         </Text>

@@ -1,5 +1,6 @@
 import { getLocalDate } from '@roamfold/domain/time';
 import { act, screen } from '@testing-library/react-native';
+import { CredentialDraftProvider } from '../features/accounts/CredentialDraft';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
 import { renderScreen } from '../testing/renderScreen';
@@ -12,7 +13,7 @@ jest.useFakeTimers();
 
 const hubRoute = STACK_ROUTES.find(({ name }) => name === 'TripHub');
 const ROUTES = [
-  ...signedOutRoutes,
+  ...signedOutRoutes.filter((route) => !STACK_ROUTES.includes(route)),
   { name: 'ProfileSetup', loadScreen: loadProfileSetupScreen },
   ...TAB_ROUTES,
   ...STACK_ROUTES.filter((route) => route !== hubRoute),
@@ -44,7 +45,13 @@ function listStrayTexts(node, parentType) {
 
 test.each(ROUTES)('$name renders', async ({ name, loadScreen, params }) => {
   const consoleError = jest.spyOn(console, 'error').mockClear();
-  await renderScreen(await loadScreen(), {
+  const Screen = await loadScreen();
+  const ScreenWithDraft = (props) => (
+    <CredentialDraftProvider>
+      <Screen {...props} />
+    </CredentialDraftProvider>
+  );
+  await renderScreen(ScreenWithDraft, {
     params: { ...SAMPLE_PARAMS, ...params },
     trip: { startDate: getLocalDate(new Date(), 'Europe/Lisbon') },
     mutations: SAMPLE_MUTATIONS,

@@ -7,6 +7,7 @@ export const sizes = {
   control: 50,
   tabBar: 70,
   narrowWindowWidth: 380,
+  shortWindowHeight: 640,
   maxContentWidth: 640,
 };
 

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Banner } from '../Banner';
-import { TextInput } from '../form/TextInput';
+import { SearchInput } from '../form/SearchInput';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { SkeletonList } from '../States';
@@ -73,14 +73,10 @@ export function PlaceSearchSheet({
 
   return (
     <Sheet title={title} subtitle={subtitle} isFullHeight onClose={onClose}>
-      <TextInput
+      <SearchInput
         label={texts.label}
         placeholder={texts.placeholder}
-        icon="search"
         ref={focusInput}
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="search"
         maxLength={MAX_PLACE_NAME_LENGTH}
         value={text}
         onChangeText={setText}

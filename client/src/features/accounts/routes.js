@@ -1,3 +1,5 @@
+import { settingsRoutes } from '../settings/routes';
+
 export const signedOutRoutes = [
   {
     name: 'SignIn',
@@ -14,6 +16,7 @@ export const signedOutRoutes = [
     path: 'reset-password',
     loadScreen: async () => (await import('./screens/PasswordResetScreen')).PasswordResetScreen,
   },
+  ...settingsRoutes.filter(({ name }) => ['Privacy', 'CommunityRules'].includes(name)),
 ];
 
 export async function loadProfileSetupScreen() {

@@ -21,6 +21,7 @@ export function CommentedScreen({
   leadingElements = [],
   linkedThreadId,
   linkedCommentId,
+  onScroll,
   ...screenProps
 }) {
   const { userId } = useSession();
@@ -110,6 +111,7 @@ export function CommentedScreen({
     >
       <ElementList
         ref={listRef}
+        onScroll={onScroll}
         elements={[...leadingElements, ...listCommentElements()]}
         onContentSizeChange={revealSentComment}
       />

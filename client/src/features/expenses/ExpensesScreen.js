@@ -92,7 +92,7 @@ function Expenses({ tripId }) {
   return (
     <Screen
       title="Expenses"
-      subtitle={<SaveStatus tripId={tripId} />}
+      subtitle={<SaveStatus tripId={tripId}>{trip.title}</SaveStatus>}
       footer={
         <Button
           icon="add"

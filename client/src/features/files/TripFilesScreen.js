@@ -88,7 +88,7 @@ function TripFiles({ tripId, navigation }) {
         />
         <SwitchRow
           title="Include the journal in the PDF"
-          subtitle="Entries marked “only me” stay out."
+          subtitle="Entries marked “Only me” stay out."
           value={shouldIncludeJournal}
           onChange={setShouldIncludeJournal}
         />

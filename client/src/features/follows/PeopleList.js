@@ -13,7 +13,7 @@ function PersonRow({ userId, actionComponent: Action }) {
     <ListRow
       leading={<PersonAvatar person={person} size={44} />}
       title={person.displayName}
-      subtitle={`@${person.handle}${person.isFollower && !Action ? ' · Follows\u00A0you' : ''}`}
+      subtitle={`@${person.handle}${person.isFollower && !Action ? '\nFollows you' : ''}`}
       onPress={() => navigation.navigate('Person', { userId })}
       trailing={Action ? <Action person={person} /> : <FollowButton userId={userId} isCompact />}
     />

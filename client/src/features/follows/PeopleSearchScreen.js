@@ -1,7 +1,7 @@
 import { MAX_PEOPLE_QUERY_LENGTH } from '@roamfold/domain/social';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { TextInput } from '../../components/form/TextInput';
+import { SearchInput } from '../../components/form/SearchInput';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { PeopleList } from './PeopleList';
@@ -15,17 +15,14 @@ export function PeopleSearchScreen() {
     <Screen
       title="Find people"
       headerContent={
-        <TextInput
+        <SearchInput
           label="Search people"
           placeholder="Name or @handle"
-          icon="search"
           value={text}
           onChangeText={setText}
           maxLength={MAX_PEOPLE_QUERY_LENGTH}
           autoFocus
           autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
         />
       }
     >

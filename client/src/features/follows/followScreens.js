@@ -1,6 +1,7 @@
 import { Button, IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../store/SessionProvider';
+import { usePerson } from '../social/socialSlice';
 import { useSocialAction } from '../social/useSocialAction';
 import { FollowButton } from './FollowButton';
 import { PeopleList } from './PeopleList';
@@ -52,8 +53,9 @@ function RequestActions({ person: { id: userId, displayName } }) {
 
 export function FollowersScreen({ route: { params } }) {
   const isOwnList = useSession().userId === params.userId;
+  const person = usePerson(params.userId);
   return (
-    <Screen title="Followers">
+    <Screen title="Followers" subtitle={person?.displayName}>
       <PeopleList
         input={{ list: 'followers', userId: params.userId }}
         actionComponent={isOwnList ? FollowerActions : undefined}
@@ -70,8 +72,9 @@ export function FollowersScreen({ route: { params } }) {
 }
 
 export function FollowingScreen({ route: { params }, navigation }) {
+  const person = usePerson(params.userId);
   return (
-    <Screen title="Following">
+    <Screen title="Following" subtitle={person?.displayName}>
       <PeopleList
         input={{ list: 'following', userId: params.userId }}
         emptyState={{

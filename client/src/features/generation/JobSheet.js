@@ -62,11 +62,21 @@ export function JobSheet({ tripId, kind, jobId, onRetry, onDismiss, onClose }) {
     onDismiss();
   }
 
+  if (status === 'done') {
+    return (
+      <Preview
+        tripId={tripId}
+        result={job.result}
+        title={title}
+        onFinish={finishJob}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title={title} onClose={onClose}>
       {status === 'pending' && <PendingState progress={job?.progress} onDismiss={onDismiss} />}
       {status === 'failed' && <FailureState job={job} onRetry={onRetry} onDismiss={onDismiss} />}
-      {status === 'done' && <Preview tripId={tripId} result={job.result} onFinish={finishJob} />}
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Checkbox } from '../../components/Checkbox';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Stack';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { attemptEdit } from '../tripData/useTripEditor';
 
@@ -53,8 +53,8 @@ function SuggestionGroup({ group, isInitiallyExpanded, deselectedItems, describe
   );
 }
 
-/** `onAccept(groups, { shouldReplace })` receives `groups` with only their selected items. */
-export function SuggestionPicker({ groups, describeItem, onAccept, onFinish }) {
+/** A sheet. `onAccept(groups, { shouldReplace })` receives only the selected items of `groups`. */
+export function SuggestionPicker({ groups, describeItem, onAccept, onFinish, ...sheetProps }) {
   const [deselectedItems, setDeselectedItems] = useState([]);
   const itemCount = groups.flatMap(({ items }) => items).length;
   const selectedCount = itemCount - deselectedItems.length;
@@ -74,29 +74,18 @@ export function SuggestionPicker({ groups, describeItem, onAccept, onFinish }) {
       onFinish();
     });
 
-  const buttonProps = { isCompact: true, isDisabled: selectedCount === 0, style: styles.action };
+  const isDisabled = selectedCount === 0;
+  const actions = [
+    { label: 'Discard', variant: 'secondary', onPress: onFinish },
+    { label: 'Replace', variant: 'primary', isDisabled, onPress: () => acceptSelection(true) },
+    { label: 'Append', isDisabled, onPress: () => acceptSelection(false) },
+  ];
   return (
-    <>
+    <Sheet footer={<ButtonRow isCompact actions={actions} />} {...sheetProps}>
       <Text color="textMuted">
         {selectedCount} of {itemCount} selected. Add them to what you have, or replace it. AI can be
         wrong, so check before you go.
       </Text>
-      <Row style={styles.actions}>
-        <Button {...buttonProps} label="Append" onPress={() => acceptSelection(false)} />
-        <Button
-          {...buttonProps}
-          variant="primary"
-          label="Replace"
-          onPress={() => acceptSelection(true)}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label="Discard"
-          onPress={onFinish}
-          style={styles.action}
-        />
-      </Row>
       <View>
         {groups.map((group, index) => (
           <SuggestionGroup
@@ -109,13 +98,11 @@ export function SuggestionPicker({ groups, describeItem, onAccept, onFinish }) {
           />
         ))}
       </View>
-    </>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   item: { minHeight: 50 },
-  actions: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
 });

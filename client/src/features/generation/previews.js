@@ -4,7 +4,7 @@ import { useItineraryAddition } from '../tripData/useItineraryAddition';
 import { useItineraryDays } from '../tripData/useTrip';
 import { SuggestionPicker } from './SuggestionPicker';
 
-export function ItineraryPreview({ tripId, result, onFinish }) {
+export function ItineraryPreview({ tripId, result, ...pickerProps }) {
   const days = useItineraryDays(tripId);
   const addDays = useItineraryAddition(tripId);
   const groups = result.days.map(({ dayId, items }) => {
@@ -19,12 +19,12 @@ export function ItineraryPreview({ tripId, result, onFinish }) {
         [time, placeName].filter(Boolean).join(' · '),
       ]}
       onAccept={addDays}
-      onFinish={onFinish}
+      {...pickerProps}
     />
   );
 }
 
-export function PackingPreview({ tripId, result: { items }, onFinish }) {
+export function PackingPreview({ tripId, result: { items }, ...pickerProps }) {
   const editor = usePackingEditor(tripId);
   const groups = [...new Set(items.map(({ category }) => category))].map((title) => ({
     title,
@@ -40,7 +40,7 @@ export function PackingPreview({ tripId, result: { items }, onFinish }) {
           options,
         )
       }
-      onFinish={onFinish}
+      {...pickerProps}
     />
   );
 }

@@ -8,7 +8,8 @@ import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { EmptyState, Skeleton } from '../../components/States';
+import { EmptyState, OfflineState, Skeleton } from '../../components/States';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useInvitePreviewQuery } from './invitesApi';
@@ -18,6 +19,7 @@ const formSchema = z.object({ code: inviteCodeSchema });
 
 function JoinTripForm({ linkedCode, navigation }) {
   const { backend } = useServices();
+  const isOnline = useIsOnline();
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { code: linkedCode },
@@ -32,7 +34,7 @@ function JoinTripForm({ linkedCode, navigation }) {
   );
   const { currentData: invite, error, isFetching } = useInvitePreviewQuery(code ?? skipToken);
   const hasFormError = Boolean(form.submitError ?? form.formState.errors.code);
-  const shouldShowError = Boolean(code && error) && !isFetching && !hasFormError;
+  const shouldShowError = isOnline && Boolean(code && error) && !isFetching && !hasFormError;
 
   return (
     <FormScreen
@@ -51,7 +53,8 @@ function JoinTripForm({ linkedCode, navigation }) {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {!code && (
+      {!isOnline && !invite && <OfflineState message="Joining a trip needs a connection." />}
+      {isOnline && !code && (
         <EmptyState
           icon="people-outline"
           tone="teal"

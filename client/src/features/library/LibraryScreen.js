@@ -1,10 +1,11 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { MAX_SEARCH_QUERY_LENGTH } from '@roamfold/domain/journal';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, IconButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { TextInput } from '../../components/form/TextInput';
+import { SearchInput } from '../../components/form/SearchInput';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -44,6 +45,8 @@ function KindFilter({ value, onChange }) {
 
 export function LibraryScreen({ navigation }) {
   const styles = useStyles();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [text, setText] = useState('');
   const [kind, setKind] = useState(null);
   const [isNewestFirst, setIsNewestFirst] = useState(false);
@@ -84,24 +87,17 @@ export function LibraryScreen({ navigation }) {
         </>
       }
       headerContent={
-        <TextInput
+        <SearchInput
           label="Search the Library"
           placeholder="Title, town or country"
-          icon="search"
           value={text}
           onChangeText={setText}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            text ? (
-              <IconButton icon="close" label="Clear search" onPress={() => setText('')} />
-            ) : null
-          }
         />
       }
     >
       <PagedList
+        ref={listRef}
         query={query}
         subject="The Library"
         rowHeight={108}

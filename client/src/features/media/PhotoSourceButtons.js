@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 
 const SOURCES = [
-  { source: 'library', icon: 'images-outline', label: 'Library', name: 'Choose from library' },
+  { source: 'library', icon: 'images-outline', label: 'Choose', name: 'Choose from library' },
   { source: 'camera', icon: 'camera-outline', label: 'Camera', name: 'Use the camera' },
 ];
 

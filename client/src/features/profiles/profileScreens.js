@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -19,7 +21,7 @@ import { PublishedTripsMap } from './PublishedTripsMap';
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 
 /** `person` may still be loading. `children` are the header's buttons. */
-function ProfileView({ userId, person, emptyMessage, children }) {
+function ProfileView({ userId, person, emptyMessage, listRef, children }) {
   const profileQuery = useGetProfileQuery(userId, QUERY_OPTIONS);
   const postsQuery = useListPostsInfiniteQuery({ list: 'author', authorId: userId }, QUERY_OPTIONS);
   if (!person || isUnavailableError(profileQuery.error)) {
@@ -28,6 +30,7 @@ function ProfileView({ userId, person, emptyMessage, children }) {
   const trips = profileQuery.currentData?.trips;
   return (
     <PostList
+      ref={listRef}
       query={postsQuery}
       subject="This profile"
       emptyState={{ icon: 'images-outline', title: 'No posts to show', message: emptyMessage }}
@@ -41,12 +44,13 @@ function ProfileView({ userId, person, emptyMessage, children }) {
   );
 }
 
-function OwnProfile() {
+function OwnProfile({ listRef }) {
   const { userId, profile } = useAccount();
   return (
     <ProfileView
       userId={userId}
       person={profile}
+      listRef={listRef}
       emptyMessage="Open one of your trips and tap Publish to share its story or a tip."
     >
       <OwnProfileActions />
@@ -55,12 +59,12 @@ function OwnProfile() {
 }
 
 export function OwnProfileScreen({ navigation }) {
-  const { email } = useAccount();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   return (
     <Screen
       header="hero"
       title="Profile"
-      subtitle={email}
       actions={
         <IconButton
           variant="header"
@@ -70,7 +74,7 @@ export function OwnProfileScreen({ navigation }) {
         />
       }
     >
-      <OwnProfile />
+      <OwnProfile listRef={listRef} />
     </Screen>
   );
 }

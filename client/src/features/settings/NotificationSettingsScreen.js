@@ -54,7 +54,7 @@ export function NotificationSettingsScreen() {
   }
 
   return (
-    <Screen title="Notifications" isScrollable>
+    <Screen title="Notification settings" isScrollable>
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message="Changing notifications needs a connection." />
       )}

@@ -1,10 +1,9 @@
 import { formatDateRange } from '@roamfold/domain/time';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { sizes } from '../../styles/tokens';
 import { useTripVisit } from '../activity/useTripVisit';
 import { PresenceDots } from '../presence/PresenceDots';
 import { useOwnPresence } from '../presence/usePresence';
@@ -19,14 +18,12 @@ import { MemberBar } from './MemberBar';
 import { TripMenuButton } from './TripMenuButton';
 import { useVisibleDayId } from './useVisibleDayId';
 
-/** In a shorter window the list needs the row's height, and the trip menu has its destinations. */
-const MIN_HEIGHT_FOR_SHORTCUT_ROW = 640;
-
 function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
   const trip = useTrip(tripId);
   const activeTab = HUB_TABS.find(({ value }) => value === tab) ?? HUB_TABS[0];
   const [dayId, setDayId] = useVisibleDayId(trip, linkedDayId);
-  const hasShortcutRow = useWindowDimensions().height >= MIN_HEIGHT_FOR_SHORTCUT_ROW;
+  // In a short window the list needs the row's height, and the trip menu has its destinations.
+  const hasShortcutRow = useWindowDimensions().height >= sizes.shortWindowHeight;
   useTripVisit(tripId);
   useOwnPresence(trip, { tab: activeTab.value, dayId: activeTab === HUB_TABS[0] ? dayId : null });
 
@@ -45,13 +42,10 @@ function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
     <Screen
       title={trip.title}
       subtitle={
-        <Row>
-          <Text variant="meta" color="textMuted" numberOfLines={1} style={styles.dates}>
-            {trip.journeyId && `Part ${trip.partIndex + 1} · `}
-            {formatDateRange(trip.startDate, trip.endDate)}
-          </Text>
-          <SaveStatus tripId={tripId} />
-        </Row>
+        <SaveStatus tripId={tripId}>
+          {trip.journeyId && `Part ${trip.partIndex + 1} · `}
+          {formatDateRange(trip.startDate, trip.endDate)}
+        </SaveStatus>
       }
       actions={
         <>
@@ -81,5 +75,3 @@ function TripHub({ tripId, tab, dayId: linkedDayId, navigation }) {
 }
 
 export const TripHubScreen = createTripScreen('Trip', TripHub);
-
-const styles = StyleSheet.create({ dates: { flexShrink: 1 } });

@@ -58,9 +58,9 @@ function getInitialDate(trip) {
   return getTripStatus(trip, now) === 'ongoing' ? getCurrentDate(trip, now) : trip.startDate;
 }
 
-function PlanLayer({ trip, journal }) {
+function PlanLayer({ trip, journal, linkedDate }) {
   const days = useJourneyDays(journal.parts);
-  const [date, setDate] = useState(() => getInitialDate(trip));
+  const [date, setDate] = useState(() => linkedDate ?? getInitialDate(trip));
   const day = days.find(({ id }) => id === date) ?? days[0];
   return (
     <>
@@ -93,7 +93,7 @@ function JournalLayer({ journal, stopId }) {
   );
 }
 
-function TripMapContent({ tripId, layer, stopId, navigation }) {
+function TripMapContent({ tripId, layer, date, stopId, navigation }) {
   const trip = useTrip(tripId);
   const journal = useJournal(tripId);
   const isJournal = layer === 'journal';
@@ -114,7 +114,7 @@ function TripMapContent({ tripId, layer, stopId, navigation }) {
       {isJournal ? (
         <JournalLayer journal={journal} stopId={stopId} />
       ) : (
-        <PlanLayer trip={trip} journal={journal} />
+        <PlanLayer trip={trip} journal={journal} linkedDate={date} />
       )}
     </Screen>
   );

@@ -11,6 +11,10 @@ export function SignInScreen({ navigation }) {
       <CredentialForm
         schema={signInSchema}
         passwordProps={{ autoComplete: 'current-password' }}
+        passwordLink={{
+          label: 'Forgot your password?',
+          onPress: () => navigation.navigate('PasswordReset'),
+        }}
         submitLabel="Sign in"
         onSubmit={({ email, password }) => auth.signIn(email, password)}
       >
@@ -18,12 +22,6 @@ export function SignInScreen({ navigation }) {
           label="Create an account"
           variant="secondary"
           onPress={() => navigation.navigate('SignUp')}
-        />
-        <Button
-          label="Forgot your password?"
-          variant="plain"
-          isCompact
-          onPress={() => navigation.navigate('PasswordReset')}
         />
       </CredentialForm>
     </AuthLayout>

@@ -1,5 +1,6 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@roamfold/domain/accounts';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { useServices } from '../../../hooks/useServices';
 import { AuthLayout } from '../components/AuthLayout';
 import { CredentialForm } from '../components/CredentialForm';
@@ -31,6 +32,22 @@ export function SignUpScreen({ navigation }) {
           onPress={() => navigation.popTo('SignIn')}
         />
       </CredentialForm>
+      <ButtonRow
+        variant="plain"
+        isCompact
+        actions={[
+          {
+            label: 'Privacy',
+            icon: 'lock-closed-outline',
+            onPress: () => navigation.navigate('Privacy'),
+          },
+          {
+            label: 'Community rules',
+            icon: 'people-outline',
+            onPress: () => navigation.navigate('CommunityRules'),
+          },
+        ]}
+      />
     </AuthLayout>
   );
 }

@@ -29,6 +29,7 @@ export function ExpenseFormSheet({ trip, expense, currencyCode, onClose }) {
   const form = useSchemaForm({
     schema: createExpenseFormSchema(currencyCode),
     defaultValues: getExpenseFormValues(expense, currencyCode),
+    hasErrorSummary: true,
     onSubmit(fields) {
       // The default currency follows the first leg, so it is fixed before a rate refers to it.
       if (!trip.currencyCode)

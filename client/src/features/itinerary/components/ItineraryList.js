@@ -88,7 +88,9 @@ export const ItineraryList = memo(function ItineraryList({
           />
         )}
         {type === 'leg' && <LegHeader tripId={tripId} leg={day.leg} />}
-        {type === 'header' && <DayHeader day={day} listedItemCount={listedItemCount} />}
+        {type === 'header' && (
+          <DayHeader tripId={tripId} day={day} listedItemCount={listedItemCount} />
+        )}
         {type === 'booking' && <BookingDayRow entry={entry} onSelect={onSelectBooking} />}
         {type === 'footer' && <DayFooter day={day} onAddItem={onAddItem} />}
         {item && (

@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasPosition } from '@roamfold/domain/geo';
 import { MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
 import { formatCount } from '@roamfold/domain/text';
 import { formatWeekdayDate } from '@roamfold/domain/time';
 import { memo } from 'react';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
 import { formatDayName } from '../dayNames';
 
-export const DayHeader = memo(function DayHeader({ day, listedItemCount }) {
+export const DayHeader = memo(function DayHeader({ tripId, day, listedItemCount }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const itemCount = day.items.length;
   return (
     <Row style={styles.header}>
@@ -27,6 +30,15 @@ export const DayHeader = memo(function DayHeader({ day, listedItemCount }) {
           {listedItemCount < itemCount && `${listedItemCount} of `}
           {itemCount === 0 ? 'No plans yet' : formatCount(itemCount, 'item')}
         </Text>
+      )}
+      {day.items.some(hasPosition) && (
+        <IconButton
+          icon="map-outline"
+          color="teal"
+          label={`Show ${formatDayName(day)} on the map`}
+          onPress={() => navigation.navigate('TripMap', { tripId, date: day.date })}
+          style={styles.mapButton}
+        />
       )}
     </Row>
   );
@@ -58,6 +70,7 @@ export const DayFooter = memo(function DayFooter({ day, onAddItem }) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   header: { flex: 1, paddingTop: spacing.lg, paddingHorizontal: spacing.xs },
   date: { flex: 1, paddingTop: 3 },
+  mapButton: { marginHorizontal: -spacing.xs },
   limit: { paddingTop: spacing.sm },
   addButton: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
 }));

@@ -1,6 +1,7 @@
 import { formatCount } from '@roamfold/domain/text';
 import { addDaysToDate, formatWeekdayDate } from '@roamfold/domain/time';
-import { Button, IconButton } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { ListRow } from '../../../components/ListRow';
@@ -57,9 +58,18 @@ export function StopSheet({ stops, stopIndex, onChange, onClose, ...dayProps }) 
   const updateStop = (fields) =>
     onChange(insertElement(otherStops, stopIndex, { ...stop, ...fields }));
   const moveStop = (offset) => onChange(insertElement(otherStops, stopIndex + offset, stop));
+  const actions = [
+    {
+      label: 'Remove stop',
+      icon: 'trash-outline',
+      variant: 'danger',
+      onPress: () => onChange(otherStops),
+    },
+    { label: 'Done', variant: 'primary', onPress: onClose },
+  ];
 
   return (
-    <Sheet title={stop.destinationName} onClose={onClose}>
+    <Sheet title={stop.destinationName} footer={<ButtonRow actions={actions} />} onClose={onClose}>
       <ListRow
         title={`Stop ${stopIndex + 1} of ${stops.length}`}
         trailing={
@@ -96,13 +106,6 @@ export function StopSheet({ stops, stopIndex, onChange, onClose, ...dayProps }) 
           onChange={(dayIds) => updateStop({ dayIds })}
         />
       )}
-      <Button variant="primary" label="Done" onPress={onClose} />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label="Remove stop"
-        onPress={() => onChange(otherStops)}
-      />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getTravelTotals } from '@roamfold/domain/memories';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ import { WorldCard } from '../components/WorldCard';
 import { useJourneys } from '../useJourneys';
 
 function NoMemoriesState({ isLoading }) {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   if (isLoading && isOnline) return <SkeletonList rowCount={3} rowHeight={160} />;
   if (isLoading) return <OfflineState message="Your memories appear when you reconnect." />;
@@ -22,6 +24,11 @@ function NoMemoriesState({ isLoading }) {
       icon="earth-outline"
       title="Your map is waiting"
       message="Once your first trip begins, the countries, days and recaps collect here."
+      action={{
+        label: 'Create a trip',
+        icon: 'add',
+        onPress: () => navigation.navigate('NewTrip'),
+      }}
     />
   );
 }

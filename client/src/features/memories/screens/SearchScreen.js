@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Banner } from '../../../components/Banner';
-import { TextInput } from '../../../components/form/TextInput';
+import { SearchInput } from '../../../components/form/SearchInput';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, Skeleton } from '../../../components/States';
 import { spacing } from '../../../styles/tokens';
@@ -76,13 +76,10 @@ export function SearchScreen() {
     <Screen
       title="Search"
       headerContent={
-        <TextInput
+        <SearchInput
           autoFocus
-          icon="search"
           label="Search your trips and journal"
           placeholder="Trips, places, words you wrote"
-          autoCorrect={false}
-          enterKeyHint="search"
           maxLength={MAX_SEARCH_QUERY_LENGTH}
           value={text}
           onChangeText={setText}

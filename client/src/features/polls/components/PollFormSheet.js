@@ -79,6 +79,7 @@ export function PollFormSheet({ trip, onClose }) {
   const editor = useTripEditor(trip.id);
   const form = useSchemaForm({
     schema: formSchema,
+    hasErrorSummary: true,
     defaultValues: DEFAULT_VALUES,
     onSubmit(fields) {
       editor.createRecord(pollKind, fields);

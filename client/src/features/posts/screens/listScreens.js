@@ -18,7 +18,7 @@ export function PostLikesScreen({ route: { params } }) {
   );
 }
 
-export function SavedPostsScreen() {
+export function SavedPostsScreen({ navigation }) {
   const query = useListPostsInfiniteQuery({ list: 'saved' }, { refetchOnMountOrArgChange: true });
   return (
     <Screen title="Saved posts">
@@ -29,6 +29,10 @@ export function SavedPostsScreen() {
           icon: 'bookmark-outline',
           title: 'Nothing saved yet',
           message: 'Tap the bookmark on a post to keep it here. Only you see this list.',
+          action: {
+            label: 'Open the feed',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+          },
         }}
       />
     </Screen>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@roamfold/domain/text';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
 import { useSession } from '../../../store/SessionProvider';
 import { createStyles } from '../../../styles/theme';
 import { CommentedScreen } from '../../comments/CommentedScreen';
+import { LikeButton } from '../../social/CountButton';
 import { isUnavailableError, LoadState } from '../../social/LoadState';
 import { useGetPostQuery, useListSnapshotChunksInfiniteQuery } from '../../social/socialApi';
 import { usePost } from '../../social/socialSlice';
@@ -20,6 +21,9 @@ import { useLivePost } from '../useLivePost';
 import { useSectionElements } from '../useSectionElements';
 
 const REMOVED_QUERY = { error: { reason: 'post-unavailable' } };
+
+/** From about this scroll offset the post's own Like button is out of view. */
+const HEADER_LIKE_OFFSET = 500;
 
 function LivePost({ postId, children }) {
   useLivePost(postId, useSession().userId);
@@ -67,6 +71,11 @@ function PostReactions({ post }) {
   );
 }
 
+function HeaderLikeButton({ post }) {
+  const like = useLike('setPostLike', { postId: post.id }, post);
+  return <LikeButton like={like} subject={post.title} />;
+}
+
 function PostDetail({ post }) {
   const { id: postId, revision, chunkCount, withdrawalCount } = post;
   // A withdrawal rewrites a chunk in place, so its count is part of the cache key.
@@ -76,6 +85,7 @@ function PostDetail({ post }) {
     chunkCount,
     withdrawalCount,
   });
+  const [isPastReactions, setIsPastReactions] = useState(false);
   const chunks = chunkQuery.currentData?.pages;
   const sections = useMemo(() => chunks?.flatMap((chunk) => chunk?.sections ?? []) ?? [], [chunks]);
   const sectionElements = useSectionElements(post, sections, chunkQuery);
@@ -84,7 +94,15 @@ function PostDetail({ post }) {
     <CommentedScreen
       post={post}
       title={POST_KINDS[post.kind]?.label ?? 'Post'}
-      actions={<PostMenuButton post={post} />}
+      actions={
+        <>
+          {isPastReactions && <HeaderLikeButton post={post} />}
+          <PostMenuButton post={post} />
+        </>
+      }
+      onScroll={({ nativeEvent }) =>
+        setIsPastReactions(nativeEvent.contentOffset.y > HEADER_LIKE_OFFSET)
+      }
       leadingElements={[
         <PostHeader key="header" post={post}>
           <PostReactions post={post} />
