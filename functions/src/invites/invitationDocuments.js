@@ -11,7 +11,17 @@ export async function deleteInvitations(batch, query) {
   (await query.get()).docs.forEach(({ ref }) => batch.delete(ref));
 }
 
-/** What someone who is invited sees of a trip before joining. */
-export function createTripPreview({ title, startDate, endDate, legs }) {
+/** Resolves to the snapshots of the unanswered invitations to any of a journey's `parts`. */
+export async function readJourneyInvitations(firestore, parts) {
+  const results = await Promise.all(
+    parts.map(({ id }) => queryTripInvitations(firestore, id).get()),
+  );
+  return results.flatMap(({ docs }) => docs);
+}
+
+/** What someone who is invited sees before joining. They join all of a journey's `parts`. */
+export function createTripPreview(parts) {
+  const [{ title, startDate, legs }] = parts;
+  const { endDate } = parts.at(-1);
   return { title, startDate, endDate, destinationName: legs[0].destinationName };
 }

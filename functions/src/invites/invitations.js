@@ -5,15 +5,18 @@ import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { idSchema } from '@roamfold/domain/validation';
 import { z } from 'zod/v3';
 import { hasBlockBetween } from '../accounts/blocks.js';
-import { enqueueNotification } from '../notifications/sendNotification.js';
+import {
+  enqueueNotification,
+  getNotificationReference,
+} from '../notifications/sendNotification.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { changeJourney, changeTrip } from '../trips/changeTrip.js';
+import { changeJourney } from '../trips/changeTrip.js';
 import { addMember, assertMemberCapacity } from '../trips/membership.js';
 import {
   createTripPreview,
   getInvitationReference,
-  queryTripInvitations,
+  readJourneyInvitations,
 } from './invitationDocuments.js';
 
 const RATE_LIMIT = { name: 'invitation', maxCallCount: 200, windowMs: HOUR_MS };
@@ -52,14 +55,16 @@ export const sendInvitation = defineCallable({
   async handle(dependencies, { userId, input: { tripId, recipientId } }) {
     const { firestore, getNow } = dependencies;
     await getInvitableUser(dependencies, userId, recipientId);
-    await changeTrip(dependencies, tripId, async (batch, trip) => {
+    await changeJourney(dependencies, tripId, async (batch, trip, parts) => {
       assertCondition(trip.memberIds.includes(userId), 'not-a-member', `user ${userId} has left`);
-      const { docs } = await queryTripInvitations(firestore, tripId).get();
-      const invitedIds = docs.map((snapshot) => snapshot.get('recipientId'));
+      // Every invitation changes the first part, so concurrent ones retry and the limit holds.
+      if (trip !== parts[0]) return null;
+      const invitations = await readJourneyInvitations(firestore, parts);
+      const invitedIds = invitations.map((snapshot) => snapshot.get('recipientId'));
       if ([...trip.memberIds, ...invitedIds].includes(recipientId)) return null;
       assertMemberCapacity(trip);
       assertCondition(
-        docs.length < MAX_PENDING_INVITATION_COUNT,
+        invitations.length < MAX_PENDING_INVITATION_COUNT,
         'record-limit',
         `pending invitation count must be <= ${MAX_PENDING_INVITATION_COUNT}`,
         { maxCount: MAX_PENDING_INVITATION_COUNT, pluralNoun: 'unanswered invitations' },
@@ -69,7 +74,7 @@ export const sendInvitation = defineCallable({
         tripId,
         recipientId,
         inviterId: userId,
-        tripPreview: createTripPreview(trip),
+        tripPreview: createTripPreview(parts),
         createdAt: getNow(),
       });
       enqueueNotification(firestore, batch, {
@@ -80,7 +85,6 @@ export const sendInvitation = defineCallable({
         target: { tripId },
         subject: trip.title,
       });
-      // Changing the trip makes concurrent invitations retry, so the limit holds.
       return { type: 'group', sentInvitationCount: (trip.sentInvitationCount ?? 0) + 1 };
     });
   },
@@ -95,7 +99,12 @@ export const cancelInvitation = defineCallable({
     if (!invitation.exists) return;
     const isAllowed = [trip.ownerId, invitation.get('inviterId')].includes(userId);
     assertCondition(isAllowed, 'owner-only', `user ${userId} did not send this invitation`);
-    await invitation.ref.delete();
+    const notification = { kind: 'tripInvitation', key: tripId };
+    await firestore
+      .batch()
+      .delete(invitation.ref)
+      .delete(getNotificationReference(firestore, recipientId, notification))
+      .commit();
   },
 });
 

@@ -4,7 +4,7 @@ import { idSchema } from '@roamfold/domain/validation';
 import { z } from 'zod/v3';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { changeJourney, changeTrip } from '../trips/changeTrip.js';
+import { changeJourney, changeTrip, readJourneyParts } from '../trips/changeTrip.js';
 import { addMember } from '../trips/membership.js';
 import { createTripPreview } from './invitationDocuments.js';
 
@@ -49,10 +49,11 @@ export const previewInvite = defineCallable({
   rateLimit: INVITE_CODE_RATE_LIMIT,
   async handle({ firestore }, { userId, input: { code } }) {
     const tripId = await findTripIdByCode(firestore, code);
-    const trip = (await firestore.doc(`trips/${tripId}`).get()).data();
+    const parts = (await readJourneyParts(firestore, tripId)).map((part) => part.data());
+    const trip = parts.find(({ id }) => id === tripId);
     assertCondition(trip.inviteCode === code, 'invite-code-unknown', 'code was replaced');
     return {
-      tripPreview: createTripPreview(trip),
+      tripPreview: createTripPreview(parts),
       ownerId: trip.ownerId,
       memberCount: trip.memberIds.length,
       isMember: trip.memberIds.includes(userId),

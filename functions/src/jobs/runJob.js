@@ -1,5 +1,6 @@
 import { deleteAccountData } from '../accounts/deleteAccountData.js';
 import { updateFollowerFeeds } from '../feed/feedIndex.js';
+import { refreshInvitations } from '../invites/refreshInvitations.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { sendNotification } from '../notifications/sendNotification.js';
 import { deleteCommentContent } from '../postComments/commentStorage.js';
@@ -18,6 +19,7 @@ export const JOB_HANDLERS = {
   reconcileEntryPosts,
   reconcilePost,
   redactPublishedCode,
+  refreshInvitations,
   sendNotification,
   updateFollowerFeeds,
 };

@@ -6,6 +6,7 @@ import { addDaysToDate } from '@roamfold/domain/time';
 import { createInitialSchedule, legSchema, MAX_TRIP_DAY_COUNT } from '@roamfold/domain/trips';
 import { idSchema } from '@roamfold/domain/validation';
 import { z } from 'zod/v3';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { changeJourney } from '../trips/changeTrip.js';
@@ -72,6 +73,7 @@ async function createNextPart(dependencies, batch, trip, { userId, input: { next
     const entry = { tripId, actorId: userId, summary: 'continued the journey' };
     addActivityEntry(dependencies, batch, entry);
   }
+  enqueueJob(dependencies.firestore, batch, 'refreshInvitations', { journeyId: link.journeyId });
   return { ...link, ...version };
 }
 

@@ -6,10 +6,14 @@ import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
 
+export function getNotificationReference(firestore, recipientId, { kind, key }) {
+  return firestore.doc(`users/${recipientId}/notifications/${kind}_${key}`);
+}
+
 async function deliverNotification(dependencies, recipientId, notification) {
   const { firestore, getNow } = dependencies;
-  const { kind, key, actorId, target = {}, subject = null, excerpt = null } = notification;
-  const reference = firestore.doc(`users/${recipientId}/notifications/${kind}_${key}`);
+  const { kind, actorId, target = {}, subject = null, excerpt = null } = notification;
+  const reference = getNotificationReference(firestore, recipientId, notification);
   const [[previous, recipient, settings], isBlocked] = await Promise.all([
     firestore.getAll(
       reference,

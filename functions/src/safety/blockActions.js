@@ -17,7 +17,7 @@ async function removeMutualFollows(dependencies, [firstUserId, secondUserId]) {
   await removeFollow(dependencies, { followerId: secondUserId, followeeId: firstUserId });
 }
 
-/** A job that removes each of a blocked pair from the other's follows, posts, comments and inbox. */
+/** A job that removes each of a blocked pair from the other's follows, content and inbox. */
 export async function enforceBlock(dependencies, { userIds }) {
   if (!(await hasBlockBetween(dependencies, ...userIds))) return;
   await removeMutualFollows(dependencies, userIds);
@@ -25,6 +25,12 @@ export async function enforceBlock(dependencies, { userIds }) {
     await removeInteractions(dependencies, { actorId, recipientId });
     const notifications = dependencies.firestore.collection(`users/${recipientId}/notifications`);
     await deleteMatches(notifications.where('actorId', '==', actorId));
+    await deleteMatches(
+      dependencies.firestore
+        .collection('invitations')
+        .where('recipientId', '==', recipientId)
+        .where('inviterId', '==', actorId),
+    );
   }
 }
 

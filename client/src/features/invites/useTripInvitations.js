@@ -1,8 +1,13 @@
 import { MAX_PENDING_INVITATION_COUNT } from '@roamfold/domain/invites';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useJourneyParts } from '../journeys/useJourneyParts';
+import { usePartQueries } from '../journeys/usePartQueries';
 
-/** Returns the trip's unanswered invitations. */
-export function useTripInvitations(tripId) {
+function createInvitationQuery(tripId) {
   const where = [['tripId', '==', tripId]];
-  return useLiveQuery({ path: 'invitations', where, limit: MAX_PENDING_INVITATION_COUNT }) ?? [];
+  return { path: 'invitations', where, limit: MAX_PENDING_INVITATION_COUNT };
+}
+
+/** Returns the unanswered invitations to the trip or to any other part of its journey. */
+export function useTripInvitations(tripId) {
+  return usePartQueries(useJourneyParts(tripId), createInvitationQuery) ?? [];
 }
