@@ -1,3 +1,4 @@
+import { LISBON_LEG } from '@roamfold/domain/testing';
 import { clickButton, getTextbox, openTripMenuEntry } from './harness/controls.js';
 import { expect, expectAccessible, setOffline, test } from './harness/index.js';
 import { expectSaveStatus } from './harness/liveEditing.js';
@@ -63,7 +64,8 @@ test('a 58-day journey is built, flown across the date line, extended and contin
 
   await openTripMenuEntry(page, 'Route and days');
   await addDays(page, 'Hanoi', 2);
-  await expect(page.getByRole('button', { name: 'Add a stop' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Add a stop' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Continue the journey' })).toBeVisible();
   await clickButton(page, 'Preview changes');
   await expect(page.getByRole('dialog')).toHaveText(/60 days.*no longer fit.*to Rarotonga/s);
   await clickButton(page, 'Replan');
@@ -121,4 +123,33 @@ test('an offline edit follows its day through a replan, and members share tasks 
   await expect(anaPage.getByRole('heading', { name: 'Dismissed' })).toBeVisible();
   await expect(anaPage.getByRole('checkbox')).toBeChecked();
   await expectAccessible(anaPage);
+});
+
+test('parts follow an undo in Activity, a full one leads on, and all are deleted at once', async ({
+  api,
+  openApp,
+}) => {
+  const ana = await api.createAccount();
+  const tripId = await api.createTrip(ana, { dayCount: 59, startDate: '2038-06-01' });
+  const nextTripId = `${tripId}-next`;
+  await ana.call('continueJourney', { tripId, nextTripId, legs: [{ ...LISBON_LEG, dayCount: 5 }] });
+  const readNextStartDate = async () => (await api.getDocument(`trips/${nextTripId}`)).startDate;
+
+  const page = await openApp(ana, { path: `/trips/${tripId}/route` });
+  await addDays(page, 'Lisbon', 1);
+  await clickButton(page, 'Add days to part 2');
+  await clickButton(page, 'Replan');
+  await expect(page.getByText('5 days, 31 Jul – 4 Aug 2038')).toBeVisible();
+  await expect.poll(readNextStartDate).toBe('2038-07-31');
+
+  await clickButton(page, 'Back');
+  await openTripMenuEntry(page, 'Activity');
+  await clickButton(page, /^Undo: replanned/);
+  await expect.poll(readNextStartDate).toBe('2038-07-30');
+
+  await clickButton(page, 'Back');
+  await openTripMenuEntry(page, 'Trip settings');
+  await clickButton(page, 'Delete part or journey');
+  await clickButton(page, 'Delete the whole journey');
+  await expect(page.getByText('Plan your first trip')).toBeVisible();
 });

@@ -57,3 +57,21 @@ test('a journey has up to 13 parts', async () => {
     reason: 'journey-too-long',
   });
 }, 60_000);
+
+test('the owner deletes one part, or all parts in one step', async () => {
+  const [owner, member] = await createTestUsers(2);
+  const { tripId } = await createSharedTrip(owner, [member]);
+  const secondTripId = await continueJourney(owner, tripId);
+  const tripIds = [tripId, secondTripId, await continueJourney(owner, secondTripId)];
+  const readEndReason = async (id) =>
+    (await readDocument(`trips/${id}/syncStates/${member.id}`)).accessEndReason;
+
+  await owner.callAction('deleteTrip', { tripId });
+  const input = { tripId: secondTripId, shouldDeleteAllParts: true };
+  await expect(member.callAction('deleteTrip', input)).rejects.toMatchObject({
+    reason: 'owner-only',
+  });
+  expect(await Promise.all(tripIds.map(readEndReason))).toEqual(['deleted', null, null]);
+  await owner.callAction('deleteTrip', input);
+  expect(await Promise.all(tripIds.map(readEndReason))).toEqual(Array(3).fill('deleted'));
+});

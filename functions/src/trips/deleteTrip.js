@@ -7,19 +7,23 @@ import { deleteParentMedia } from '../media/deleteMedia.js';
 import { deleteCollections } from '../platform/concurrency.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { changeTrip } from './changeTrip.js';
+import { changeJourney, changeTrip } from './changeTrip.js';
 import { setTripAccess } from './membership.js';
 
 /** Ends every member's access and leaves a tombstone, so a late replay recreates nothing. */
-export function markTripDeleted(dependencies, tripId) {
+export function markTripDeleted(dependencies, tripId, { shouldDeleteAllParts } = {}) {
   const { firestore } = dependencies;
-  return changeTrip(dependencies, tripId, async (batch, { id, formatVersion, ...trip }) => {
+  const changeParts = shouldDeleteAllParts ? changeJourney : changeTrip;
+  return changeParts(dependencies, tripId, async (batch, { id, formatVersion, ...trip }) => {
     for (const userId of trip.memberIds) {
-      setTripAccess(dependencies, batch, { tripId, userId, accessEndReason: 'deleted' });
+      setTripAccess(dependencies, batch, { tripId: id, userId, accessEndReason: 'deleted' });
     }
     if (trip.inviteCode) batch.delete(firestore.doc(`inviteCodes/${trip.inviteCode}`));
-    await deleteInvitations(batch, queryTripInvitations(firestore, tripId));
-    enqueueJob(firestore, batch, 'deleteTripContent', { tripId });
+    await deleteInvitations(batch, queryTripInvitations(firestore, id));
+    enqueueJob(firestore, batch, 'deleteTripContent', { tripId: id });
+    if (trip.journeyId && !shouldDeleteAllParts) {
+      enqueueJob(firestore, batch, 'refreshInvitations', { journeyId: trip.journeyId });
+    }
     const deletions = Object.keys(trip).map((field) => [field, FieldValue.delete()]);
     return { ...Object.fromEntries(deletions), isDeleted: true, memberIds: [] };
   });
@@ -34,7 +38,7 @@ export async function deleteTripContent(dependencies, { tripId }) {
 
 export const deleteTrip = defineCallable({
   access: 'tripOwner',
-  schema: z.object({ tripId: idSchema }),
+  schema: z.object({ tripId: idSchema, shouldDeleteAllParts: z.boolean().default(false) }),
   rateLimit: { name: 'deleteTrip', maxCallCount: 300, windowMs: HOUR_MS },
-  handle: (dependencies, { input }) => markTripDeleted(dependencies, input.tripId),
+  handle: (dependencies, { input }) => markTripDeleted(dependencies, input.tripId, input),
 });
