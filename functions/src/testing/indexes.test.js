@@ -5,7 +5,11 @@ import { hasIndex } from './indexes.js';
 
 const CLIENT_DIRECTORY = 'client/src';
 /** Its queries come from the collection registry, and have a test of their own. */
-const TRIP_LISTENER_FILE = 'sync/tripListener.js';
+
+/** These build their queries from the collection registry, which the second test checks. */
+const TRIP_LISTENER_FILES = ['tripListener', 'pagedCollection', 'incrementalCollection'].map(
+  (name) => `sync/${name}.js`,
+);
 
 const getCollectionId = (path) => path.match(/(\w+)['`]?$/)[1];
 
@@ -45,7 +49,7 @@ function listFileQueries(fileName) {
 
 test('every query in the client source has an index', () => {
   const queries = readdirSync(CLIENT_DIRECTORY, { recursive: true })
-    .filter((name) => /(?<!\.test)\.js$/.test(name) && name !== TRIP_LISTENER_FILE)
+    .filter((name) => /(?<!\.test)\.js$/.test(name) && !TRIP_LISTENER_FILES.includes(name))
     .flatMap(listFileQueries);
   expect(queries.map(({ collectionId }) => collectionId)).toContain('postComments');
   expect(queries.filter((query) => !hasIndex(query))).toEqual([]);
