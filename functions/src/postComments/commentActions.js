@@ -17,11 +17,12 @@ import { defineBatchCallable } from '../platform/defineBatchCallable.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { readSnapshots } from '../platform/paging.js';
 import { assertPostVisible, canViewPost } from '../posts/postAccess.js';
+import { postLocatorShape, readPostDocuments } from '../posts/postLocator.js';
 import { readHiddenUserIds } from '../safety/hiddenUsers.js';
 import { SOCIAL_RATE_LIMITS } from '../safety/socialRateLimits.js';
 import { assertCommentVisible, getCommentReference, removeComment } from './commentStorage.js';
 
-const locatorShape = { postId: idSchema, commentId: idSchema };
+const locatorShape = { ...postLocatorShape, commentId: idSchema };
 
 /** Stores each `@handle` as a uid. Someone who has a block with the author cannot be mentioned. */
 async function resolveMentions(dependencies, authorId, typedText) {
@@ -76,11 +77,12 @@ export const addPostComment = defineBatchCallable({
   }),
   rateLimit: SOCIAL_RATE_LIMITS.comment,
   async prepareBatch(dependencies, { userId, input }) {
-    const { firestore, reader, getNow } = dependencies;
+    const { firestore, getNow } = dependencies;
     const { postId, commentId, parentId } = input;
     const [[post, existingComment, parent], text] = await Promise.all([
-      reader.getAll(
-        firestore.doc(`posts/${postId}`),
+      readPostDocuments(
+        dependencies,
+        { userId, input },
         getCommentReference(firestore, postId, commentId),
         ...(parentId ? [getCommentReference(firestore, postId, parentId)] : []),
       ),
@@ -120,8 +122,9 @@ export const editPostComment = defineBatchCallable({
   async prepareBatch(dependencies, { userId, input }) {
     const { firestore, getNow } = dependencies;
     const { postId, commentId } = input;
-    const [post, snapshot] = await firestore.getAll(
-      firestore.doc(`posts/${postId}`),
+    const [post, snapshot] = await readPostDocuments(
+      dependencies,
+      { userId, input },
       getCommentReference(firestore, postId, commentId),
     );
     await assertPostVisible(dependencies, userId, post);

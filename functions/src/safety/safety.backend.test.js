@@ -27,6 +27,20 @@ import { SOCIAL_RATE_LIMITS } from './socialRateLimits.js';
 const runModeration = (...args) =>
   promisify(execFile)(process.execPath, ['functions/scripts/moderate.js', ...args]);
 
+test('a blocked account cannot like or comment, whichever postAuthorId it sends', async () => {
+  const [ana, ben, cleo] = await createTestUsers(3);
+  const postId = await publishTestTip(ana);
+  await ana.callAction('setBlock', { userId: ben.id, isBlocked: true });
+  for (const postAuthorId of [ana.id, ben.id, cleo.id]) {
+    const input = { postId, postAuthorId, isLiked: true, commentId: postAuthorId, text: 'Hello' };
+    for (const action of ['setPostLike', 'addPostComment']) {
+      await expectRefusal(ben.callAction(action, input), 'post-unavailable');
+      await cleo.callAction(action, input);
+    }
+  }
+  expect(await readDocument(`posts/${postId}`)).toMatchObject({ likeCount: 1, commentCount: 3 });
+});
+
 test('a block hides both ways, ends follows, and stops contact until it is lifted', async () => {
   const [ana, ben, cleo] = await createTestUsers(3);
   const postIds = new Map();

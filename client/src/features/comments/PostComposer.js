@@ -12,17 +12,17 @@ import { useSession } from '../../store/SessionProvider';
 import { spacing } from '../../styles/tokens';
 
 /** Sending the same text again after a failure reuses its id, so it cannot appear twice. */
-function useCommentSender(postId) {
+function useCommentSender(postLocator) {
   const { backend } = useServices();
   const attemptRef = useRef(null);
   return async function sendComment(text, { mode, comment }) {
     if (mode === 'edit') {
-      await backend.call('editPostComment', { postId, commentId: comment.id, text });
+      await backend.call('editPostComment', { ...postLocator, commentId: comment.id, text });
       return;
     }
     const parentId = comment?.parentId ?? comment?.id ?? null;
     const isRetry = attemptRef.current?.text === text && attemptRef.current.parentId === parentId;
-    if (!isRetry) attemptRef.current = { postId, commentId: createId(), parentId, text };
+    if (!isRetry) attemptRef.current = { ...postLocator, commentId: createId(), parentId, text };
     await backend.call('addPostComment', attemptRef.current);
     attemptRef.current = null;
   };
@@ -31,7 +31,7 @@ function useCommentSender(postId) {
 /** `composition` is null for a new comment, or `{ mode: "reply" | "edit", comment }`. */
 export function PostComposer({ post, composition, participantIds, onCancel, onSent }) {
   const { userId } = useSession();
-  const sendComment = useCommentSender(post.id);
+  const sendComment = useCommentSender({ postId: post.id, postAuthorId: post.authorId });
   const { mode = 'new', comment } = composition ?? {};
   const commentUserIds = comment ? [comment.authorId, ...listMentionedUserIds(comment.text)] : [];
   const profiles = useProfiles([...new Set([post.authorId, ...commentUserIds, ...participantIds])]);

@@ -15,3 +15,7 @@ export function useLike(action, target, record) {
     toggleLike: () => setIsLiked(!isLiked),
   };
 }
+
+export function usePostLike(post) {
+  return useLike('setPostLike', { postId: post.id, postAuthorId: post.authorId }, post);
+}

@@ -8,7 +8,7 @@ import { shareWithNotice } from '../../../components/transferText';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../store/SessionProvider';
 import { CountButton, LikeButton } from '../../social/CountButton';
-import { useLike } from '../../social/useLike';
+import { usePostLike } from '../../social/useLike';
 import { useToggle } from '../../social/useToggle';
 
 function useSavedState({ id: postId, isSaved, loadedAt }) {
@@ -31,7 +31,7 @@ export function PostActions({ post, style }) {
   const navigation = useNavigation();
   const { getShareUrl } = useServices();
   const { id: postId, title, commentCount } = post;
-  const like = useLike('setPostLike', { postId }, post);
+  const like = usePostLike(post);
   const [isSaved, setIsSaved] = useSavedState(post);
   return (
     <Row gap="xs" style={style}>

@@ -11,7 +11,7 @@ import { LikeButton } from '../../social/CountButton';
 import { isUnavailableError, LoadState } from '../../social/LoadState';
 import { useGetPostQuery, useListSnapshotChunksInfiniteQuery } from '../../social/socialApi';
 import { usePost } from '../../social/socialSlice';
-import { useLike } from '../../social/useLike';
+import { usePostLike } from '../../social/useLike';
 import { ListHeading } from '../components/ElementList';
 import { PostActions } from '../components/PostActions';
 import { PostHeader } from '../components/PostHeader';
@@ -53,8 +53,7 @@ function createPostScreen(Content) {
 function PostReactions({ post }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const target = { postId: post.id };
-  const { likeCount } = useLike('setPostLike', target, post);
+  const { likeCount } = usePostLike(post);
   return (
     <Card isPadded={false} style={styles.reactions}>
       <PostActions post={post} style={styles.actions} />
@@ -63,7 +62,7 @@ function PostReactions({ post }) {
           label={`Liked by ${formatCount(likeCount, 'traveller')}`}
           variant="plain"
           isCompact
-          onPress={() => navigation.navigate('PostLikes', target)}
+          onPress={() => navigation.navigate('PostLikes', { postId: post.id })}
           style={styles.likers}
         />
       )}
