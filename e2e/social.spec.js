@@ -17,6 +17,9 @@ async function publishTip(api, author, title, tripId) {
   return publishPost(author, 'tip', draft);
 }
 
+// In order, not in parallel: one test withdraws a public photo that another's Discover would load.
+test.describe.configure({ mode: 'default' });
+
 test('acceptance 8: a published trip shows its itinerary and journal, but no booking code', async ({
   api,
   openApp,
