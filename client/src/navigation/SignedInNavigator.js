@@ -3,6 +3,7 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { createLazyComponent, usePreload } from '../components/createLazyComponent';
 import { RetainedPage } from '../components/RetainedPage';
+import { LazySheetModal } from '../components/Sheet';
 import { PushAlerts } from '../features/notifications/PushAlerts';
 import { SyncAlerts } from '../features/syncStatus/SyncAlerts';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
@@ -21,9 +22,10 @@ function createScreen(route) {
 const Tab = createBottomTabNavigator();
 const tabScreens = TAB_ROUTES.map(createScreen);
 const stackScreens = STACK_ROUTES.map(createScreen);
-const lazyComponents = [...tabScreens, ...stackScreens, ...HUB_TABS].map(
-  ({ component }) => component,
-);
+const lazyComponents = [
+  LazySheetModal,
+  ...[...tabScreens, ...stackScreens, ...HUB_TABS].map(({ component }) => component),
+];
 const rootScreens = [{ name: TABS_ROUTE_NAME, component: TabNavigator }, ...stackScreens];
 const linking = createSignedInLinking(TAB_ROUTES, STACK_ROUTES);
 
