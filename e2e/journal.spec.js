@@ -202,7 +202,7 @@ test('a solo traveller goes from Today to an entry, a cover, search, a recap and
   await expect(page.getByTestId('save-status')).toContainText('Saved');
 });
 
-test('a long journal loads older pages as it is scrolled', async ({ api, openApp }) => {
+async function createLongJournal(api) {
   const ana = await api.createAccount();
   const tripId = await api.createTrip(ana);
   const edits = Array.from({ length: 65 }, (_, index) => {
@@ -211,6 +211,25 @@ test('a long journal loads older pages as it is scrolled', async ({ api, openApp
     return { name: 'createJournalEntry', args: { id: `entry-${index}`, fields } };
   });
   await ana.pushMutations(tripId, edits);
+  return { ana, tripId };
+}
+
+test('an entry beyond the loaded pages opens, is deleted and is restored', async ({
+  api,
+  openApp,
+}) => {
+  const { ana, tripId } = await createLongJournal(api);
+  const page = await openApp(ana, { path: `/trips/${tripId}/journal/entry-64` });
+  await expect(getEntry(page)).toContainText('Note 65');
+  await clickButtonMatching(page, /^Entry options/);
+  await clickButton(page, 'Delete');
+  await expect(page.getByText('This entry isn’t available')).toBeVisible();
+  await clickButton(page, 'Undo');
+  await expect(getEntry(page)).toContainText('Note 65');
+});
+
+test('a long journal loads older pages as it is scrolled', async ({ api, openApp }) => {
+  const { ana, tripId } = await createLongJournal(api);
   const page = await openApp(ana, { path: `/trips/${tripId}?tab=journal` });
   const scrollToEnd = () =>
     page.getByTestId('journal-timeline').evaluate((list) => {

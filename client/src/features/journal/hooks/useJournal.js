@@ -69,11 +69,11 @@ export function usePageLoading({ loadNextPage }, shouldLoad = true) {
 }
 
 /** Returns `{ entry, isMissing }`, loading older pages until the entry `entryId` is found. */
-export function useJournalEntry(tripId, entryId) {
+export function useJournalEntry(tripId, entryId, { shouldLoadPages = true } = {}) {
   const journal = useJournal(tripId);
   const entry = journal.rows.find(
     (row) => row.tripId === tripId && row.entry.id === entryId,
   )?.entry;
-  usePageLoading(journal, Boolean(entryId) && !entry);
+  usePageLoading(journal, shouldLoadPages && Boolean(entryId) && !entry);
   return { entry, isMissing: !entry && journal.isComplete };
 }

@@ -6,11 +6,11 @@ import { useTrip } from '../../tripData/useTrip';
 import { useTripMember } from '../../tripData/useTripMembers';
 import { EntryCard } from '../components/EntryCard';
 import { MissingEntryScreen } from '../components/MissingEntryScreen';
-import { useJournalEntry } from '../hooks/useJournal';
+import { useViewedEntry } from '../hooks/useViewedEntry';
 
 function Entry({ tripId, entryId, navigation }) {
   const trip = useTrip(tripId);
-  const { entry, isMissing } = useJournalEntry(tripId, entryId);
+  const { entry, isMissing } = useViewedEntry(tripId, entryId);
   const author = useTripMember(trip, trip.type === 'group' ? entry?.authorId : null);
   if (!entry) return <MissingEntryScreen isMissing={isMissing} />;
   return (
