@@ -58,6 +58,7 @@ function Readiness({ tripId }) {
         sections={sections}
         keyExtractor={(item) => `${item.tripId}/${item.id}`}
         stickySectionHeadersEnabled={false}
+        windowSize={5}
         contentContainerStyle={styles.list}
         renderSectionHeader={renderSectionHeader}
         renderItem={({ item, section }) =>

@@ -66,6 +66,7 @@ export function PagedList({ query, subject, emptyState, rowHeight, header, ...li
         onRefresh={refreshList}
         onEndReached={() => canLoadMore && fetchNextPage()}
         onEndReachedThreshold={3}
+        windowSize={5}
         scrollEnabled={Boolean(currentData || header) || !isFetching}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}

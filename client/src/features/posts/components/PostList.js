@@ -13,7 +13,6 @@ export function PostList(listProps) {
       rowHeight={SKELETON_HEIGHT}
       initialNumToRender={2}
       maxToRenderPerBatch={1}
-      windowSize={5}
       {...listProps}
     />
   );

@@ -1,11 +1,13 @@
 import { useState } from 'react';
+import { SectionList, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { ListRow } from '../../../components/ListRow';
+import { useContentBottomPadding } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { createStyles } from '../../../styles/theme';
 
 function ItemSheet({
   itemType: { schema, getValues, Fields },
@@ -27,61 +29,126 @@ function ItemSheet({
   );
 }
 
-/**
- * Adds, edits, reorders and removes `items`. `itemType` is `{ schema, getValues(item),
- * describeItem(item), Fields }`, and `Fields` gets `control`, `onSubmit` and the props in `context`.
- */
-export function ItemListEditor({ heading, items, maxCount, onChange, ...sheetProps }) {
-  const [editedIndex, setEditedIndex] = useState(null);
+const getItemKey = (_item, index) => String(index);
 
-  function spliceItems(index, removedCount, ...insertedItems) {
-    onChange([...items.slice(0, index), ...insertedItems, ...items.slice(index + removedCount)]);
-    setEditedIndex(null);
+/**
+ * A virtualized page that adds, edits, reorders and removes items, with a card per section between
+ * `header` and `footer`.
+ *
+ * @param props.sections `{ key, heading, data, context, onChange(items) }`
+ * @param props.itemType `{ schema, getValues(item), describeItem(item), Fields }`. `Fields` gets
+ *   `control`, `onSubmit` and the props in the section's `context`.
+ */
+export function ItemListEditor({ sections, itemType, maxCount, header, footer }) {
+  const styles = useStyles();
+  const paddingBottom = useContentBottomPadding();
+  const [edit, setEdit] = useState(null);
+  const editedSection = sections.find(({ key }) => key === edit?.key);
+  const editedItem = editedSection?.data[edit.index];
+
+  function spliceItems({ data, onChange }, index, removedCount, ...insertedItems) {
+    onChange([...data.slice(0, index), ...insertedItems, ...data.slice(index + removedCount)]);
+    setEdit(null);
   }
 
-  function renderItem(item, index) {
-    const texts = sheetProps.itemType.describeItem(item);
-    const moveUp = () => spliceItems(index - 1, 2, item, items[index - 1]);
+  function renderItem({ item, index, section }) {
+    const texts = itemType.describeItem(item);
+    const moveUp = () => spliceItems(section, index - 1, 2, item, section.data[index - 1]);
     return (
-      <ListRow
-        key={index}
-        {...texts}
-        icon="create-outline"
-        onPress={() => setEditedIndex(index)}
-        trailing={
-          index > 0 && (
-            <IconButton icon="arrow-up" label={`Move ${texts.title} up`} onPress={moveUp} />
-          )
-        }
-      />
+      <View style={styles.cardPart}>
+        <ListRow
+          {...texts}
+          icon="create-outline"
+          onPress={() => setEdit({ key: section.key, index })}
+          trailing={
+            index > 0 && (
+              <IconButton icon="arrow-up" label={`Move ${texts.title} up`} onPress={moveUp} />
+            )
+          }
+        />
+      </View>
     );
   }
 
+  const renderSectionHeader = ({ section }) => (
+    <View style={styles.sectionStart}>
+      <View style={[styles.cardPart, styles.cardTop]}>
+        <Text variant="card">{section.heading}</Text>
+      </View>
+    </View>
+  );
+
+  const renderSectionFooter = ({ section: { key, heading, data } }) => (
+    <View style={[styles.cardPart, styles.cardBottom]}>
+      <Button
+        label={data.length < maxCount ? 'Add item' : `Full: ${maxCount} items`}
+        accessibilityLabel={`Add item to ${heading}`}
+        icon="add"
+        variant="secondary"
+        isCompact
+        isDisabled={data.length >= maxCount}
+        onPress={() => setEdit({ key, index: data.length })}
+      />
+    </View>
+  );
+
   return (
-    <Card>
-      <Stack gap="xs">
-        <Text variant="card">{heading}</Text>
-        {items.map(renderItem)}
-        <Button
-          label={items.length < maxCount ? 'Add item' : `Full: ${maxCount} items`}
-          accessibilityLabel={`Add item to ${heading}`}
-          icon="add"
-          variant="secondary"
-          isCompact
-          isDisabled={items.length >= maxCount}
-          onPress={() => setEditedIndex(items.length)}
-        />
-      </Stack>
-      {editedIndex !== null && (
+    <>
+      <SectionList
+        sections={sections}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        renderSectionHeader={renderSectionHeader}
+        renderSectionFooter={renderSectionFooter}
+        ListHeaderComponent={<Stack gap="xl">{header}</Stack>}
+        ListFooterComponent={
+          <Stack gap="xl" style={styles.sectionStart}>
+            {footer}
+          </Stack>
+        }
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        // Android would detach the header's focused input when it scrolls out of view.
+        removeClippedSubviews={false}
+        windowSize={7}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+      {editedSection && (
         <ItemSheet
-          {...sheetProps}
-          subtitle={heading}
-          item={items[editedIndex]}
-          onSave={(item) => spliceItems(editedIndex, 1, item)}
-          onClose={() => setEditedIndex(null)}
-          onDelete={items[editedIndex] && (() => spliceItems(editedIndex, 1))}
+          itemType={itemType}
+          context={editedSection.context}
+          subtitle={editedSection.heading}
+          item={editedItem}
+          onSave={(item) => spliceItems(editedSection, edit.index, 1, item)}
+          onClose={() => setEdit(null)}
+          onDelete={editedItem && (() => spliceItems(editedSection, edit.index, 1))}
         />
       )}
-    </Card>
+    </>
   );
 }
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  content: { padding: spacing.lg, paddingTop: spacing.xl },
+  sectionStart: { paddingTop: spacing.xl },
+  cardPart: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  cardTop: {
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  cardBottom: {
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+}));

@@ -49,7 +49,7 @@ const PACKING_ITEM_TYPE = {
   Fields: PackingItemFields,
 };
 
-export function ItineraryFields({ control }) {
+export function ItineraryFields({ control, header, footer }) {
   const stops = useWatch({ control, name: 'stops' });
   const [savedStops] = useState(stops);
   const { value: dayDocuments, onChange } = useController({ control, name: 'dayDocuments' }).field;
@@ -58,8 +58,16 @@ export function ItineraryFields({ control }) {
     dayDocuments,
     days.map(({ dayId }) => dayId),
   );
-  return (
+  const sections = days.map(({ dayId, stop }, index) => ({
+    key: dayId,
+    heading: `Day ${index + 1} · ${stop.destinationName}`,
+    data: dayDocuments[dayId]?.items ?? [],
+    context: { near: stop },
+    onChange: (items) => onChange({ ...dayDocuments, [dayId]: { items } }),
+  }));
+  const routeFields = (
     <>
+      {header}
       <ControlledField
         as={RouteInput}
         control={control}
@@ -73,36 +81,43 @@ export function ItineraryFields({ control }) {
           message={`Saving drops ${formatCount(unplacedItems.length, 'item')} of the days you removed.`}
         />
       )}
-      {days.map(({ dayId, stop }, index) => (
-        <ItemListEditor
-          key={dayId}
-          heading={`Day ${index + 1} · ${stop.destinationName}`}
-          itemType={ITINERARY_ITEM_TYPE}
-          context={{ near: stop }}
-          items={dayDocuments[dayId]?.items ?? []}
-          maxCount={MAX_DAY_ITEM_COUNT}
-          onChange={(items) => onChange({ ...dayDocuments, [dayId]: { items } })}
-        />
-      ))}
     </>
+  );
+  return (
+    <ItemListEditor
+      sections={sections}
+      itemType={ITINERARY_ITEM_TYPE}
+      maxCount={MAX_DAY_ITEM_COUNT}
+      header={routeFields}
+      footer={footer}
+    />
   );
 }
 
-export function PackingFields({ control }) {
+export function PackingFields({ control, header, footer }) {
   const {
     field: { value: items, onChange },
     fieldState,
   } = useController({ control, name: 'items' });
+  const section = {
+    key: 'items',
+    heading: 'Things to pack',
+    data: items,
+    context: { listItems: items },
+    onChange,
+  };
   return (
-    <Field error={fieldState.error?.message}>
-      <ItemListEditor
-        heading="Things to pack"
-        itemType={PACKING_ITEM_TYPE}
-        context={{ listItems: items }}
-        items={items}
-        maxCount={MAX_PACKING_ITEM_COUNT}
-        onChange={onChange}
-      />
-    </Field>
+    <ItemListEditor
+      sections={[section]}
+      itemType={PACKING_ITEM_TYPE}
+      maxCount={MAX_PACKING_ITEM_COUNT}
+      header={header}
+      footer={
+        <>
+          {fieldState.error && <Field error={fieldState.error.message} />}
+          {footer}
+        </>
+      }
+    />
   );
 }

@@ -23,7 +23,18 @@ import { VisibilityField } from '../components/VisibilityField';
 import { TEMPLATE_KINDS } from '../templateKinds';
 import { getTemplateDraftKey, useTemplate } from '../useTemplates';
 
-const BODY_FIELDS = { itinerary: ItineraryFields, packing: PackingFields, guide: GuideFields };
+function GuideBody({ control, header, footer }) {
+  return (
+    <>
+      {header}
+      <GuideFields control={control} />
+      {footer}
+    </>
+  );
+}
+
+/** Hundreds of items need a virtualized list, so only a guide scrolls with the screen. */
+const BODY_FIELDS = { itinerary: ItineraryFields, packing: PackingFields, guide: GuideBody };
 
 /** Every change is stored as a draft on the device, so leaving loses nothing and asks nothing. */
 function TemplateEditor({ templateId, defaultValues }) {
@@ -65,7 +76,7 @@ function TemplateEditor({ templateId, defaultValues }) {
 
   return (
     <Screen
-      isScrollable
+      isScrollable={kind === 'guide'}
       title={`Edit ${TEMPLATE_KINDS[kind].label.toLowerCase()}`}
       subtitle={hasDraft ? 'Draft kept on this device' : undefined}
       actions={
@@ -81,19 +92,28 @@ function TemplateEditor({ templateId, defaultValues }) {
       }
       footer={<SubmitButton form={form} label="Save" />}
     >
-      <TextField control={control} name="title" label="Title" />
-      {kind !== 'itinerary' && (
-        <PlaceField
-          control={control}
-          name="destination"
-          label="Destination (optional)"
-          isClearable
-        />
-      )}
-      <BodyFields control={control} />
-      <VisibilityField
+      <BodyFields
         control={control}
-        privateLabel={kind === 'guide' ? 'Only me (draft)' : undefined}
+        header={
+          <>
+            {' '}
+            <TextField control={control} name="title" label="Title" />
+            {kind !== 'itinerary' && (
+              <PlaceField
+                control={control}
+                name="destination"
+                label="Destination (optional)"
+                isClearable
+              />
+            )}
+          </>
+        }
+        footer={
+          <VisibilityField
+            control={control}
+            privateLabel={kind === 'guide' ? 'Only me (draft)' : undefined}
+          />
+        }
       />
     </Screen>
   );

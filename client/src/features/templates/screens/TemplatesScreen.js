@@ -49,7 +49,7 @@ export function TemplatesScreen({ navigation }) {
       title="Your templates"
       footer={<Button label="New template" icon="add" onPress={() => setIsCreating(true)} />}
     >
-      {elements.length > 0 ? <ElementList elements={elements} /> : emptyState}
+      {elements.length > 0 ? <ElementList elements={elements} windowSize={5} /> : emptyState}
       <ActionMenu
         isOpen={isCreating}
         title="New template"
