@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { getBookingEnds } from '../bookings/index.js';
 import { hasPosition } from '../geo/index.js';
 import { pickFields } from '../records/index.js';
-import { addDaysToDate, convertToInstant } from '../time/index.js';
+import { addDaysToDate, convertToInstant, createDayConverter } from '../time/index.js';
 
 /** Holds what iCalendar has no property for, so that a booking imports as it was. */
 export const BOOKING_PROPERTY = 'x-roamfold-booking';
@@ -72,9 +72,12 @@ function createBookingEvent(booking) {
 }
 
 function createItemEvents({ tripId, date, leg: { timezone }, items }) {
+  const convertTime = createDayConverter(date, timezone);
   return items.map((item) =>
     createEvent(tripId, item, [
-      createTimeProperty('dtstart', { date, time: item.time, timezone }),
+      item.time
+        ? createInstantProperty('dtstart', convertTime(item.time))
+        : createTimeProperty('dtstart', { date }),
       item.time && ['duration', {}, 'duration', ITEM_DURATION],
       [ITEM_PROPERTY, {}, 'unknown', '1'],
     ]),

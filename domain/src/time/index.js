@@ -22,6 +22,7 @@ export {
 export { isLocalDateTime, parseTimeOfDay } from './timesOfDay.js';
 export {
   convertToInstant,
+  createDayConverter,
   getLocalDate,
   getLocalDateTime,
   getUtcOffsetMinutes,

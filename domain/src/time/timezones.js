@@ -85,6 +85,21 @@ export function convertToInstant(localDateTime, timezone) {
   const candidates = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map(
     (sampleMs) => wallClockMs - getUtcOffsetMinutes(sampleMs, timezone) * MINUTE_MS,
   );
+  if (candidates[0] === candidates[1]) return new Date(candidates[0]);
   const exactMs = candidates.find((ms) => getLocalDateTime(ms, timezone) === localDateTime);
   return new Date(exactMs ?? candidates[0]);
+}
+
+/**
+ * Returns `(time) => Date`, which is `convertToInstant` for many `HH:mm` times of one `date`. It
+ * needs Intl, which is slow, for each time only on a day on which the clocks change.
+ */
+export function createDayConverter(date, timezone) {
+  const convertTime = (time) => convertToInstant(`${date}T${time}`, timezone);
+  const getWallClockMs = (time) => Date.parse(`${date}T${time}:00Z`);
+  const [firstOffsetMs, lastOffsetMs] = ['00:00', '23:59'].map(
+    (time) => getWallClockMs(time) - convertTime(time),
+  );
+  if (firstOffsetMs !== lastOffsetMs) return convertTime;
+  return (time) => new Date(getWallClockMs(time) - firstOffsetMs);
 }
