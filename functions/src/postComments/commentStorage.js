@@ -2,6 +2,7 @@ import { assertCondition } from '@roamfold/domain/errors';
 import { FieldValue } from 'firebase-admin/firestore';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { retryOnContention } from '../platform/contention.js';
 import { commitPreparedBatch } from '../platform/defineBatchCallable.js';
 import { deleteMatches, forEachPage } from '../platform/paging.js';
 
@@ -38,19 +39,35 @@ export function removeComment({ firestore }, { postId, commentId }) {
   });
 }
 
-/** A job that removes a deleted comment's replies, its likes and the notifications that quote it. */
+/** Only a reply with likes needs a job of its own. A deleted post's comments go with it. */
+async function removeReplies({ firestore }, post, replies) {
+  if (!(await post.get()).exists) return;
+  const batch = firestore
+    .batch()
+    .update(post, { commentCount: FieldValue.increment(-replies.length) });
+  for (const reply of replies) {
+    batch.delete(reply.ref, { lastUpdateTime: reply.updateTime });
+    if (reply.get('likeCount') === 0) continue;
+    enqueueJob(firestore, batch, 'deleteCommentContent', { postId: post.id, commentId: reply.id });
+  }
+  await batch.commit();
+}
+
+/** A job that removes a deleted comment's replies, its likes and the notifications that quote them. */
 export async function deleteCommentContent(dependencies, { postId, commentId }) {
   const { firestore } = dependencies;
   const post = firestore.doc(`posts/${postId}`);
   const replies = post.collection('postComments').where('parentId', '==', commentId);
-  await forEachPage(replies, async (docs) => {
-    for (const { id } of docs) await removeComment(dependencies, { postId, commentId: id });
-  });
-  await deleteMatches(post.collection('commentLikes').where('commentId', '==', commentId));
-  await deleteMatches(
-    firestore
-      .collectionGroup('notifications')
-      .where('target.postId', '==', postId)
-      .where('target.commentId', '==', commentId),
+  await retryOnContention(() =>
+    forEachPage(replies, (docs) => removeReplies(dependencies, post, docs)),
   );
+  const notifications = firestore
+    .collectionGroup('notifications')
+    .where('target.postId', '==', postId);
+  const queries = [
+    post.collection('commentLikes').where('commentId', '==', commentId),
+    notifications.where('target.commentId', '==', commentId),
+    notifications.where('target.threadId', '==', commentId),
+  ];
+  await Promise.all(queries.map(deleteMatches));
 }

@@ -50,7 +50,8 @@ test('a thread has one level, and is deleted whole by its author or the post’s
   }
   const commentId = await addTestComment(ben, postId);
   const replyId = await addTestComment(cleo, postId, 'Reply', commentId);
-  await addTestComment(cleo, postId, 'Another', commentId);
+  const likedReplyId = await addTestComment(cleo, postId, 'Another', commentId);
+  await ben.callAction('setCommentLike', { postId, commentId: likedReplyId, isLiked: true });
   await expectRefusal(addTestComment(ben, postId, 'Nested', replyId), 'comment-unavailable');
   const target = { postId, commentId };
   await cleo.callAction('setCommentLike', { ...target, isLiked: true });
@@ -67,8 +68,11 @@ test('a thread has one level, and is deleted whole by its author or the post’s
   await cleo.callAction('deletePostComment', { postId, commentId: replyId });
   const comment = await readDocument(`posts/${postId}/postComments/${commentId}`);
   expect(comment).toMatchObject({ replyCount: 1, likeCount: 1 });
+  await addTestComment(cleo, postId, 'A third', commentId);
+  expect(await listNotificationKinds(ben)).toContain('commentReply');
   await ana.callAction('deletePostComment', target);
   await runPendingJobs();
+  for (const user of [ana, ben, cleo]) expect(await listNotificationKinds(user)).toEqual([]);
   expect((await readDocument(`posts/${postId}`)).commentCount).toBe(0);
   for (const name of ['postComments', 'commentLikes']) {
     expect(await readCollection(`posts/${postId}/${name}`)).toEqual([]);

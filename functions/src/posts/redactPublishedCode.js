@@ -1,6 +1,7 @@
 import { createRedactor, redactPublishedContent } from '@roamfold/domain/publishing';
 import { pickFields } from '@roamfold/domain/records';
 import { FieldValue } from 'firebase-admin/firestore';
+import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
 import { storeTemplate } from '../templates/storeTemplate.js';
 import { readOriginalTemplate } from '../templates/templateSource.js';
@@ -54,9 +55,9 @@ async function redactTripPublications(dependencies, tripId, redactText) {
     const query = firestore
       .collection('postSources')
       .where('sourceIds', 'array-contains', sourceId);
-    for (const postId of await readIds(query)) {
-      await retryOnContention(() => redactPost(dependencies, postId, redactText));
-    }
+    await forEachMatchConcurrently(query.select(), ({ id }) =>
+      retryOnContention(() => redactPost(dependencies, id, redactText)),
+    );
   }
 }
 
