@@ -78,10 +78,12 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(page.getByText('Draft kept on this device')).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Save');
-  await expect(getVisibleText(page, 'Ferry •••')).toHaveCount(1);
+  await expect(getVisibleText(page, 'Ferry K7Q2XD')).toHaveCount(1);
   await clickButton(page, 'Options');
   await clickButton(page, 'Publish as a post');
   await clickButton(page, 'Preview');
+  await expect(getVisibleText(page, /“K7Q2XD” is the confirmation code.*Casa Azul/)).toBeVisible();
+  await expect(getVisibleText(page, 'Ferry •••')).toHaveCount(1);
   await clickButton(page, 'Post');
   await expect(page).toHaveURL(/\/posts\//);
 
@@ -109,7 +111,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(page.getByText(/1 item will go to Ideas/)).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Create trip');
-  await expect(getButton(page, /Ferry •••/).first()).toBeVisible();
+  await expect(getButton(page, /Ferry K7Q2XD/).first()).toBeVisible();
 });
 
 test('a guide with a photo survives a reload as a draft, and reaches the Library', async ({

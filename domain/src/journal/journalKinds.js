@@ -12,7 +12,7 @@ export const ENTRY_PHOTO_LIMIT_MESSAGE = `An entry can have up to ${MAX_ENTRY_PH
 export const EMPTY_ENTRY_MESSAGE = 'Write something or add a photo.';
 const MAX_ENTRY_COUNT = 2000;
 const PAGE_SIZE = 30;
-const MAX_OFFLINE_ENTRY_COUNT = 200;
+const MAX_BACKGROUND_ENTRY_COUNT = 200;
 
 export const journalEntrySchema = z.object({
   text: z
@@ -81,7 +81,7 @@ function defineJournalKind({ visibilities, ...options }) {
       ['takenAt', 'timezone'],
     ],
     maxCount: MAX_ENTRY_COUNT,
-    paging: { field: 'takenAt', size: PAGE_SIZE, completeSize: MAX_OFFLINE_ENTRY_COUNT },
+    paging: { field: 'takenAt', size: PAGE_SIZE, completeSize: MAX_BACKGROUND_ENTRY_COUNT },
     isAuthorOnly: true,
     isUndoable: false,
     getLabel: () => 'a journal entry',

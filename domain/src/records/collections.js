@@ -7,7 +7,8 @@
  * @param {boolean} [options.isListened] False for documents that only the server reads.
  * @param {boolean} [options.isIncremental] It has a head, so a client can fetch only its changes.
  * @param {{field, size, completeSize?}} [options.paging] Listen to the `size` highest values of
- *   `field` only. A device that holds every document goes on doing so below `completeSize`.
+ *   `field` only. With `completeSize`, a device keeps the older documents that it has loaded, and
+ *   one that holds them all listens to that many.
  */
 export function defineCollection(name, options = {}) {
   return { name, getPath: ({ tripId }) => `trips/${tripId}/${name}`, isListened: true, ...options };
