@@ -4,21 +4,21 @@ export const signedOutRoutes = [
   {
     name: 'SignIn',
     path: 'sign-in',
-    loadScreen: async () => (await import('./screens/SignInScreen')).SignInScreen,
+    loadScreen: async () => (await import('./lazyScreens')).SignInScreen,
   },
   {
     name: 'SignUp',
     path: 'sign-up',
-    loadScreen: async () => (await import('./screens/SignUpScreen')).SignUpScreen,
+    loadScreen: async () => (await import('./lazyScreens')).SignUpScreen,
   },
   {
     name: 'PasswordReset',
     path: 'reset-password',
-    loadScreen: async () => (await import('./screens/PasswordResetScreen')).PasswordResetScreen,
+    loadScreen: async () => (await import('./lazyScreens')).PasswordResetScreen,
   },
   ...settingsRoutes.filter(({ name }) => ['Privacy', 'CommunityRules'].includes(name)),
 ];
 
 export async function loadProfileSetupScreen() {
-  return (await import('./screens/ProfileSetupScreen')).ProfileSetupScreen;
+  return (await import('./lazyScreens')).ProfileSetupScreen;
 }

@@ -9,7 +9,7 @@ export const HUB_TABS = [
   {
     value: 'itinerary',
     label: 'Itinerary',
-    loadTab: async () => (await import('../itinerary/ItineraryTab')).ItineraryTab,
+    loadTab: async () => (await import('../itinerary/screens')).ItineraryTab,
   },
   {
     value: 'packing',
