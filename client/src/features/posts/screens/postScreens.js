@@ -71,7 +71,7 @@ function PostReactions({ post }) {
 }
 
 function HeaderLikeButton({ post }) {
-  const like = useLike('setPostLike', { postId: post.id }, post);
+  const like = usePostLike(post);
   return <LikeButton like={like} subject={post.title} />;
 }
 
