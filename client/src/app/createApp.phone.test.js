@@ -1,9 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { NavigationIndependentTree } from '@react-navigation/native';
 import { ReasonError } from '@roamfold/domain/errors';
+import { convertToDeviceDate } from '@roamfold/domain/time';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Modal } from 'react-native';
+import { DeviceEventEmitter, Linking, Modal, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { DateInput } from '../components/form/DateInput';
+import { showNotice } from '../components/Notice';
 import { PushAlerts } from '../features/notifications/PushAlerts';
 import { TripHubScreen } from '../features/tripHub/TripHubScreen';
 import { TripSettingsScreen } from '../features/trips/screens/TripSettingsScreen';
@@ -13,7 +16,7 @@ import { StackContainer } from '../navigation/StackContainer';
 import { selectTrip, selectUnsavedCount } from '../sync/selectors';
 import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_ACCOUNT, TEST_TRIP_ID } from '../testing/renderScreen';
-import { pressButton, typeText } from '../testing/userEvents';
+import { pressButton, pressText, typeText } from '../testing/userEvents';
 import { ConfigurationError } from './ConfigurationError';
 import { createApp } from './createApp';
 import { readFirebaseConfig } from './firebaseConfig';
@@ -31,6 +34,12 @@ function createItemMutations(dayId, itemCount) {
     name: 'createItineraryItem',
     args: { id: `${dayId}-${index}`, dayId, fields: { title: `Item ${index}` } },
   }));
+}
+
+function getDatePickerProps() {
+  return isIos
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
 /** Renders the whole app, signed out. */
@@ -102,9 +111,7 @@ test('the native date picker shortens a trip after a confirmation', async () => 
     mutations: createItemMutations('day-5', 1),
   });
   await pressButton('End date: 5 Jun 2027');
-  const { onValueChange } = isIos
-    ? screen.UNSAFE_getByType(DateTimePicker).props
-    : DateTimePickerAndroid.open.mock.lastCall[0];
+  const { onValueChange } = getDatePickerProps();
   await act(async () => onValueChange({}, new Date(2027, 5, 3)));
   if (isIos) await pressButton('Done');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -138,6 +145,34 @@ test('a close request asks before discarding a form, and iOS nests no modal', as
   await act(async () => void onRequestClose());
   await pressButton('Discard');
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a sheet above another presents no second modal on iOS', async () => {
+  await renderScreen(TripHubScreen, { trip: { dayCount: 1 } });
+  await pressButton('Add to Day 1');
+  await pressButton('Place (optional)');
+  await typeText('Search places', 'Our flat');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isIos ? 1 : 2);
+  await pressText('Use “Our flat”');
+  expect(screen.getByRole('button', { name: 'Place (optional): Our flat' })).toBeOnTheScreen();
+});
+
+test('a notice stays above the keyboard', async () => {
+  await renderScreen(() => null);
+  const getMargin = () => StyleSheet.flatten(screen.getByTestId('notice').props.style).marginBottom;
+  await act(async () => showNotice({ message: 'Added' }));
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }),
+  );
+  expect(getMargin()).toBe(300);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(getMargin()).toBe(0);
+});
+
+test('a date picker whose value is before its minimum opens on the minimum', async () => {
+  await renderScreen(() => <DateInput label="End" value="2027-06-05" minDate="2027-07-01" />);
+  await pressButton('End: 5 Jun 2027');
+  expect(getDatePickerProps().value).toEqual(convertToDeviceDate('2027-07-01'));
 });
 
 test('a link or notification covers an open form, which returns with its text', async () => {

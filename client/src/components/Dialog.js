@@ -56,7 +56,11 @@ export function confirmDiscard() {
 function DialogLayer({ label, onRequestClose, children }) {
   if (Platform.OS === 'ios') {
     return (
-      <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onRequestClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     );

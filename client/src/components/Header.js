@@ -51,6 +51,7 @@ export function DetailHeader({ title, subtitle, actions, children }) {
   const navigation = useNavigation();
   return (
     <View style={[styles.detail, { paddingTop: insets.top }]}>
+      <StatusBar style="auto" />
       <Row gap="xs" style={styles.detailBar}>
         <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         <View style={styles.titles}>

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { getErrorMessage } from '../services/errorMessages';
 import { createStyles } from '../styles/theme';
 import { IconButton } from './Button';
@@ -37,7 +38,7 @@ function hideNotice() {
 
 function NoticeCard({ message: { message, tone, action } }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const marginBottom = useSafeAreaInsets().bottom + useKeyboardHeight();
 
   function runAction() {
     hideNotice();
@@ -45,7 +46,7 @@ function NoticeCard({ message: { message, tone, action } }) {
   }
 
   return (
-    <View style={[styles.frame, { marginBottom: insets.bottom }]}>
+    <View testID="notice" style={[styles.frame, { marginBottom }]}>
       <View role="alert" style={styles.card}>
         <Icon name={ICONS[tone]} color={tone === 'danger' ? 'accent' : 'onHeaderMuted'} />
         <View style={styles.body}>

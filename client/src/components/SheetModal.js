@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useId, useRef } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,9 +11,11 @@ import { confirmDiscard, DialogHost, useIsHostCovered } from './Dialog';
 import { InputComponentContext } from './form/TextInput';
 import { NoticeHost } from './Notice';
 import { ScreenFooter } from './Screen';
+import { SheetLayer } from './SheetLayer';
 import { SheetTextInput } from './SheetTextInput';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { HANDLE_HEIGHT, useSheetSize } from './useSheetSize';
 
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
@@ -22,6 +24,7 @@ export function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, fo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const scrollRef = useFocusedInputScroll();
   const animatedIndex = useSharedValue(-1);
   const { sizeProps, onContainerLayout, onContentSizeChange, onFooterLayout } = useSheetSize({
     topInset: insets.top + spacing.xxl,
@@ -39,16 +42,8 @@ export function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, fo
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      // Phones hide a covered modal from screen readers themselves.
-      aria-hidden={Platform.OS === 'web' && isCovered}
-      onRequestClose={requestClose}
-    >
-      <GestureHandlerRootView style={styles.root}>
+    <SheetLayer label={title} isCovered={isCovered} onRequestClose={requestClose}>
+      <GestureHandlerRootView onAccessibilityEscape={requestClose} style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.scrim} />
         </Animated.View>
@@ -72,6 +67,7 @@ export function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, fo
             onClose={onClose}
           >
             <BottomSheetScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               onContentSizeChange={onContentSizeChange}
             >
@@ -98,7 +94,7 @@ export function SheetModal({ title, subtitle, onClose, isDirty, isFullHeight, fo
         <NoticeHost />
         <DialogHost hostId={hostId} />
       </GestureHandlerRootView>
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -17,7 +17,8 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, isDisabled }
       onPress={() => onChange(!value)}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch does not map `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,17 +1,14 @@
 import { NavigationContext, StackActions } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
-import { durationsMs } from '../styles/tokens';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
-/** The topmost modal comes first. */
-let visibleModalIds = [];
+let visibleModalCount = 0;
 
 /**
  * Adapts the `action` of a link or notification. NAVIGATE reuses the focused screen when it has the
  * target's name, which would leave its modal on top or unmount its form, so it becomes a PUSH.
  */
 export function getModalSafeAction(action) {
-  const shouldPush =
-    visibleModalIds.length > 0 && action?.type === 'NAVIGATE' && !action.payload.pop;
+  const shouldPush = visibleModalCount > 0 && action?.type === 'NAVIGATE' && !action.payload.pop;
   return shouldPush ? StackActions.push(action.payload.name, action.payload.params) : action;
 }
 
@@ -21,36 +18,26 @@ export function getModalSafeAction(action) {
  */
 export function useScreenModal({ onClose, shouldRestore = false }) {
   const navigation = useContext(NavigationContext);
-  const modalId = useId();
   const [isVisible, setIsVisible] = useState(true);
   const dismissModal = useEffectEvent(() => (shouldRestore ? setIsVisible(false) : onClose()));
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    visibleModalIds = [modalId, ...visibleModalIds];
+    visibleModalCount += 1;
     return () => {
-      visibleModalIds = visibleModalIds.filter((id) => id !== modalId);
+      visibleModalCount -= 1;
     };
-  }, [isVisible, modalId]);
+  }, [isVisible]);
 
   useEffect(() => {
     if (!navigation) return undefined;
-    let timeoutId;
-    const removeBlurListener = navigation.addListener('blur', () => {
-      // iOS cannot dismiss nested modals together, so they go one by one from the top.
-      const depth = Math.max(visibleModalIds.indexOf(modalId), 0);
-      timeoutId = setTimeout(() => dismissModal(), depth * durationsMs.normal);
-    });
-    const removeFocusListener = navigation.addListener('focus', () => {
-      clearTimeout(timeoutId);
-      setIsVisible(true);
-    });
+    const removeBlurListener = navigation.addListener('blur', () => dismissModal());
+    const removeFocusListener = navigation.addListener('focus', () => setIsVisible(true));
     return () => {
-      clearTimeout(timeoutId);
       removeBlurListener();
       removeFocusListener();
     };
-  }, [navigation, modalId]);
+  }, [navigation]);
 
   return isVisible;
 }

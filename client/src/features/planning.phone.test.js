@@ -3,10 +3,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import { Path } from 'react-native-svg';
+import { useDeviceValue } from '../hooks/useDeviceValue';
 import { syncEvents } from '../sync/syncSlice';
 import { renderScreen, TEST_TRIP_ID } from '../testing/renderScreen';
 import { pressLabel, pressText, typeText } from '../testing/userEvents';
 import { DiscussionScreen } from './discussion/DiscussionScreen';
+import { SuggestionPicker } from './generation/SuggestionPicker';
 import { IdeasScreen } from './ideas/IdeasScreen';
 import { InviteCodeCard } from './invites/InviteCodeCard';
 import { PackingTab } from './packing/PackingTab';
@@ -168,4 +170,28 @@ test('the invite link is drawn as a QR code', async () => {
   await renderScreen(() => <InviteCodeCard trip={{ title: 'Lisbon', inviteCode: 'ABCD2345' }} />);
   await pressLabel('QR code');
   expect(await screen.findByLabelText('QR code of the invite link')).toBeOnTheScreen();
+});
+
+test('an item says so when no maps app opens its place', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no activity found'));
+  const args = { id: 'item', dayId: 'ideas', fields: { title: 'Tram', placeName: 'Alfama' } };
+  await renderScreen(IdeasScreen, { trip: {}, mutations: [{ name: 'createItineraryItem', args }] });
+  await pressText('Tram');
+  await pressLabel('Open in Maps');
+  expect(screen.getAllByText('No maps app could open this place.')[0]).toBeOnTheScreen();
+});
+
+test('a deselected suggestion stays out when its job is delivered again', async () => {
+  const onAccept = jest.fn();
+  function Picker() {
+    useDeviceValue('snapshotCount');
+    const groups = [{ title: 'Clothes', items: [{ name: 'Hat' }, { name: 'Scarf' }] }];
+    const describeItem = ({ name }) => [name];
+    return <SuggestionPicker {...{ groups, describeItem, onAccept }} onFinish={jest.fn()} />;
+  }
+  const { session } = await renderScreen(Picker);
+  await pressLabel('Scarf');
+  await act(async () => session.deviceValues.setValue('snapshotCount', 2));
+  await pressLabel('Append');
+  expect(onAccept.mock.lastCall[0]).toEqual([{ title: 'Clothes', items: [{ name: 'Hat' }] }]);
 });

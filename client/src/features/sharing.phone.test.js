@@ -1,16 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Share } from 'react-native';
 import { selectTripDocuments } from '../sync/tripView';
 import { selectDrafts, selectUploadKeys } from '../sync/uploadState';
 import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_TRIP_ID } from '../testing/renderScreen';
 import { createPostPage, SAMPLE_TEMPLATE } from '../testing/sampleContent';
-import { pressLabel } from '../testing/userEvents';
+import { pressLabel, pressText, typeText } from '../testing/userEvents';
 import { FeedScreen } from './feed/FeedScreen';
 import { JournalTab } from './journal/JournalTab';
 import { ComposerScreen } from './journal/screens/ComposerScreen';
+import { EditProfileScreen } from './profiles/EditProfileScreen';
+import { TemplateEditorScreen } from './templates/screens/TemplateEditorScreen';
 import { TemplateScreen } from './templates/screens/TemplateScreen';
 
 const mockResize = jest.fn().mockReturnThis();
@@ -34,6 +36,8 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
@@ -111,4 +115,31 @@ test('a template stored on the device is added to a trip offline', async () => {
   }
   const { packingItems } = selectTripDocuments(session.store.getState(), TEST_TRIP_ID);
   expect(Object.values(packingItems)).toMatchObject([{ name: 'Socks', quantity: 5 }]);
+});
+
+test('a slow position does not replace the place that was chosen meanwhile', async () => {
+  let resolvePosition;
+  requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+  await renderScreen(ComposerScreen, { trip: {} });
+  await pressLabel('Use my location');
+  await pressLabel('Place');
+  await typeText('Search places', 'Our flat');
+  await pressText('Use “Our flat”');
+  await act(async () => resolvePosition({ coords: { latitude: 38.71, longitude: -9.13 } }));
+  expect(screen.getByLabelText('Place: Our flat')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a profile', EditProfileScreen, 'Choose from library'],
+  ['a guide', TemplateEditorScreen, 'Add photo'],
+])('%s cannot be saved without the photo that is uploading', async (_name, Screen, label) => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  const { services } = await renderScreen(Screen, { params: { templateId: 'new', kind: 'guide' } });
+  let finishUpload;
+  services.mediaStore.put.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
+  await pressLabel(label);
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+  await act(async () => finishUpload());
+  expect(screen.getByLabelText('Save')).toBeEnabled();
 });

@@ -35,6 +35,7 @@ const ROUTE_NAMES_BY_TEXT = {
   'Ferry at dusk': ['Feed', 'Profile', 'Post', 'PostComments', 'SavedPosts'],
   'Ben Ito': ['Person', 'Followers', 'Following', 'PostLikes'],
   'Carry-on': ['Library', 'Template'],
+  Socks: ['TemplateEditor'],
 };
 
 /** Returns the strings of a rendered tree whose parent is not a Text. */

@@ -26,22 +26,25 @@ export function findLastRate(expenses, currencyCode, tripCurrencyCode) {
   return formatPlainRate(latestExpense?.rate ?? '', tripCurrencyCode);
 }
 
-/** A transform whose thrown `invalid-input` becomes an issue of the field being parsed. */
+/** A transform in which each thrown `invalid-input` becomes an issue, at most one per field. */
 function createFormTransform(convertValues) {
   return (values, context) => {
-    let currentField;
-    const parseField = (field, parseText) => {
-      currentField = field;
-      return parseText(values[field]);
-    };
-    try {
-      return convertValues(values, parseField);
-    } catch (error) {
-      if (error.reason !== 'invalid-input') throw error;
-      const { field = currentField, message } = error.details;
-      context.addIssue({ code: 'custom', path: field.split('.', 1), message });
-      return z.NEVER;
+    const invalidFields = new Set();
+    function catchInvalidInput(parseValue, defaultField) {
+      try {
+        return parseValue();
+      } catch (error) {
+        if (error.reason !== 'invalid-input') throw error;
+        const { field: fieldPath = defaultField, message } = error.details;
+        const [field] = fieldPath.split('.');
+        if (!invalidFields.has(field)) context.addIssue({ code: 'custom', path: [field], message });
+        invalidFields.add(field);
+        return z.NEVER;
+      }
     }
+    const parseField = (field, parseText) =>
+      catchInvalidInput(() => parseText(values[field]), field);
+    return catchInvalidInput(() => convertValues(values, parseField));
   };
 }
 
@@ -57,10 +60,13 @@ export const budgetFormSchema = z
     })),
   );
 
+const DETAIL_FIELDS = { title: true, category: true, date: true, payerId: true };
+const moneySchema = expenseSchema.omit(DETAIL_FIELDS);
+
 /** The form holds `amount`, `rate` and each share as text. An empty or zero share is left out. */
 export function createExpenseFormSchema(tripCurrencyCode) {
   const textFields = { amount: z.string(), rate: z.string(), shares: z.record(z.string()) };
-  return expenseSchema
+  const moneyFormSchema = moneySchema
     .omit({ rateCurrencyCode: true })
     .extend(textFields)
     .transform(
@@ -68,7 +74,7 @@ export function createExpenseFormSchema(tripCurrencyCode) {
         const { currencyCode, splitMode } = values;
         const parseMoney = (text) => parseAmount(text, currencyCode);
         const parseShare = splitMode === 'exact' ? parseMoney : parseWeight;
-        const expense = parseInput(expenseSchema, {
+        const expense = parseInput(moneySchema, {
           ...values,
           amount: parseField('amount', parseMoney),
           rate:
@@ -89,6 +95,8 @@ export function createExpenseFormSchema(tripCurrencyCode) {
         return expense;
       }),
     );
+  // zod skips the transform of an invalid object, so the details are parsed separately.
+  return z.intersection(expenseSchema.pick(DETAIL_FIELDS), moneyFormSchema);
 }
 
 function parseWeight(text) {

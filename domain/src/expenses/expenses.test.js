@@ -74,3 +74,8 @@ test('an expense names only people who have been members', () => {
     'invalid-input',
   ]);
 });
+
+test('an empty form reports all of its invalid fields at once', () => {
+  const { error } = parseForm({ title: '', amount: '', currencyCode: 'JPY', rate: '' });
+  expect(error.issues.map(({ path }) => path)).toEqual([['title'], ['amount'], ['rate']]);
+});

@@ -1,7 +1,7 @@
 import { commentTextSchema, getMentionQuery } from '@roamfold/domain/mentions';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 import { useSession } from '../../store/SessionProvider';
 import { sizes } from '../../styles/tokens';
@@ -13,6 +13,7 @@ import { useSchemaForm } from '../form/useSchemaForm';
 import { Row, Stack } from '../Stack';
 import { MentionSuggestions } from './MentionSuggestions';
 
+const INPUT_HEIGHT = sizes.control - 2;
 const MAX_INPUT_HEIGHT = 120;
 const formSchema = z.object({ text: commentTextSchema });
 
@@ -34,7 +35,7 @@ export function CommentComposer({
   const storageKey = COMMENT_DRAFT_KEY_PREFIX + draftKey;
   const inputRef = useRef(null);
   const [cursorIndex, setCursorIndex] = useState(0);
-  const [contentHeight, setContentHeight] = useState(null);
+  const [contentHeight, setContentHeight] = useState(INPUT_HEIGHT);
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { text: deviceValues.getValue(storageKey) ?? initialText },
@@ -81,7 +82,12 @@ export function CommentComposer({
             onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
             onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
             style={styles.box}
-            inputStyle={[styles.input, Boolean(text && contentHeight) && { height: contentHeight }]}
+
+            // A phone's input grows by itself, and iOS reports no content size at a fixed height.
+            inputStyle={[
+              styles.input,
+              Platform.OS === 'web' && { height: text ? contentHeight : INPUT_HEIGHT },
+            ]}
             {...inputProps}
           />
           <IconButton
@@ -98,10 +104,8 @@ export function CommentComposer({
   );
 }
 
-const INPUT_HEIGHT = sizes.control - 2;
-
 const styles = StyleSheet.create({
   box: { flex: 1 },
-  input: { height: INPUT_HEIGHT, minHeight: INPUT_HEIGHT, maxHeight: MAX_INPUT_HEIGHT },
+  input: { minHeight: INPUT_HEIGHT, maxHeight: MAX_INPUT_HEIGHT },
   button: { width: sizes.control, height: sizes.control },
 });

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { createResourceHook } from '../../hooks/createResourceHook';
 import { useProfiles } from '../../hooks/useProfiles';
-import { openInAppBrowser } from '../../services/browser';
 import { fontFamilies } from '../../styles/tokens';
+import { openLinkWithNotice } from '../externalApps';
 import { Text } from '../Text';
 
 /** The parser holds every top-level domain, so it stays out of the launch download. */
@@ -30,7 +30,7 @@ export function RichText({ text, hasLinks = true, onMentionPress, ...textProps }
   function renderSegment({ text: segmentText, url, userId }, index) {
     if (!url && !userId) return segmentText;
     const openMention = onMentionPress && (() => onMentionPress(userId));
-    const onPress = url ? () => openInAppBrowser(url) : openMention;
+    const onPress = url ? () => openLinkWithNotice(url) : openMention;
     return (
       <Text
         key={index}

@@ -28,7 +28,8 @@ export function DateInput({
 
   function openPicker() {
     Keyboard.dismiss();
-    const date = value || initialDate;
+    // The picker displays `minDate` for an earlier value, without reporting a change.
+    const date = value && value < minDate ? minDate : value || initialDate;
     const deviceDate = date ? convertToDeviceDate(date) : new Date();
     if (Platform.OS === 'ios') {
       setDraftDate(deviceDate);

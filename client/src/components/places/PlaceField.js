@@ -11,6 +11,7 @@ export function PlaceInput({
   label,
   value,
   onChange,
+  onOpen,
   hasError,
   near,
   isAirportOnly = false,
@@ -23,6 +24,7 @@ export function PlaceInput({
   function openSearch() {
     Keyboard.dismiss();
     setIsSearching(true);
+    onOpen?.();
   }
 
   return (

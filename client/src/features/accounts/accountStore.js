@@ -1,3 +1,6 @@
+import { listenWithRetry } from '../../sync/listenWithRetry';
+import { systemClock } from '../../sync/scope';
+
 const STORAGE_KEY = 'roamfold/v1/account';
 
 /**
@@ -42,7 +45,9 @@ export function createAccountStore({ auth, database, storage }) {
         return;
       }
       if (user.userId !== account.userId) setAccount({ ...user, status: 'loadingProfile' });
-      stopProfileListener = database.listenToDocument(`users/${user.userId}`, {
+      const startListener = (observer) =>
+        database.listenToDocument(`users/${user.userId}`, observer);
+      stopProfileListener = listenWithRetry(systemClock, startListener, {
         onData(profile) {
           if (profile?.isDeleted) setAccount({ ...user, status: 'deleted' });
           else saveAccount({ ...user, profile, status: profile ? 'ready' : 'needsProfile' });

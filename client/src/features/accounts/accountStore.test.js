@@ -17,6 +17,7 @@ async function startAccountStore(storedValues = new Map()) {
   await flushTasks();
   return {
     getAccount,
+    database,
     storedValues,
     emitUser: auth.subscribe.mock.lastCall[0],
     emitProfile: (profile) => database.listenToDocument.mock.lastCall[1].onData(profile),
@@ -65,4 +66,16 @@ test('a deleted profile has a status of its own, in which the device is erased',
   const { emitProfile, getAccount } = await startSignedInStore();
   emitProfile({ isDeleted: true });
   expect(getAccount().status).toBe('deleted');
+});
+
+test('the profile listener starts again after an error', async () => {
+  const { emitUser, emitProfile, getAccount, database } = await startAccountStore();
+  jest.useFakeTimers();
+  emitUser(USER);
+  database.listenToDocument.mock.lastCall[1].onError({ reason: 'unreachable' });
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+  expect(database.listenToDocument).toHaveBeenCalledTimes(2);
+  emitProfile(PROFILE);
+  expect(getAccount().status).toBe('ready');
 });

@@ -48,7 +48,8 @@ function Expenses({ tripId }) {
   const currencyCode = getTripCurrencyCode(trip);
   const { summary, expenses, userIds } = useLedger(tripId, currencyCode);
   const people = useExpensePeople(trip, userIds);
-  const [view, setView] = useState('expenses');
+  const [selectedView, setView] = useState('expenses');
+  const view = people.size > 1 ? selectedView : 'expenses';
   const [editedExpense, setEditedExpense] = useState(null);
   const [isEditingBudget, setIsEditingBudget] = useState(false);
 

@@ -11,7 +11,10 @@ import { attemptEdit } from '../tripData/useTripEditor';
 /** Later groups start collapsed, so that 720 suggestions are not all mounted. */
 const EXPANDED_GROUP_COUNT = 7;
 
-function SuggestionGroup({ group, isInitiallyExpanded, deselectedItems, describeItem, onToggle }) {
+/** Suggestions have no id, and each snapshot of their job gives them a new identity. */
+const getItemKey = (groupIndex, itemIndex) => `${groupIndex}/${itemIndex}`;
+
+function SuggestionGroup({ group, isInitiallyExpanded, getIsSelected, describeItem, onToggle }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const renderItem = (item, index) => {
     const [title, details] = describeItem(item);
@@ -19,8 +22,8 @@ function SuggestionGroup({ group, isInitiallyExpanded, deselectedItems, describe
       <Checkbox
         key={index}
         label={title}
-        isChecked={!deselectedItems.includes(item)}
-        onChange={(isChecked) => onToggle(item, isChecked)}
+        isChecked={getIsSelected(index)}
+        onChange={(isChecked) => onToggle(index, isChecked)}
         style={styles.item}
       >
         <View style={styles.grow}>
@@ -55,20 +58,20 @@ function SuggestionGroup({ group, isInitiallyExpanded, deselectedItems, describe
 
 /** A sheet. `onAccept(groups, { shouldReplace })` receives only the selected items of `groups`. */
 export function SuggestionPicker({ groups, describeItem, onAccept, onFinish, ...sheetProps }) {
-  const [deselectedItems, setDeselectedItems] = useState([]);
+  const [deselectedKeys, setDeselectedKeys] = useState([]);
   const itemCount = groups.flatMap(({ items }) => items).length;
-  const selectedCount = itemCount - deselectedItems.length;
-
-  const toggleItem = (item, isChecked) =>
-    setDeselectedItems((items) =>
-      isChecked ? items.filter((other) => other !== item) : [...items, item],
+  const selectedCount = itemCount - deselectedKeys.length;
+  const getIsSelected = (groupIndex, itemIndex) =>
+    !deselectedKeys.includes(getItemKey(groupIndex, itemIndex));
+  const toggleItem = (key, isChecked) =>
+    setDeselectedKeys((keys) =>
+      isChecked ? keys.filter((other) => other !== key) : [...keys, key],
     );
-
   const acceptSelection = (shouldReplace) =>
     attemptEdit(() => {
-      const selectItems = (group) => ({
+      const selectItems = (group, groupIndex) => ({
         ...group,
-        items: group.items.filter((item) => !deselectedItems.includes(item)),
+        items: group.items.filter((_, itemIndex) => getIsSelected(groupIndex, itemIndex)),
       });
       onAccept(groups.map(selectItems), { shouldReplace });
       onFinish();
@@ -92,9 +95,9 @@ export function SuggestionPicker({ groups, describeItem, onAccept, onFinish, ...
             key={index}
             group={group}
             isInitiallyExpanded={index < EXPANDED_GROUP_COUNT}
-            deselectedItems={deselectedItems}
+            getIsSelected={(itemIndex) => getIsSelected(index, itemIndex)}
             describeItem={describeItem}
-            onToggle={toggleItem}
+            onToggle={(itemIndex, isChecked) => toggleItem(getItemKey(index, itemIndex), isChecked)}
           />
         ))}
       </View>

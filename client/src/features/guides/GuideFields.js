@@ -3,7 +3,6 @@ import {
   MAX_GUIDE_SECTION_COUNT,
   MAX_SECTION_PHOTO_COUNT,
 } from '@roamfold/domain/templates';
-import { useState } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -22,16 +21,16 @@ const REMOVAL_CONFIRMATION = {
   isDestructive: true,
 };
 
-function SectionPhotos({ control, name, isLocked, onLockChange }) {
+function SectionPhotos({ control, name, isUploading, onUploadingChange }) {
   const styles = useStyles();
   const { value: photos, onChange } = useController({ control, name }).field;
   const { pickPhoto, isBusy } = usePhotoUpload();
 
   async function addPhoto() {
-    onLockChange(true);
+    onUploadingChange(true);
     const key = await pickPhoto();
     if (key) onChange([...photos, { key }]);
-    onLockChange(false);
+    onUploadingChange(false);
   }
 
   return (
@@ -42,7 +41,7 @@ function SectionPhotos({ control, name, isLocked, onLockChange }) {
             icon="close"
             label={`Remove photo ${index + 1}`}
             color="onImage"
-            isDisabled={isLocked}
+            isDisabled={isUploading}
             onPress={() => onChange(photos.filter((photo) => photo.key !== key))}
             style={styles.removeButton}
           />
@@ -55,7 +54,7 @@ function SectionPhotos({ control, name, isLocked, onLockChange }) {
           variant="secondary"
           isCompact
           isLoading={isBusy}
-          isDisabled={isLocked}
+          isDisabled={isUploading}
           onPress={addPhoto}
         />
       )}
@@ -63,11 +62,11 @@ function SectionPhotos({ control, name, isLocked, onLockChange }) {
   );
 }
 
-export function GuideFields({ control }) {
+/** An upload ends in the section of its index, so the order is fixed while `isUploading`. */
+export function GuideFields({ control, isUploading, onUploadingChange }) {
   const styles = useStyles();
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'sections' });
-  // An upload ends in the section of its index, so the order is fixed until then.
-  const [isLocked, setIsLocked] = useState(false);
+
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -81,7 +80,7 @@ export function GuideFields({ control }) {
                 <IconButton
                   icon="arrow-up"
                   label={`Move section ${index + 1} up`}
-                  isDisabled={isLocked}
+                  isDisabled={isUploading}
                   onPress={() => swap(index, index - 1)}
                 />
               )}
@@ -89,7 +88,7 @@ export function GuideFields({ control }) {
                 <IconButton
                   icon="trash-outline"
                   label={`Remove section ${index + 1}`}
-                  isDisabled={isLocked}
+                  isDisabled={isUploading}
                   onPress={async () => (await confirmAction(REMOVAL_CONFIRMATION)) && remove(index)}
                 />
               )}
@@ -104,8 +103,8 @@ export function GuideFields({ control }) {
             <SectionPhotos
               control={control}
               name={`sections.${index}.photos`}
-              isLocked={isLocked}
-              onLockChange={setIsLocked}
+              isUploading={isUploading}
+              onUploadingChange={onUploadingChange}
             />
           </Stack>
         </Card>

@@ -14,9 +14,8 @@ import { usePhotoUpload } from '../media/useSinglePhoto';
 import { PersonAvatar } from '../social/PersonAvatar';
 import { useActionCaller } from '../social/useSocialAction';
 
-function AvatarField({ control, profile }) {
+function AvatarField({ control, profile, pickPhoto, isBusy }) {
   const { field } = useController({ control, name: 'avatarKey' });
-  const { pickPhoto, isBusy } = usePhotoUpload();
 
   async function chooseAvatar(source) {
     const key = await pickPhoto(source);
@@ -45,6 +44,7 @@ export function EditProfileScreen({ navigation }) {
   const { profile } = useAccount();
   const { profiles } = useSession();
   const callAction = useActionCaller();
+  const upload = usePhotoUpload();
   const form = useSchemaForm({
     schema: profileFieldsSchema,
     defaultValues: profileFieldsSchema.parse(profile),
@@ -57,8 +57,13 @@ export function EditProfileScreen({ navigation }) {
   const { control } = form;
   const bio = useWatch({ control, name: 'bio' });
   return (
-    <FormScreen form={form} title="Edit profile" subtitle={`@${profile.handle}`}>
-      <AvatarField control={control} profile={profile} />
+    <FormScreen
+      form={form}
+      isSubmitDisabled={upload.isBusy}
+      title="Edit profile"
+      subtitle={`@${profile.handle}`}
+    >
+      <AvatarField control={control} profile={profile} {...upload} />
       <TextField control={control} name="displayName" label="Display name" autoComplete="name" />
       <TextField
         control={control}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { openInMapsApp } from '../../services/maps';
+import { openPlaceWithNotice } from '../../components/externalApps';
 import { attemptEdit, useTripEditor } from '../tripData/useTripEditor';
 
 /** What a traveller does with an itinerary item on the day. */
@@ -10,6 +10,6 @@ export function useItemActions(tripId, { id, dayId, placeName, lat, lng }) {
     setIsDone: (isDone) =>
       attemptEdit(() => editor.runMutation('setItemDone', { id, dayId, isDone })),
     startEntry: () => navigation.navigate('JournalComposer', { tripId, itemId: id }),
-    openPlace: () => openInMapsApp({ name: placeName, lat, lng }),
+    openPlace: () => openPlaceWithNotice({ name: placeName, lat, lng }),
   };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
+import { openPlaceWithNotice } from '../../components/externalApps';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { openInMapsApp } from '../../services/maps';
 
 /** Describes the stop at `index`, and steps through the others, also those under another pin. */
 export function StopPanel({ stops, index, onSelect }) {
@@ -39,7 +39,7 @@ export function StopPanel({ stops, index, onSelect }) {
           variant="secondary"
           icon="navigate-outline"
           label="Open in Maps"
-          onPress={() => openInMapsApp({ name: placeName ?? label, lat, lng })}
+          onPress={() => openPlaceWithNotice({ name: placeName ?? label, lat, lng })}
           style={styles.fill}
         />
         {entryParams && (

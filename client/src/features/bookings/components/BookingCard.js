@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { openLinkWithNotice, openPlaceWithNotice } from '../../../components/externalApps';
 import { Icon, IconCircle } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -10,14 +11,13 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
 import { ParticipantsLine } from '../../participants/ParticipantsLine';
 import { RecordMarks } from '../../syncStatus/RecordMarks';
-import { openBookingLink, openBookingPlace } from '../bookingActions';
 import { formatBookingSummary, getBookingAppearance } from '../bookingTexts';
 import { BookingSchedule } from './BookingSchedule';
 import { ConfirmationCode } from './ConfirmationCode';
 
 function openTarget(booking) {
-  if (booking.url) openBookingLink(booking.url);
-  else openBookingPlace(getBookingEnds(booking).start.place);
+  if (booking.url) openLinkWithNotice(booking.url);
+  else openPlaceWithNotice(getBookingEnds(booking).start.place);
 }
 
 /** Tapping a map or link opens it; tapping any other booking selects it. */

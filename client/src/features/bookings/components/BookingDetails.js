@@ -1,11 +1,11 @@
 import { getBookingEnds, getLinkHost } from '@roamfold/domain/bookings';
 import { hasPosition } from '@roamfold/domain/geo';
 import { View } from 'react-native';
+import { openLinkWithNotice, openPlaceWithNotice } from '../../../components/externalApps';
 import { ListRow } from '../../../components/ListRow';
 import { TripMap } from '../../../components/map/TripMap';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
-import { openBookingLink, openBookingPlace } from '../bookingActions';
 import { formatEndTimezone } from '../bookingTexts';
 import { BookingSchedule } from './BookingSchedule';
 import { ConfirmationCode } from './ConfirmationCode';
@@ -56,7 +56,7 @@ export function BookingDetails({ booking }) {
               title="Open in Maps"
               subtitle={placeName}
               hasChevron
-              onPress={() => openBookingPlace({ ...start.place, name: placeName })}
+              onPress={() => openPlaceWithNotice({ ...start.place, name: placeName })}
             />
           )}
           {booking.url ? (
@@ -65,7 +65,7 @@ export function BookingDetails({ booking }) {
               title="Open link"
               subtitle={getLinkHost(booking.url)}
               hasChevron
-              onPress={() => openBookingLink(booking.url)}
+              onPress={() => openLinkWithNotice(booking.url)}
             />
           ) : null}
         </View>

@@ -15,6 +15,11 @@ const WINDOW_SIZE = Platform.select({ web: 3, default: 5 });
 const LONG_DRAG_ROW_COUNT = 5;
 const LONG_DRAG_WINDOW_SIZE = 21;
 
+/** On a phone an active pan cancels the press under it, so a short distance would drop taps. */
+function createPanGesture() {
+  return Platform.OS === 'web' ? Gesture.Pan().minDistance(2) : Gesture.Pan();
+}
+
 /**
  * Connects ReorderableList to `onMove(item, target)`. The list identifies rows by index, so the
  * returned `rows` stay frozen during a drag and other members' edits appear after the drop.
@@ -22,7 +27,7 @@ const LONG_DRAG_WINDOW_SIZE = 21;
 export function useRowDrag(liveRows, onMove) {
   const [drag, setDrag] = useState(null);
   const rows = drag?.rows ?? liveRows;
-  const panGesture = useMemo(() => Gesture.Pan().minDistance(2), []);
+  const panGesture = useMemo(() => createPanGesture(), []);
   const freezeRows = useCallback((sourceIndex) => setDrag({ rows, sourceIndex }), [rows]);
   const releaseRows = useCallback(() => setDrag(null), []);
 

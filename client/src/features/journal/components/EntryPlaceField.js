@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -18,20 +18,39 @@ function describeLocationFailure({ reason }) {
 /** Location permission is requested by the button only. Without a position, search opens. */
 export function EntryPlaceField({ control, near }) {
   const { value, onChange } = useController({ control, name: 'place' }).field;
+  const requestRef = useRef(null);
   const [isLocating, setIsLocating] = useState(false);
   const [locationError, setLocationError] = useState(null);
 
   async function addCurrentLocation() {
     Keyboard.dismiss();
     setIsLocating(true);
-    await getCurrentPosition().then(namePosition).then(onChange, setLocationError);
+    const request = getCurrentPosition().then(namePosition);
+    requestRef.current = request;
+    const [{ value: place, reason: error }] = await Promise.allSettled([request]);
+    if (requestRef.current !== request) return;
+    setIsLocating(false);
+    if (error) setLocationError(error);
+    else onChange(place);
+  }
+
+  /** A late position must not replace a searched place, nor a late failure open a second search. */
+  function cancelLocationRequest() {
+    requestRef.current = null;
     setIsLocating(false);
   }
 
   return (
     <Field label="Place">
       <Stack gap="sm">
-        <PlaceInput label="Place" value={value} onChange={onChange} near={near} isClearable />
+        <PlaceInput
+          label="Place"
+          value={value}
+          onChange={onChange}
+          onOpen={cancelLocationRequest}
+          near={near}
+          isClearable
+        />
         {!value && (
           <Button
             isCompact

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPosition } from '@roamfold/domain/geo';
 import { getJournalKind } from '@roamfold/domain/journal';
+import { openPlaceWithNotice } from '../../../components/externalApps';
 import { showNotice } from '../../../components/Notice';
-import { openInMapsApp } from '../../../services/maps';
 import { useSession } from '../../../store/SessionProvider';
 import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
 
@@ -47,7 +47,7 @@ export function useEntryActions(tripId, entry) {
     entry.placeName && {
       label: 'Open in Maps',
       icon: 'navigate-outline',
-      onPress: () => openInMapsApp({ ...entry, name: entry.placeName }),
+      onPress: () => openPlaceWithNotice({ ...entry, name: entry.placeName }),
     },
     isAuthor && {
       label: 'Delete',

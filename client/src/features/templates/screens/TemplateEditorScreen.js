@@ -23,11 +23,11 @@ import { VisibilityField } from '../components/VisibilityField';
 import { TEMPLATE_KINDS } from '../templateKinds';
 import { getTemplateDraftKey, useTemplate } from '../useTemplates';
 
-function GuideBody({ control, header, footer }) {
+function GuideBody({ header, footer, ...fieldProps }) {
   return (
     <>
       {header}
-      <GuideFields control={control} />
+      <GuideFields {...fieldProps} />
       {footer}
     </>
   );
@@ -44,6 +44,7 @@ function TemplateEditor({ templateId, defaultValues }) {
   const { kind } = defaultValues;
   const draftKey = getTemplateDraftKey(templateId);
   const hasDraft = useSelector((state) => Boolean(state.deviceValues[draftKey]));
+  const [isUploading, setIsUploading] = useState(false);
   const form = useSchemaForm({
     schema: EDITOR_SCHEMAS[kind],
     defaultValues,
@@ -90,13 +91,14 @@ function TemplateEditor({ templateId, defaultValues }) {
           />
         )
       }
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label="Save" isDisabled={isUploading} />}
     >
       <BodyFields
         control={control}
+        isUploading={isUploading}
+        onUploadingChange={setIsUploading}
         header={
           <>
-            {' '}
             <TextField control={control} name="title" label="Title" />
             {kind !== 'itinerary' && (
               <PlaceField
@@ -119,9 +121,7 @@ function TemplateEditor({ templateId, defaultValues }) {
   );
 }
 
-/** With the parameter `kind`, `templateId` is the id of a new template. */
-export function TemplateEditorScreen({ route }) {
-  const { templateId, kind } = route.params;
+function TemplateLoader({ templateId, kind }) {
   const { deviceValues } = useSession();
   const [defaultValues, setDefaultValues] = useState(
     () =>
@@ -137,4 +137,9 @@ export function TemplateEditorScreen({ route }) {
       <LoadState query={query} subject="This template" />
     </Screen>
   );
+}
+
+/** With the parameter `kind`, `templateId` is the id of a new template. */
+export function TemplateEditorScreen({ route: { params } }) {
+  return <TemplateLoader key={params.templateId} {...params} />;
 }

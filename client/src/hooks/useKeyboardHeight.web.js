@@ -1,0 +1,4 @@
+/** react-native-web reports no keyboard. */
+export function useKeyboardHeight() {
+  return 0;
+}
