@@ -6,7 +6,7 @@ import { createStyles } from '../styles/theme';
 import { sizes, spacing } from '../styles/tokens';
 import { DetailHeader, HeroHeader } from './Header';
 
-const HEADERS = { hero: HeroHeader, detail: DetailHeader, none: null };
+const HEADERS = { hero: HeroHeader, detail: DetailHeader };
 
 /** Returns the bottom padding that keeps a list's last row clear of the home bar and tab bar. */
 export function useContentBottomPadding() {
@@ -22,7 +22,7 @@ export function ScreenFooter({ style, ...viewProps }) {
   return <View style={[styles.footer, { paddingBottom }, style]} {...viewProps} />;
 }
 
-/** `header` is `detail`, `hero` or `none`. Without `isScrollable`, `children` fill the screen. */
+/** `header` is `detail` or `hero`. Without `isScrollable`, `children` fill the screen. */
 export function Screen({
   header = 'detail',
   title,
@@ -38,11 +38,9 @@ export function Screen({
   const Header = HEADERS[header];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {Header && (
-        <Header title={title} subtitle={subtitle} actions={actions}>
-          {headerContent}
-        </Header>
-      )}
+      <Header title={title} subtitle={subtitle} actions={actions}>
+        {headerContent}
+      </Header>
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

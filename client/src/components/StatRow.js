@@ -2,6 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+export function createCountStat(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return { value: count.toLocaleString('en-US'), label: count === 1 ? singularNoun : pluralNoun };
+}
+
 /** Large figures side by side. `stats` are `{ value, label }`. */
 export function StatRow({ stats }) {
   return (

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { createStyles } from '../styles/theme';
 import { sizes } from '../styles/tokens';
 import { Button } from './Button';
@@ -87,6 +88,15 @@ export function SkeletonList({ rowCount = 4, rowHeight = 72 }) {
         <SkeletonRow key={index} height={rowHeight} opacity={1 - (0.8 * index) / rowCount} />
       ))}
     </View>
+  );
+}
+
+/** A `SkeletonList` for data that is on its way, or `offlineMessage` while it cannot be. */
+export function LoadingState({ offlineMessage, ...skeletonProps }) {
+  return useIsOnline() ? (
+    <SkeletonList {...skeletonProps} />
+  ) : (
+    <OfflineState message={offlineMessage} />
   );
 }
 

@@ -1,6 +1,6 @@
 const STORAGE_KEY = 'pendingInviteUrl';
 
-const warnOfFailure = (error) => console.warn(`storage of ${STORAGE_KEY} failed`, error);
+const logStorageError = (error) => console.warn(`storage of ${STORAGE_KEY} failed`, error);
 
 /**
  * Lets an invite link survive a restart during sign-up. Stores `url` if it is one, and resolves to
@@ -8,11 +8,11 @@ const warnOfFailure = (error) => console.warn(`storage of ${STORAGE_KEY} failed`
  */
 export async function reconcileInviteUrl(storage, url) {
   if (!url?.includes('/join/'))
-    return (await storage.getItem(STORAGE_KEY).catch(warnOfFailure)) ?? url;
-  await storage.setItem(STORAGE_KEY, url).catch(warnOfFailure);
+    return (await storage.getItem(STORAGE_KEY).catch(logStorageError)) ?? url;
+  await storage.setItem(STORAGE_KEY, url).catch(logStorageError);
   return url;
 }
 
 export function clearInviteUrl(storage) {
-  return storage.removeItem(STORAGE_KEY).catch(warnOfFailure);
+  return storage.removeItem(STORAGE_KEY).catch(logStorageError);
 }

@@ -1,4 +1,5 @@
 import { ReasonError } from '@roamfold/domain/errors';
+import { awaitWithTimeout } from './awaitWithTimeout';
 
 export const AUTH_TIMEOUT_MS = 15_000;
 
@@ -19,16 +20,9 @@ const REASON_BY_CODE = {
 
 /** Settles as the Firebase Auth `request` does, with ReasonErrors and a timeout. */
 export function awaitAuthRequest(request, reasonOverrides = {}) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new ReasonError('timeout', `auth request exceeded ${AUTH_TIMEOUT_MS} ms`)),
-      AUTH_TIMEOUT_MS,
-    );
-    request
-      .then(resolve, ({ code, message }) => {
-        const reason = REASON_BY_CODE[code] ?? code;
-        reject(new ReasonError(reasonOverrides[reason] ?? reason, message));
-      })
-      .finally(() => clearTimeout(timer));
-  });
+  function throwReasonError({ code, message }) {
+    const reason = REASON_BY_CODE[code] ?? code;
+    throw new ReasonError(reasonOverrides[reason] ?? reason, message);
+  }
+  return awaitWithTimeout(request.catch(throwReasonError), AUTH_TIMEOUT_MS, 'auth request');
 }

@@ -4,6 +4,7 @@ import {
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { awaitWithTimeout } from './awaitWithTimeout';
 
 const POSITION_TIMEOUT_MS = 20_000;
 
@@ -11,13 +12,8 @@ const POSITION_TIMEOUT_MS = 20_000;
 export async function getCurrentPosition() {
   const { granted } = await requestForegroundPermissionsAsync();
   if (!granted) throw new ReasonError('location-denied', 'location permission was not granted');
-  const { coords } = await new Promise((resolve, reject) => {
-    const error = new ReasonError('timeout', `no position within ${POSITION_TIMEOUT_MS} ms`);
-    const timer = setTimeout(reject, POSITION_TIMEOUT_MS, error);
-    // High accuracy uses satellites, which work where there is no signal.
-    getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  // High accuracy uses satellites, which work where there is no signal.
+  const request = getCurrentPositionAsync({ accuracy: Accuracy.High });
+  const { coords } = await awaitWithTimeout(request, POSITION_TIMEOUT_MS, 'position request');
   return { lat: coords.latitude, lng: coords.longitude };
 }

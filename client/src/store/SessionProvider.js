@@ -5,13 +5,13 @@ import { createSession } from './createSession';
 
 const SessionContext = createContext(null);
 
-/** Returns `{ userId, store, engine, deviceValues, profiles, eraseDeviceData }`. */
+/** Returns the signed-in user's `createSession` result. */
 export function useSession() {
   return useContext(SessionContext);
 }
 
-/** Renders `children` once the user's stored state has loaded, and `fallback` until then. */
-export function SessionProvider({ services, userId, fallback = null, children }) {
+/** Renders `children` once the user's stored state has loaded. */
+export function SessionProvider({ services, userId, children }) {
   const [session, setSession] = useState(null);
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function SessionProvider({ services, userId, fallback = null, children })
     return nextSession.stop;
   }, [services, userId]);
 
-  if (session?.userId !== userId) return fallback;
+  if (session?.userId !== userId) return null;
   return (
     <SessionContext value={session}>
       <Provider store={session.store}>{children}</Provider>

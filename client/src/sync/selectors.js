@@ -48,3 +48,10 @@ export function selectUnsavedCount({ sync }) {
 export function selectHasStorageFailure({ sync }) {
   return Object.keys(sync.storageFailures).length > 0;
 }
+
+/** Returns the device values whose key starts with `prefix`. */
+export function selectDeviceValues({ deviceValues }, prefix) {
+  return Object.keys(deviceValues)
+    .filter((name) => name.startsWith(prefix) && deviceValues[name])
+    .map((name) => deviceValues[name]);
+}

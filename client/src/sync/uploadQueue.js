@@ -1,7 +1,7 @@
+import { selectDrafts } from './draftState.js';
 import { createRetryingTask } from './retryingTask.js';
 import { selectHasStorageFailure } from './selectors.js';
 import {
-  selectDrafts,
   selectIsUploadQueued,
   selectUploadKeys,
   UPLOAD_KEY_PREFIX,

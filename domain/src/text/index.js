@@ -3,6 +3,11 @@ export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`
   return `${count.toLocaleString('en-US')} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
+/** "09:00 · Alfama". Falsy details are left out. */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
+
 /** A 32-bit FNV hash. Stored checksums and ids depend on its values; it is not for secrets. */
 export function hashText(text) {
   let hash = 0;

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 import { useSession } from '../../store/SessionProvider';
 import { sizes } from '../../styles/tokens';
-import { COMMENT_DRAFT_KEY_PREFIX } from '../../sync/uploadState';
+import { COMMENT_DRAFT_KEY_PREFIX } from '../../sync/draftState';
 import { IconButton } from '../Button';
 import { Field } from '../form/Field';
 import { TextInput } from '../form/TextInput';

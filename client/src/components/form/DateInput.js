@@ -13,7 +13,6 @@ export function DateInput({
   value,
   onChange,
   minDate,
-  maxDate,
   initialDate = minDate,
   isClearable = false,
   hasError,
@@ -21,10 +20,7 @@ export function DateInput({
   const { colors } = useTheme();
   const [draftDate, setDraftDate] = useState(null);
   const closePicker = () => setDraftDate(null);
-  const pickerProps = {
-    minimumDate: minDate ? convertToDeviceDate(minDate) : undefined,
-    maximumDate: maxDate ? convertToDeviceDate(maxDate) : undefined,
-  };
+  const minimumDate = minDate ? convertToDeviceDate(minDate) : undefined;
 
   function openPicker() {
     Keyboard.dismiss();
@@ -37,7 +33,7 @@ export function DateInput({
     }
     // The component would reset the open dialog's selection at each render of the form.
     DateTimePickerAndroid.open({
-      ...pickerProps,
+      minimumDate,
       value: deviceDate,
       onValueChange: (_event, pickedDate) => commitDate(pickedDate),
       neutralButton: isClearable ? { label: 'Clear' } : undefined,
@@ -68,7 +64,7 @@ export function DateInput({
       {draftDate && (
         <Sheet title={label} onClose={closePicker}>
           <DateTimePicker
-            {...pickerProps}
+            minimumDate={minimumDate}
             value={draftDate}
             display="inline"
             accentColor={colors.teal}

@@ -3,8 +3,8 @@ import { useTheme } from '../../styles/theme';
 /** Without a `max`, browsers accept six-digit years. */
 const LATEST_DATE = '9999-12-31';
 
-/** `value`, `minDate` and `maxDate` are `YYYY-MM-DD` strings. */
-export function DateInput({ label, value, onChange, minDate, maxDate, hasError }) {
+/** `value` and `minDate` are `YYYY-MM-DD` strings. */
+export function DateInput({ label, value, onChange, minDate, hasError }) {
   const { colors, fontFamilies, isDark, radii, sizes, spacing } = useTheme();
   return (
     <input
@@ -13,7 +13,7 @@ export function DateInput({ label, value, onChange, minDate, maxDate, hasError }
       aria-invalid={hasError}
       value={value ?? ''}
       min={minDate}
-      max={maxDate ?? LATEST_DATE}
+      max={LATEST_DATE}
       onChange={(event) => onChange(event.target.value)}
       style={{
         boxSizing: 'border-box',

@@ -1,4 +1,5 @@
 import { formatPlaceContext } from '@roamfold/domain/places';
+import { joinDetails } from '@roamfold/domain/text';
 import { IconCircle } from '../Icon';
 import { ListRow } from '../ListRow';
 
@@ -14,7 +15,7 @@ const KIND_APPEARANCES = {
 
 export function PlaceResultRow({ place, onPress }) {
   const { icon, label } = KIND_APPEARANCES[place.kind];
-  const subtitle = [place.iataCode ?? label, formatPlaceContext(place)].filter(Boolean).join(' · ');
+  const subtitle = joinDetails(place.iataCode ?? label, formatPlaceContext(place));
   return (
     <ListRow
       title={place.name}

@@ -1,16 +1,16 @@
 import { formatCount } from '@roamfold/domain/text';
-import { selectUnsavedCount } from '../../sync/selectors';
 import {
   COMMENT_DRAFT_KEY_PREFIX,
   PACKING_DRAFT_KEY_PREFIX,
   selectDrafts,
-  selectUploadKeys,
-  selectValues,
-} from '../../sync/uploadState';
+} from '../../sync/draftState';
+import { selectDeviceValues, selectUnsavedCount } from '../../sync/selectors';
+import { selectUploadKeys } from '../../sync/uploadState';
 
 /** Names what exists only on this device, as in "2 changes and 1 photo". Empty when nothing does. */
 export function describeUnsavedWork(state) {
-  const countTexts = (prefix) => selectValues(state, prefix).filter((text) => text.trim()).length;
+  const countTexts = (prefix) =>
+    selectDeviceValues(state, prefix).filter((text) => text.trim()).length;
   const countsByNoun = {
     change: selectUnsavedCount(state),
     photo: selectUploadKeys(state).length,

@@ -21,7 +21,7 @@ const FLASH_STYLE = {
 const flashedVersions = new Set();
 
 /** Flashes a record in the colour of the member who changed it, and leaves a dot for this visit. */
-export function ChangeHighlight({ tripId, record, borderRadius = radii.lg }) {
+export function ChangeHighlight({ tripId, record }) {
   const { name, color } = useTripMember(useTrip(tripId), record.updatedBy);
   const version = `${record.id}@${record.savedAt}`;
   const [shouldFlash] = useState(() => !flashedVersions.has(version));
@@ -35,7 +35,11 @@ export function ChangeHighlight({ tripId, record, borderRadius = radii.lg }) {
     <View style={[StyleSheet.absoluteFill, styles.highlight]}>
       {shouldFlash && (
         <Animated.View
-          style={[StyleSheet.absoluteFill, FLASH_STYLE, { backgroundColor: color, borderRadius }]}
+          style={[
+            StyleSheet.absoluteFill,
+            FLASH_STYLE,
+            { backgroundColor: color, borderRadius: radii.lg },
+          ]}
         />
       )}
       <View

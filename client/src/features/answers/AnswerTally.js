@@ -7,8 +7,10 @@ import { tones } from '../../styles/tokens';
 import { MemberAvatars } from '../tripData/MemberAvatars';
 import { ANSWER_OPTIONS } from './answerAppearance';
 
+const MAX_AVATAR_COUNT = 3;
+
 /** The members in favour, and the count of each answer. Its parent's label holds `describeTally`. */
-export function AnswerTally({ trip, item, maxAvatarCount = 3 }) {
+export function AnswerTally({ trip, item }) {
   const tally = tallyAnswers(item, trip.memberIds);
   const options = ANSWER_OPTIONS.filter(({ choice }) => tally[choice].length > 0);
   if (options.length === 0) return null;
@@ -16,9 +18,9 @@ export function AnswerTally({ trip, item, maxAvatarCount = 3 }) {
     <Row aria-hidden style={styles.tally}>
       <MemberAvatars
         trip={trip}
-        userIds={[...tally.must, ...tally.happy].slice(0, maxAvatarCount)}
+        userIds={[...tally.must, ...tally.happy].slice(0, MAX_AVATAR_COUNT)}
         size={20}
-        maxCount={maxAvatarCount}
+        maxCount={MAX_AVATAR_COUNT}
       />
       {options.map(({ choice, icon, tone }) => (
         <View key={choice} style={styles.count}>

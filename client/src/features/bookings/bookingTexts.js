@@ -5,7 +5,7 @@ import {
   getDurationMinutes,
   getLinkHost,
 } from '@roamfold/domain/bookings';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import {
   convertToInstant,
   formatDuration,
@@ -59,10 +59,6 @@ export const TRANSPORT_MODE_OPTIONS = [
   { value: 'bus', label: 'Bus', icon: 'bus-outline' },
   { value: 'ferry', label: 'Ferry', icon: 'boat-outline' },
 ];
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** Returns the `{ label, icon }` that say what `booking` is: "Flight", "Ferry". */
 export function getBookingAppearance(booking) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '@roamfold/domain/text';
 import { formatTimeAgo } from '@roamfold/domain/time';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -51,11 +52,11 @@ export function CommentRow({ comment, context }) {
   const isLiked = Boolean(context.ownLikes?.some((like) => like.commentId === commentId));
   const like = useLike('setCommentLike', target, { isLiked, likeCount, loadedAt: 0 });
   const openProfile = (userId) => navigation.navigate('Person', { userId });
-  const details = [
+  const details = joinDetails(
     comment.authorId === context.post.authorId && 'Author',
     formatTimeAgo(comment.createdAt, now),
     comment.editedAt && 'edited',
-  ];
+  );
   return (
     <Row testID="comment" gap="xs" align="flex-start">
       <Touchable
@@ -69,7 +70,7 @@ export function CommentRow({ comment, context }) {
         <View style={[styles.bubble, commentId === context.linkedCommentId && styles.linked]}>
           <Text variant="meta" color="textMuted">
             <Text variant="label">{author.displayName}</Text>
-            {`  ${details.filter(Boolean).join(' · ')}`}
+            {`  ${details}`}
           </Text>
           <RichText text={comment.text} selectable onMentionPress={openProfile} />
         </View>

@@ -1,11 +1,12 @@
 import { getDestinationKey } from '@roamfold/domain/social';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { PlaceSearchSheet } from '../../components/places/PlaceSearchSheet';
-import { createStyles } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
 import { PostCard } from '../posts/components/PostCard';
 import { POST_KINDS } from '../posts/postKinds';
+import { KindFilter } from '../social/KindFilter';
 import { FeedList } from './FeedList';
 import { SuggestedTravellers } from './SuggestedTravellers';
 
@@ -25,22 +26,17 @@ function renderPostWithSuggestions({ item: postId, index }) {
 }
 
 function DiscoverFilters({ filters, onChange }) {
-  const styles = useStyles();
   const [isSearching, setIsSearching] = useState(false);
   const { place } = filters;
-
-  function selectPlace(nextPlace) {
-    setIsSearching(false);
-    onChange({ ...filters, place: nextPlace });
-  }
+  const selectPlace = (nextPlace) => onChange({ ...filters, place: nextPlace });
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
+      <KindFilter
+        kinds={POST_KINDS}
+        value={filters.kind}
+        onChange={(kind) => onChange({ ...filters, kind })}
+        style={styles.filters}
       >
         <Chip
           label={place?.name ?? 'Anywhere'}
@@ -49,18 +45,7 @@ function DiscoverFilters({ filters, onChange }) {
           isSelected={Boolean(place)}
           onPress={() => (place ? selectPlace(null) : setIsSearching(true))}
         />
-        {Object.entries(POST_KINDS).map(([kind, { filterLabel, icon }]) => (
-          <Chip
-            key={kind}
-            role="checkbox"
-            aria-checked={filters.kind === kind}
-            label={filterLabel}
-            icon={icon}
-            isSelected={filters.kind === kind}
-            onPress={() => onChange({ ...filters, kind: filters.kind === kind ? null : kind })}
-          />
-        ))}
-      </ScrollView>
+      </KindFilter>
       {isSearching && (
         <PlaceSearchSheet
           title="Choose a town or country"
@@ -101,7 +86,4 @@ export function DiscoverFeed(feedProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  scroller: { marginHorizontal: -spacing.lg, marginBottom: spacing.lg },
-  chips: { paddingHorizontal: spacing.lg, gap: spacing.sm },
-}));
+const styles = StyleSheet.create({ filters: { marginBottom: spacing.lg } });

@@ -10,6 +10,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { pickTextFile } from '../../services/documentPicker';
 import { usePackingEditor } from '../packing/hooks/usePackingEditor';
+import { formatPackingItem } from '../packing/packingText';
 import { createTripScreen } from '../tripData/TripGate';
 import { useTripRecords } from '../tripData/useTrip';
 import { attemptEdit } from '../tripData/useTripEditor';
@@ -29,7 +30,7 @@ function listPreviewRows(existingItems, items) {
     ...plan.overflowItems.map((item) => [item, 'The list is full.']),
   ]);
   return items.map((item) => ({
-    title: item.quantity > 1 ? `${item.name} ×${item.quantity}` : item.name,
+    title: formatPackingItem(item),
     details: item.category,
     problem: item.problem ?? problems.get(item),
   }));

@@ -1,5 +1,7 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { formatDayWithDate } from '../itinerary/dayNames';
 import { usePackingEditor } from '../packing/hooks/usePackingEditor';
+import { formatPackingItem } from '../packing/packingText';
 import { useItineraryAddition } from '../tripData/useItineraryAddition';
 import { useItineraryDays } from '../tripData/useTrip';
 import { SuggestionPicker } from './SuggestionPicker';
@@ -14,10 +16,7 @@ export function ItineraryPreview({ tripId, result, ...pickerProps }) {
   return (
     <SuggestionPicker
       groups={groups}
-      describeItem={({ title, time, placeName }) => [
-        title,
-        [time, placeName].filter(Boolean).join(' · '),
-      ]}
+      describeItem={({ title, time, placeName }) => [title, joinDetails(time, placeName)]}
       onAccept={addDays}
       {...pickerProps}
     />
@@ -33,7 +32,7 @@ export function PackingPreview({ tripId, result: { items }, ...pickerProps }) {
   return (
     <SuggestionPicker
       groups={groups}
-      describeItem={({ name, quantity }) => [quantity > 1 ? `${name} ×${quantity}` : name]}
+      describeItem={(item) => [formatPackingItem(item)]}
       onAccept={(selectedGroups, options) =>
         editor.addItems(
           selectedGroups.flatMap((group) => group.items),

@@ -12,9 +12,9 @@ import { TextField } from '../../components/form/fields';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
+import { useServerAction } from '../../components/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../store/SessionProvider';
-import { useMembershipAction } from '../members/useMembershipAction';
 import { useTripMember } from '../tripData/useTripMembers';
 import { useTripInvitations } from './useTripInvitations';
 
@@ -22,7 +22,7 @@ const formSchema = z.object({ handle: handleSchema });
 
 function InviteeAction({ trip, invitee: { userId, name } }) {
   const isInvited = useTripInvitations(trip.id).some(({ recipientId }) => recipientId === userId);
-  const { runAction, pendingAction } = useMembershipAction();
+  const { runAction, isRunning } = useServerAction();
   if (trip.memberIds.includes(userId)) return <Badge label="On the trip" />;
   if (isInvited) return <Badge tone="success" icon="checkmark" label="Invited" />;
   return (
@@ -31,7 +31,7 @@ function InviteeAction({ trip, invitee: { userId, name } }) {
       isCompact
       label="Invite"
       accessibilityLabel={`Invite ${name}`}
-      isLoading={pendingAction !== null}
+      isLoading={isRunning}
       onPress={() => runAction('sendInvitation', { tripId: trip.id, recipientId: userId })}
     />
   );

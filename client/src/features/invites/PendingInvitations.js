@@ -5,9 +5,9 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useServerAction } from '../../components/useServerAction';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../styles/tokens';
-import { useMembershipAction } from '../members/useMembershipAction';
 import { useMemberNames } from '../tripData/useMemberNames';
 import { useTripMember } from '../tripData/useTripMembers';
 import { useTripInvitations } from './useTripInvitations';
@@ -16,7 +16,7 @@ function InvitationRow({ trip, invitation: { tripId, recipientId, inviterId } })
   const { userId } = useAccount();
   const recipient = useTripMember(trip, recipientId);
   const inviterName = useMemberNames(trip, [inviterId]);
-  const { runAction, pendingAction } = useMembershipAction();
+  const { runAction, isRunning } = useServerAction();
   return (
     <ListRow
       leading={<Avatar {...recipient} />}
@@ -29,7 +29,7 @@ function InvitationRow({ trip, invitation: { tripId, recipientId, inviterId } })
             isCompact
             label="Cancel"
             accessibilityLabel={`Cancel the invitation of ${recipient.name}`}
-            isLoading={pendingAction !== null}
+            isLoading={isRunning}
             onPress={() => runAction('cancelInvitation', { tripId, recipientId })}
           />
         )

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
+import { useServerAction } from '../../components/useServerAction';
 import { useAccount } from '../../hooks/useAccount';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { createStyles } from '../../styles/theme';
-import { useMembershipAction } from '../members/useMembershipAction';
 import { TripPreview } from './TripPreview';
 
 /** Further invitations appear as these are answered. */
@@ -14,7 +14,7 @@ const MAX_LISTED_COUNT = 10;
 function InvitationCard({ invitation: { tripId, inviterId, tripPreview }, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { runAction, pendingAction } = useMembershipAction();
+  const { runAction, pendingAction, isRunning } = useServerAction();
 
   async function acceptInvitation() {
     if (await runAction('acceptInvitation', { tripId })) navigation.navigate('TripHub', { tripId });
@@ -34,7 +34,7 @@ function InvitationCard({ invitation: { tripId, inviterId, tripPreview }, style 
           label="Decline"
           accessibilityLabel={`Decline ${tripPreview.title}`}
           isLoading={pendingAction === 'declineInvitation'}
-          isDisabled={pendingAction !== null}
+          isDisabled={isRunning}
           onPress={() => runAction('declineInvitation', { tripId })}
           style={styles.action}
         />
@@ -44,7 +44,7 @@ function InvitationCard({ invitation: { tripId, inviterId, tripPreview }, style 
           label="Accept"
           accessibilityLabel={`Accept ${tripPreview.title}`}
           isLoading={pendingAction === 'acceptInvitation'}
-          isDisabled={pendingAction !== null}
+          isDisabled={isRunning}
           onPress={acceptInvitation}
           style={styles.action}
         />

@@ -1,7 +1,7 @@
 import { convertEntryToValues, createEntryValues } from '@roamfold/domain/journalViews';
 import { getDeviceTimezone } from '../../services/deviceTimezone';
 import { createId } from '../../services/ids';
-import { DRAFT_KEY_PREFIX, selectDrafts } from '../../sync/uploadState';
+import { DRAFT_KEY_PREFIX, selectDrafts } from '../../sync/draftState';
 
 /** A trip has one draft for a new entry, and one per edited entry or itinerary item. */
 export function getDraftKey({ tripId, entryId, itemId }) {

@@ -1,3 +1,4 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { formatLocalDateTime } from '@roamfold/domain/time';
 
 const PRIVATE_OPTION = {
@@ -28,7 +29,7 @@ export function listVisibilityOptions(trip, currentVisibility) {
 
 /** "Gion · Tue 1 Jun, 18:30" */
 export function formatEntryCaption({ placeName, takenAt }) {
-  return [placeName, formatLocalDateTime(takenAt)].filter(Boolean).join(' · ');
+  return joinDetails(placeName, formatLocalDateTime(takenAt));
 }
 
 /** Names a group of `groupEntriesByDate`. */

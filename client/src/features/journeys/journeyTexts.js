@@ -1,5 +1,5 @@
 import { formatDistance, getRouteDistanceKm } from '@roamfold/domain/geo';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { formatDateRange, getDayCount } from '@roamfold/domain/time';
 
 const MAX_LISTED_BOOKING_COUNT = 20;
@@ -18,11 +18,11 @@ export const TRANSPORT_OPTIONS = [
 export function describeTransfer(previousLeg, leg, unknownTransportText) {
   const option = TRANSPORT_OPTIONS.find(({ value }) => value === leg.transport);
   const distanceKm = getRouteDistanceKm([previousLeg, leg]);
-  const texts = [
+  const text = joinDetails(
     option?.label ?? unknownTransportText,
     distanceKm > 0 && formatDistance(distanceKm),
-  ];
-  return { icon: option?.icon ?? 'arrow-down', text: texts.filter(Boolean).join(' · ') };
+  );
+  return { icon: option?.icon ?? 'arrow-down', text };
 }
 
 export function describeDates({ startDate, endDate }) {

@@ -1,47 +1,22 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { MAX_SEARCH_QUERY_LENGTH } from '@roamfold/domain/journal';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, IconButton } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { SearchInput } from '../../components/form/SearchInput';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createId } from '../../services/ids';
 import { createStyles } from '../../styles/theme';
+import { KindFilter } from '../social/KindFilter';
 import { PagedList } from '../social/PagedList';
 import { TemplateCard } from '../templates/components/TemplateCard';
 import { TEMPLATE_KINDS } from '../templates/templateKinds';
 import { useSearchLibraryInfiniteQuery } from '../templates/templatesApi';
 
 const DEBOUNCE_DELAY_MS = 250;
-
-function KindFilter({ value, onChange }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {Object.entries(TEMPLATE_KINDS).map(([kind, { filterLabel, icon }]) => (
-        <Chip
-          key={kind}
-          role="checkbox"
-          aria-checked={value === kind}
-          label={filterLabel}
-          icon={icon}
-          isSelected={value === kind}
-          onPress={() => onChange(value === kind ? null : kind)}
-        />
-      ))}
-    </ScrollView>
-  );
-}
 
 export function LibraryScreen({ navigation }) {
   const styles = useStyles();
@@ -103,7 +78,7 @@ export function LibraryScreen({ navigation }) {
         rowHeight={108}
         header={
           <>
-            <KindFilter value={kind} onChange={setKind} />
+            <KindFilter kinds={TEMPLATE_KINDS} value={kind} onChange={setKind} />
             <Row style={styles.listHeading}>
               <Text role="heading" aria-level={2} variant="card">
                 {isFiltered ? 'Results' : 'From travellers'}
@@ -138,8 +113,6 @@ export function LibraryScreen({ navigation }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  scroller: { marginHorizontal: -spacing.lg },
-  chips: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   listHeading: {
     marginVertical: spacing.xs,
     marginRight: -spacing.md,

@@ -1,22 +1,18 @@
 import { formatCount } from '@roamfold/domain/text';
-import { confirmAction } from '../../components/Dialog';
-import { showNotice } from '../../components/Notice';
+import { useServerAction } from '../../components/useServerAction';
 import { generateInviteCode } from '../../services/inviteCodes';
 import { useSession } from '../../store/SessionProvider';
 import { selectQueueSummary } from '../../sync/selectors';
-import { useMembershipAction } from './useMembershipAction';
 
 /** The changes of membership, each after a confirmation. */
 export function useMemberChanges({ id: tripId, journeyId, title }) {
   const { store } = useSession();
-  const { runAction, pendingAction } = useMembershipAction();
+  const { runAction, pendingAction } = useServerAction();
   const journeyText = journeyId ? ' This applies to every part of the journey.' : '';
 
-  async function confirmChange({ action, input, successMessage, message, ...dialog }) {
-    const isConfirmed = await confirmAction({ ...dialog, message: message + journeyText });
-    if (isConfirmed && (await runAction(action, { tripId, ...input }))) {
-      showNotice({ message: successMessage, tone: 'success' });
-    }
+  function confirmChange({ action, input, successMessage, message, ...dialog }) {
+    const confirmation = { ...dialog, message: message + journeyText };
+    return runAction(action, { tripId, ...input }, { confirmation, successMessage });
   }
 
   function describeLeaving() {
@@ -33,7 +29,6 @@ export function useMemberChanges({ id: tripId, journeyId, title }) {
         message:
           'What they added stays. The invite code is replaced, so the old one stops working.',
         confirmLabel: 'Remove',
-        isDestructive: true,
         action: 'removeMember',
         input: { userId, replacementCode: generateInviteCode() },
         successMessage: `${name} was removed`,
@@ -43,6 +38,7 @@ export function useMemberChanges({ id: tripId, journeyId, title }) {
         title: `Make ${name} the owner?`,
         message: 'Only they will be able to remove members, publish the story and delete the trip.',
         confirmLabel: 'Transfer ownership',
+        isDestructive: false,
         action: 'transferOwnership',
         input: { userId },
         successMessage: `${name} is now the owner`,
@@ -52,7 +48,6 @@ export function useMemberChanges({ id: tripId, journeyId, title }) {
         title: 'Leave this trip?',
         message: describeLeaving(),
         confirmLabel: 'Leave',
-        isDestructive: true,
         action: 'leaveTrip',
         successMessage: `You left “${title}”`,
       }),

@@ -1,16 +1,15 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { Screen, useContentBottomPadding } from '../../components/Screen';
-import { EmptyState, OfflineState, SkeletonList } from '../../components/States';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { EmptyState, LoadingState } from '../../components/States';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles/tokens';
 import { NotificationRow } from './NotificationRow';
 import { useInbox } from './useInbox';
 
 function EmptyInbox({ isLoading }) {
-  const isOnline = useIsOnline();
-  if (isLoading && isOnline) return <SkeletonList />;
-  if (isLoading) return <OfflineState message="Your notifications appear when you reconnect." />;
+  if (isLoading) {
+    return <LoadingState offlineMessage="Your notifications appear when you reconnect." />;
+  }
   return (
     <EmptyState
       icon="notifications-outline"

@@ -4,7 +4,8 @@ import { tripNotificationKinds } from './tripNotificationKinds';
 /**
  * How each kind shows. All three functions take the notification: `describe` returns the text after
  * the actor's name, `getRoute` the arguments of `navigate`, and notifications of one kind with an
- * equal optional `getGroupKey` share a row.
+ * equal optional `getGroupKey` share a row. The screen shows the target whatever the value of its
+ * optional `highlightParamName` parameter.
  */
 export const NOTIFICATION_KINDS = {
   ...tripNotificationKinds,

@@ -24,7 +24,6 @@ export const tripNotificationKinds = {
     icon: 'stats-chart',
     describe: ({ subject }) => `started a poll in “${subject}”`,
     getRoute: ({ target }) => ['Polls', target],
-    // The screen shows the poll whatever the value of this parameter.
     highlightParamName: 'pollId',
   },
   tripAssignment: {

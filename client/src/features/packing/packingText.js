@@ -27,3 +27,8 @@ export function describeAddition({ addedItems, duplicateItems, overflowItems }) 
     .filter(Boolean)
     .join(' ');
 }
+
+/** "Socks ×5" */
+export function formatPackingItem({ name, quantity }) {
+  return quantity > 1 ? `${name} ×${quantity}` : name;
+}

@@ -1,5 +1,5 @@
 import { getCountryName } from '@roamfold/domain/countries';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { POST_KINDS } from './postKinds';
 
 /** "Lisbon, Portugal" or "Bangkok to Ubud" */
@@ -12,7 +12,5 @@ export function describeDestination({ places }) {
 
 /** "Trip story · 5 days · June 2027" */
 export function describePost({ kind, dayCount, dateLabel }) {
-  return [POST_KINDS[kind]?.label, dayCount && formatCount(dayCount, 'day'), dateLabel]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(POST_KINDS[kind]?.label, dayCount && formatCount(dayCount, 'day'), dateLabel);
 }

@@ -8,10 +8,10 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useUnloadWarning } from '../../components/form/useUnloadWarning';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount } from '../../hooks/useAccount';
 import { createId } from '../../services/ids';
 import { AUDIENCE_OPTIONS, describeAudience } from './audiences';
+import { PostKindPicker } from './PostKindPicker';
 import { PublishPreview } from './PublishPreview';
 
 const EMPTY_DRAFT = { caption: '', coverKey: null, uploadedCoverKey: null, audience: 'everyone' };
@@ -59,11 +59,6 @@ export function PublishForm({
     navigation.popTo('Post', { postId });
   }
 
-  async function changeKind(kind) {
-    if (kind === previewProps.kind) return;
-    if (!form.isDirty || (await confirmDiscard())) kindPicker.onChange(kind);
-  }
-
   if (previewedDraft) {
     return (
       <PublishPreview
@@ -81,12 +76,7 @@ export function PublishForm({
       subtitle={target.isNew ? undefined : 'The post keeps its likes and comments'}
       headerContent={
         kindPicker && (
-          <SegmentedControl
-            label="What to publish"
-            options={kindPicker.options}
-            value={previewProps.kind}
-            onChange={changeKind}
-          />
+          <PostKindPicker {...kindPicker} value={previewProps.kind} isDirty={form.isDirty} />
         )
       }
       footer={<SubmitButton form={form} label="Preview" />}

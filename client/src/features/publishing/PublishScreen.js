@@ -50,7 +50,7 @@ function Publish({ tripId, postId, entryId }) {
       entryId={entryId}
       source={source}
       postSource={linkedSource ?? kindSource}
-      kindPicker={linkedSource || options.length < 2 ? null : { options, onChange: setChosenKind }}
+      kindPicker={linkedSource ? null : { options, onChange: setChosenKind }}
     />
   );
 }

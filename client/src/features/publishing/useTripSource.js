@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectQueueSummary } from '../../sync/selectors';
+import { indexById } from '../../sync/sourceGroup';
 import { useOpenParts, usePartRecords } from '../journeys/useJourneyParts';
 import { usePartQueries } from '../journeys/usePartQueries';
 
@@ -18,9 +19,7 @@ export function useTripSource(parts) {
   );
   return useMemo(() => {
     if (!isLoaded || !entries) return null;
-    const dayDocuments = dayLists.map((days) =>
-      Object.fromEntries(days.map((day) => [day.id, day])),
-    );
+    const dayDocuments = dayLists.map(indexById);
     return { parts, dayDocuments, entries, bookings: bookingLists.flat(), hasUnsentEdits };
   }, [isLoaded, parts, dayLists, bookingLists, entries, hasUnsentEdits]);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { spacing } from '../../styles/tokens';
@@ -8,11 +8,11 @@ import { useReadiness } from './useReadiness';
 function describeReadiness({ tasks, checks }) {
   const taskCount = tasks.filter(({ isDone }) => !isDone).length;
   const checkCount = checks?.filter(({ isDismissed }) => !isDismissed).length;
-  const texts = [
+  const text = joinDetails(
     taskCount > 0 && `${formatCount(taskCount, 'task')} to do`,
     checkCount > 0 && `${formatCount(checkCount, 'thing')} to check`,
-  ];
-  return texts.filter(Boolean).join(' · ') || (checks ? 'Nothing left to do' : 'Tasks and checks');
+  );
+  return text || (checks ? 'Nothing left to do' : 'Tasks and checks');
 }
 
 export function ReadinessLink({ tripId }) {

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { confirmAction } from '../../components/Dialog';
-import { showErrorNotice, showNotice } from '../../components/Notice';
+import { useServerAction } from '../../components/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { invalidateAfterAction } from './socialApi';
 
@@ -16,30 +14,6 @@ export function useActionCaller() {
   };
 }
 
-/**
- * For buttons outside forms. `runAction(action, input, { confirmation, successMessage })` shows its
- * outcome as a notice, and resolves to whether it succeeded.
- */
 export function useSocialAction() {
-  const callAction = useActionCaller();
-  const [isRunning, setIsRunning] = useState(false);
-
-  async function runAction(action, input, { confirmation, successMessage } = {}) {
-    if (confirmation && !(await confirmAction({ isDestructive: true, ...confirmation }))) {
-      return false;
-    }
-    setIsRunning(true);
-    try {
-      await callAction(action, input);
-      if (successMessage) showNotice({ message: successMessage, tone: 'success' });
-      return true;
-    } catch (error) {
-      showErrorNotice(error);
-      return false;
-    } finally {
-      setIsRunning(false);
-    }
-  }
-
-  return { runAction, isRunning };
+  return useServerAction(useActionCaller());
 }

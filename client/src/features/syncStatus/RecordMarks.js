@@ -29,7 +29,7 @@ function useQueueStatus(tripId, recordId) {
  * The last child of a record's card. Without changing its size, it shows who is editing the record,
  * another member's new change, and an edit that is waiting or was refused.
  */
-export function RecordMarks({ tripId, record, borderRadius }) {
+export function RecordMarks({ tripId, record }) {
   const styles = useStyles();
   const { userId } = useSession();
   const editorIds = usePresentUserIds(tripId, 'recordId', record.id);
@@ -41,14 +41,7 @@ export function RecordMarks({ tripId, record, borderRadius }) {
   if (!isNewChange && !queueStatus && editorIds.length === 0) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {isNewChange && (
-        <ChangeHighlight
-          key={record.savedAt}
-          tripId={tripId}
-          record={record}
-          borderRadius={borderRadius}
-        />
-      )}
+      {isNewChange && <ChangeHighlight key={record.savedAt} tripId={tripId} record={record} />}
       <View style={styles.tags}>
         {editorIds.length > 0 && <EditorsTag tripId={tripId} editorIds={editorIds} />}
         {queueStatus === 'pending' && <StatusTag tone="accent" icon="time" label="Not sent yet" />}

@@ -1,5 +1,5 @@
+import { DRAFT_KEY_PREFIX } from '../../sync/draftState';
 import { selectTrips } from '../../sync/selectors';
-import { DRAFT_KEY_PREFIX } from '../../sync/uploadState';
 
 /** Returns the device keys of journal drafts whose trip was deleted or is no longer the user's. */
 export function selectOrphanedDraftKeys(state) {

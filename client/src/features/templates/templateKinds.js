@@ -1,4 +1,4 @@
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 
 export const TEMPLATE_KINDS = {
   itinerary: {
@@ -27,7 +27,9 @@ export const TEMPLATE_KINDS = {
 /** "Itinerary · 3 days · 9 items" */
 export function describeTemplate({ kind, dayCount, itemCount }) {
   const { label, itemNoun } = TEMPLATE_KINDS[kind];
-  return [label, dayCount && formatCount(dayCount, 'day'), formatCount(itemCount, itemNoun)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(
+    label,
+    dayCount && formatCount(dayCount, 'day'),
+    formatCount(itemCount, itemNoun),
+  );
 }

@@ -3,7 +3,7 @@ import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../store/SessionProvider';
-import { DRAFT_KEY_PREFIX } from '../../sync/uploadState';
+import { DRAFT_KEY_PREFIX } from '../../sync/draftState';
 import { isUnavailableError } from '../social/LoadState';
 import { fetchTemplate, useGetTemplateQuery } from './templatesApi';
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { convertToInstant, formatDuration } from '@roamfold/domain/time';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ function describeStart({ date, leg }, { time }, now) {
 export function NextItemCard({ tripId, day, item, now }) {
   const { colors } = useTheme();
   const { setIsDone, startEntry, openPlace } = useItemActions(tripId, item);
-  const details = [item.time, item.placeName].filter(Boolean).join(' · ');
+  const details = joinDetails(item.time, item.placeName);
   return (
     <LinearGradient
       testID="next-item"

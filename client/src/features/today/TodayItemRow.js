@@ -1,3 +1,4 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
@@ -8,7 +9,7 @@ import { useItemActions } from './useItemActions';
 
 export function TodayItemRow({ tripId, item }) {
   const { setIsDone, startEntry } = useItemActions(tripId, item);
-  const details = [item.time, item.placeName].filter(Boolean).join(' · ');
+  const details = joinDetails(item.time, item.placeName);
   return (
     <Row style={styles.row}>
       <Checkbox

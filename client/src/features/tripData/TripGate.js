@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { ChangedTextContext } from '../../components/form/useSchemaForm';
 import { Screen } from '../../components/Screen';
-import { EmptyState, OfflineState, SkeletonList } from '../../components/States';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { EmptyState, LoadingState } from '../../components/States';
 import { useTextRecovery } from './useTextRecovery';
 import { useOpenTrip } from './useTrip';
 
 function MissingTripState({ availability }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   if (availability === 'unavailable') {
     return (
       <EmptyState
@@ -20,14 +18,13 @@ function MissingTripState({ availability }) {
       />
     );
   }
-  if (isOnline) return <SkeletonList />;
   return (
-    <OfflineState message="This trip isn’t on your device yet. It opens once you reconnect." />
+    <LoadingState offlineMessage="This trip isn’t on your device yet. It opens once you reconnect." />
   );
 }
 
 /** Keeps a trip live, and renders `children` only while its content is available. */
-export function TripGate({ tripId, title = 'Trip', children }) {
+function TripGate({ tripId, title, children }) {
   const availability = useOpenTrip(tripId);
   const recoverText = useTextRecovery(tripId);
   if (availability === 'ready') {

@@ -1,5 +1,6 @@
 import { hasPosition } from '@roamfold/domain/geo';
 import { listEntryPhotos } from '@roamfold/domain/journalViews';
+import { joinDetails } from '@roamfold/domain/text';
 import { formatLocalDateTime } from '@roamfold/domain/time';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -15,7 +16,7 @@ export function listPlanStops({ items }) {
       placeName,
       label: title,
       number: index + 1,
-      detail: [time, placeName].filter(Boolean).join(' · '),
+      detail: joinDetails(time, placeName),
     }))
     .filter(hasPosition);
 }

@@ -1,10 +1,11 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
-import { formatEntryDetails, getBookingAppearance, joinDetails } from '../bookingTexts';
+import { formatEntryDetails, getBookingAppearance } from '../bookingTexts';
 
 /** One entry of `useBookingEntries`, compact enough for a day's plan. */
 export const BookingDayRow = memo(function BookingDayRow({ entry, onSelect }) {

@@ -1,4 +1,5 @@
 import { findLegOnDate, getBookingEnds, resolveFormSchedule } from '@roamfold/domain/bookings';
+import { joinDetails } from '@roamfold/domain/text';
 import { formatLocalDateTime } from '@roamfold/domain/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,12 +13,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../styles/tokens';
-import {
-  formatBookingDuration,
-  formatDayOffset,
-  formatEndTimezone,
-  joinDetails,
-} from '../bookingTexts';
+import { formatBookingDuration, formatDayOffset, formatEndTimezone } from '../bookingTexts';
 
 // `endName` is "start" or "end", the prefix of the form's Place, Date, Time and Timezone values.
 

@@ -1,39 +1,21 @@
 import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
-import { z } from 'zod/v3';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { ParticipantsField } from '../../participants/ParticipantsField';
 import { EditingPresence } from '../../presence/EditingPresence';
 import { useTripEditor } from '../../tripData/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
+import { createItemFormSchema, getItemFormValues } from '../itemForm';
 import { ItemFields } from './ItemFields';
 
-const formSchema = itineraryItemKind.fieldsSchema
-  .pick({ title: true, time: true, note: true, participantIds: true })
-  .extend({ place: z.any() })
-  .transform(({ place, ...fields }) => ({
-    ...fields,
-    placeName: place?.name ?? null,
-    lat: place?.lat ?? null,
-    lng: place?.lng ?? null,
-  }));
-
-function getFormValues({ title, time, note, placeName, lat, lng, participantIds } = {}) {
-  return {
-    title: title ?? '',
-    time: time ?? '',
-    note: note ?? '',
-    participantIds: participantIds ?? [],
-    place: placeName ? { name: placeName, lat, lng } : null,
-  };
-}
+const formSchema = createItemFormSchema(itineraryItemKind.fieldsSchema);
 
 /** Edits `item`, which must not change while the form is open, or adds an item to `day`. */
 export function ItemFormSheet({ tripId, day, item, onClose }) {
   const editor = useTripEditor(tripId);
   const form = useSchemaForm({
     schema: formSchema,
-    defaultValues: getFormValues(item),
+    defaultValues: getItemFormValues(item),
     onSubmit(fields) {
       if (item) editor.updateRecord(itineraryItemKind, item, fields);
       else editor.createRecord(itineraryItemKind, { ...fields, dayId: day.id });

@@ -1,3 +1,4 @@
+import { joinDetails } from '@roamfold/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -14,7 +15,7 @@ import { useTrip } from '../../tripData/useTrip';
 export function ItemSummary({ tripId, item, leading, trailing, titleLineCount, onSelect, style }) {
   const trip = useTrip(tripId);
   const thread = useThread(tripId, item.id);
-  const details = [item.placeName, item.note?.split('\n')[0]].filter(Boolean).join(' · ');
+  const details = joinDetails(item.placeName, item.note?.split('\n')[0]);
   const hasDetails = Boolean(item.time || details);
   const tallyText = describeTally(item, trip.memberIds);
   const unreadText = thread.unreadCount > 0 && 'unread comments';

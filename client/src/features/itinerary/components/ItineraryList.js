@@ -46,7 +46,7 @@ export const ItineraryList = memo(function ItineraryList({
   onSelectBooking,
   onAddItem,
 }) {
-  const window = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const trip = useTrip(tripId);
   const {
     rows: liveRows,
@@ -57,7 +57,7 @@ export const ItineraryList = memo(function ItineraryList({
   } = useItineraryRows(trip, days, ideasDay);
   const { rows, isDragging, draggedItemId, dragProps } = useRowDrag(liveRows, useMoveItem(tripId));
   const scrollProps = useDayScroll({ rows, isDragging, activeDayId, onDayChange });
-  const [listHeight, setListHeight] = useState(window.height);
+  const [listHeight, setListHeight] = useState(windowHeight);
   // Leaves room for the last day to scroll to the top, so that its chip can become active.
   const paddingBottom = Math.max(useContentBottomPadding(), listHeight - getLastDayHeight(rows));
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);

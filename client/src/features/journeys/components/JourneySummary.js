@@ -3,7 +3,7 @@ import { getJourneyTotals } from '@roamfold/domain/journeys';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Stack } from '../../../components/Stack';
-import { StatRow } from '../../../components/StatRow';
+import { createCountStat, StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { describeProgress } from '../journeyTexts';
 
@@ -19,11 +19,8 @@ export function JourneySummary({ legs, progress }) {
         )}
         <StatRow
           stats={[
-            { value: dayCount, label: dayCount === 1 ? 'day' : 'days' },
-            {
-              value: countryCodes.length,
-              label: countryCodes.length === 1 ? 'country' : 'countries',
-            },
+            createCountStat(dayCount, 'day'),
+            createCountStat(countryCodes.length, 'country', 'countries'),
             { value: formatDistance(distanceKm), label: 'between stops' },
           ]}
         />

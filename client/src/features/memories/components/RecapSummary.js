@@ -11,13 +11,12 @@ import { TripMap } from '../../../components/map/TripMap';
 import { Photo } from '../../../components/media/Photo';
 import { PhotoViewer } from '../../../components/media/PhotoViewer';
 import { Row, Stack } from '../../../components/Stack';
-import { StatRow } from '../../../components/StatRow';
+import { createCountStat, StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../styles/tokens';
 import { formatEntryCaption } from '../../journal/journalTexts';
 import { listJournalStops } from '../../tripMap/mapStops';
 import { useJourneyDays } from '../../tripMap/useJourneyDays';
-import { createCountStat } from '../createCountStat';
 
 const MAX_PLACE_COUNT = 12;
 

@@ -5,9 +5,8 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { TripMap } from '../../../components/map/TripMap';
 import { Row, Stack } from '../../../components/Stack';
-import { StatRow } from '../../../components/StatRow';
+import { createCountStat, StatRow } from '../../../components/StatRow';
 import { spacing } from '../../../styles/tokens';
-import { createCountStat } from '../createCountStat';
 
 const MIN_SPAN_KM = 3000;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findLegOnDate } from '@roamfold/domain/bookings';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { formatDate, getDayCount } from '@roamfold/domain/time';
 import { describeDates } from '../../journeys/journeyTexts';
 import { MemoryRow } from './MemoryRow';
@@ -39,7 +39,7 @@ export function EntryRow({ result, trips, style }) {
   return (
     <MemoryRow
       photoKey={photoKey}
-      eyebrow={[formatDate(takenAt.slice(0, 10)), tripTitle].filter(Boolean).join(' · ')}
+      eyebrow={joinDetails(formatDate(takenAt.slice(0, 10)), tripTitle)}
       title={placeName ?? 'Journal entry'}
       detail={excerpt}
       onPress={() => navigation.navigate('JournalEntry', { tripId, entryId })}

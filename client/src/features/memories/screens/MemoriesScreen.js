@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
-import { EmptyState, OfflineState, SkeletonList } from '../../../components/States';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { EmptyState, LoadingState } from '../../../components/States';
 import { spacing } from '../../../styles/tokens';
 import { groupTripsByStatus } from '../../trips/tripSections';
 import { TripRow } from '../components/linkedRows';
@@ -16,9 +15,15 @@ import { useJourneys } from '../useJourneys';
 
 function NoMemoriesState({ isLoading }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  if (isLoading && isOnline) return <SkeletonList rowCount={3} rowHeight={160} />;
-  if (isLoading) return <OfflineState message="Your memories appear when you reconnect." />;
+  if (isLoading) {
+    return (
+      <LoadingState
+        rowCount={3}
+        rowHeight={160}
+        offlineMessage="Your memories appear when you reconnect."
+      />
+    );
+  }
   return (
     <EmptyState
       icon="earth-outline"

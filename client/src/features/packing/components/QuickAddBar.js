@@ -10,7 +10,7 @@ import { Row } from '../../../components/Stack';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { createStyles } from '../../../styles/theme';
-import { PACKING_DRAFT_KEY_PREFIX } from '../../../sync/uploadState';
+import { PACKING_DRAFT_KEY_PREFIX } from '../../../sync/draftState';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 
 /** Keeps the focus after each item, so that a whole list can be typed in one go. */

@@ -1,5 +1,6 @@
 import { formatDistance, hasPosition } from '@roamfold/domain/geo';
 import { getJourneyTotals } from '@roamfold/domain/journeys';
+import { joinDetails } from '@roamfold/domain/text';
 import { formatWeekdayDate } from '@roamfold/domain/time';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Card } from '../../../components/Card';
 import { PhotoGrid } from '../../../components/media/PhotoGrid';
 import { NumberCircle } from '../../../components/NumberCircle';
 import { Row, Stack } from '../../../components/Stack';
-import { StatRow } from '../../../components/StatRow';
+import { createCountStat, StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/useProfiles';
 import { useSession } from '../../../store/SessionProvider';
@@ -25,12 +26,10 @@ const WITHDRAWAL_CONFIRMATION = {
 
 export function RouteSection({ post: { dayCount }, section: { legs, itemCount } }) {
   const { countryCodes, distanceKm } = getJourneyTotals(legs);
-  const createStat = (value, noun, pluralNoun) =>
-    value > 0 && { value, label: value === 1 ? noun : pluralNoun };
   const stats = [
-    createStat(dayCount, 'day', 'days'),
-    createStat(itemCount, 'item', 'items'),
-    createStat(countryCodes.length, 'country', 'countries'),
+    dayCount > 0 && createCountStat(dayCount, 'day'),
+    itemCount > 0 && createCountStat(itemCount, 'item'),
+    countryCodes.length > 0 && createCountStat(countryCodes.length, 'country', 'countries'),
     distanceKm > 0 && { value: formatDistance(distanceKm), label: 'route' },
   ];
   return (
@@ -46,7 +45,7 @@ export function RouteSection({ post: { dayCount }, section: { legs, itemCount } 
 function PublicItemRow({ item, number, onAdd }) {
   const styles = useStyles();
   const { title, time, placeName, note } = item;
-  const details = [time, placeName].filter(Boolean).join(' · ');
+  const details = joinDetails(time, placeName);
   return (
     <Row testID="post-item" gap="md" align="flex-start">
       <NumberCircle number={number} />
@@ -81,7 +80,7 @@ export function DaySection({ post, section: { dayNumber, date, destinationName, 
             Day {dayNumber}
           </Text>
           <Text variant="meta" color="textMuted">
-            {[date && formatWeekdayDate(date), destinationName].filter(Boolean).join(' · ')}
+            {joinDetails(date && formatWeekdayDate(date), destinationName)}
           </Text>
         </View>
         {items.map((item, index) => (
@@ -104,13 +103,11 @@ export function EntrySection({ post, section }) {
   const { runAction, isRunning } = useSocialAction();
   const { entryId, authorId, dayNumber, text, placeName, photos } = section;
   const coauthor = useProfile(authorId === post.authorId ? null : authorId);
-  const details = [
+  const details = joinDetails(
     dayNumber && `Day ${dayNumber}`,
     placeName,
     coauthor && `by ${coauthor.displayName}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const withdrawEntry = () =>
     runAction(
       'withdrawEntry',

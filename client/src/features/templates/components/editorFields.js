@@ -5,36 +5,25 @@ import {
   packingContentSchema,
 } from '@roamfold/domain/packing';
 import { listUnplacedItems } from '@roamfold/domain/templates';
-import { formatCount } from '@roamfold/domain/text';
+import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { z } from 'zod/v3';
 import { Banner } from '../../../components/Banner';
 import { Field } from '../../../components/form/Field';
 import { ControlledField } from '../../../components/form/fields';
 import { ItemFields } from '../../itinerary/components/ItemFields';
+import { createItemFormSchema, getItemFormValues } from '../../itinerary/itemForm';
 import { RouteInput } from '../../journeys/components/RouteInput';
 import { PackingItemFields } from '../../packing/components/PackingItemFields';
+import { formatPackingItem } from '../../packing/packingText';
 import { ItemListEditor } from './ItemListEditor';
 
 const ITINERARY_ITEM_TYPE = {
-  schema: z.preprocess(
-    ({ place, ...fields }) => ({
-      ...fields,
-      placeName: place?.name,
-      lat: place?.lat,
-      lng: place?.lng,
-    }),
-    itineraryItemSchema,
-  ),
-  getValues: (item) => ({
-    title: '',
-    ...item,
-    place: item?.placeName ? { ...item, name: item.placeName } : null,
-  }),
+  schema: createItemFormSchema(itineraryItemSchema),
+  getValues: getItemFormValues,
   describeItem: ({ title, time, placeName }) => ({
     title,
-    subtitle: [time, placeName].filter(Boolean).join(' · '),
+    subtitle: joinDetails(time, placeName),
   }),
   Fields: ItemFields,
 };
@@ -42,10 +31,7 @@ const ITINERARY_ITEM_TYPE = {
 const PACKING_ITEM_TYPE = {
   schema: packingContentSchema,
   getValues: (item) => ({ name: '', category: PACKING_CATEGORIES.at(-1), quantity: 1, ...item }),
-  describeItem: ({ name, category, quantity }) => ({
-    title: quantity > 1 ? `${name} ×${quantity}` : name,
-    subtitle: category,
-  }),
+  describeItem: (item) => ({ title: formatPackingItem(item), subtitle: item.category }),
   Fields: PackingItemFields,
 };
 

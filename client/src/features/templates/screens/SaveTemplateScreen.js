@@ -10,14 +10,13 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner';
-import { confirmDiscard } from '../../../components/Dialog';
 import { ChoiceField, TextField } from '../../../components/form/fields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { createId } from '../../../services/ids';
 import { selectQueueSummary } from '../../../sync/selectors';
 import { selectTripDocuments } from '../../../sync/tripView';
+import { PostKindPicker } from '../../publishing/PostKindPicker';
 import { useActionCaller } from '../../social/useSocialAction';
 import { createTripScreen } from '../../tripData/TripGate';
 import { useItineraryDays, useTrip } from '../../tripData/useTrip';
@@ -57,11 +56,6 @@ export function SaveTemplateForm({ tripId, kindPicker }) {
   const kind = useWatch({ control, name: 'kind' });
   const totals = getTemplateTotals(convertTripToTemplate(trip, documents, { kind, title: '' }));
 
-  async function changePostKind(postKind) {
-    if (postKind === 'template') return;
-    if (!form.isDirty || (await confirmDiscard())) kindPicker.onChange(postKind);
-  }
-
   return (
     <FormScreen
       form={form}
@@ -69,14 +63,7 @@ export function SaveTemplateForm({ tripId, kindPicker }) {
       subtitle={trip.journeyId ? `Part ${trip.partIndex + 1} of the journey` : undefined}
       submitLabel={kindPicker ? 'Save and continue' : 'Save template'}
       headerContent={
-        kindPicker && (
-          <SegmentedControl
-            label="What to publish"
-            options={kindPicker.options}
-            value="template"
-            onChange={changePostKind}
-          />
-        )
+        kindPicker && <PostKindPicker {...kindPicker} value="template" isDirty={form.isDirty} />
       }
     >
       <Banner

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { createId } from '../../../services/ids';
-import { selectDrafts } from '../../../sync/uploadState';
+import { selectDrafts } from '../../../sync/draftState';
 import { ElementList } from '../../posts/components/ElementList';
 import { LoadState } from '../../social/LoadState';
 import { TemplateCard } from '../components/TemplateCard';

@@ -4,7 +4,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen, useContentBottomPadding } from '../../../components/Screen';
-import { EmptyState, OfflineState, SkeletonList } from '../../../components/States';
+import { EmptyState, LoadingState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -101,12 +101,15 @@ function TripsListHeader({ hasTrips }) {
 }
 
 function NoTripsState({ isLoading, onCreate }) {
-  const isOnline = useIsOnline();
-  if (isLoading && isOnline) return <SkeletonList rowCount={3} rowHeight={200} />;
-  if (isLoading)
+  if (isLoading) {
     return (
-      <OfflineState message="Your trips appear when you reconnect. You can already start a new one." />
+      <LoadingState
+        rowCount={3}
+        rowHeight={200}
+        offlineMessage="Your trips appear when you reconnect. You can already start a new one."
+      />
     );
+  }
   return (
     <EmptyState
       icon="map-outline"
