@@ -14,7 +14,7 @@ const routeTablesPlugin = {
   name: 'route-tables',
   setup: ({ onLoad }) =>
     onLoad({ filter: /\.js$/ }, ({ path }) =>
-      /\b(routes|tabs)\.js$/.test(path) ? undefined : { contents: '', loader: 'empty' },
+      /\b(routes|chunkRoutes|tabs)\.js$/.test(path) ? undefined : { contents: '', loader: 'empty' },
     ),
 };
 

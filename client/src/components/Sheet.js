@@ -4,7 +4,7 @@ import { useScreenModal } from './screenModals';
 
 /** Code that two screens import loads at launch, and the sheet library is 35 KB of it. */
 export const LazySheetModal = createLazyComponent(
-  async () => (await import('./SheetModal')).SheetModal,
+  async () => (await import('./sheets/SheetModal')).SheetModal,
   { fallback: null },
 );
 

@@ -9,10 +9,10 @@ import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_TRIP_ID } from '../testing/renderScreen';
 import { createPostPage, SAMPLE_TEMPLATE } from '../testing/sampleContent';
 import { pressLabel, pressText, typeText } from '../testing/userEvents';
-import { FeedScreen } from './feed/FeedScreen';
-import { JournalTab } from './journal/JournalTab';
-import { ComposerScreen } from './journal/screens/ComposerScreen';
-import { EditProfileScreen } from './profiles/EditProfileScreen';
+import { FeedScreen } from './feed/screens/FeedScreen';
+import { JournalComposerScreen } from './journal/screens/JournalComposerScreen';
+import { JournalTab } from './journal/screens/JournalTab';
+import { EditProfileScreen } from './profiles/screens/EditProfileScreen';
 import { TemplateEditorScreen } from './templates/screens/TemplateEditorScreen';
 import { TemplateScreen } from './templates/screens/TemplateScreen';
 
@@ -47,7 +47,7 @@ test('a library photo is resized, dates the draft, and is queued with the entry'
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'file:///photo.heic', mimeType: 'image/heic', exif }],
   });
-  const { session } = await renderScreen(ComposerScreen, { trip: {} });
+  const { session } = await renderScreen(JournalComposerScreen, { trip: {} });
   const { getState } = session.store;
 
   await pressLabel('Use the camera');
@@ -122,7 +122,7 @@ test('a slow position does not replace the place that was chosen meanwhile', asy
   let resolvePosition;
   requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
   getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
-  await renderScreen(ComposerScreen, { trip: {} });
+  await renderScreen(JournalComposerScreen, { trip: {} });
   await pressLabel('Use my location');
   await pressLabel('Place');
   await typeText('Search places', 'Our flat');

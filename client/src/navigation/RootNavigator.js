@@ -1,6 +1,6 @@
 import { createLazyComponent } from '../components/createLazyComponent';
-import { CredentialDraftProvider } from '../features/accounts/CredentialDraft';
-import { DeletedAccountSignOut } from '../features/accounts/DeletedAccountSignOut';
+import { CredentialDraftProvider } from '../features/accounts/components/CredentialDraft';
+import { DeletedAccountSignOut } from '../features/accounts/components/DeletedAccountSignOut';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { ProfileLoadingScreen } from '../features/accounts/screens/ProfileLoadingScreen';
 import { useAccount } from '../hooks/useAccount';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@roamfold/domain/time';
 import { act, screen } from '@testing-library/react-native';
-import { CredentialDraftProvider } from '../features/accounts/CredentialDraft';
+import { CredentialDraftProvider } from '../features/accounts/components/CredentialDraft';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
 import { renderScreen } from '../testing/renderScreen';

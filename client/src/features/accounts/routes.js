@@ -1,24 +1,17 @@
+import { createChunkRoutes } from '../chunkRoutes';
 import { settingsRoutes } from '../settings/routes';
 
+const loadScreens = () => import('./lazyScreens');
+
 export const signedOutRoutes = [
-  {
-    name: 'SignIn',
-    path: 'sign-in',
-    loadScreen: async () => (await import('./lazyScreens')).SignInScreen,
-  },
-  {
-    name: 'SignUp',
-    path: 'sign-up',
-    loadScreen: async () => (await import('./lazyScreens')).SignUpScreen,
-  },
-  {
-    name: 'PasswordReset',
-    path: 'reset-password',
-    loadScreen: async () => (await import('./lazyScreens')).PasswordResetScreen,
-  },
+  ...createChunkRoutes(loadScreens, {
+    SignIn: 'sign-in',
+    SignUp: 'sign-up',
+    PasswordReset: 'reset-password',
+  }),
   ...settingsRoutes.filter(({ name }) => ['Privacy', 'CommunityRules'].includes(name)),
 ];
 
 export async function loadProfileSetupScreen() {
-  return (await import('./lazyScreens')).ProfileSetupScreen;
+  return (await loadScreens()).ProfileSetupScreen;
 }

@@ -2,6 +2,6 @@ export const activityRoutes = [
   {
     name: 'Activity',
     path: 'trips/:tripId/activity',
-    loadScreen: async () => (await import('./ActivityScreen')).ActivityScreen,
+    loadScreen: async () => (await import('./screens/ActivityScreen')).ActivityScreen,
   },
 ];

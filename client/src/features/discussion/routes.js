@@ -2,6 +2,6 @@ export const discussionRoutes = [
   {
     name: 'Discussion',
     path: 'trips/:tripId/discussion',
-    loadScreen: async () => (await import('./DiscussionScreen')).DiscussionScreen,
+    loadScreen: async () => (await import('./screens/DiscussionScreen')).DiscussionScreen,
   },
 ];

@@ -2,6 +2,6 @@ export const expenseRoutes = [
   {
     name: 'Expenses',
     path: 'trips/:tripId/expenses',
-    loadScreen: async () => (await import('./ExpensesScreen')).ExpensesScreen,
+    loadScreen: async () => (await import('./screens/ExpensesScreen')).ExpensesScreen,
   },
 ];

@@ -1,13 +1,8 @@
-/** One chunk, so that the file format libraries stay out of the launch download. */
-const loadScreens = () => import('./screens');
+import { createChunkRoutes } from '../chunkRoutes';
 
-export const fileRoutes = [
-  ['ImportBookings', 'trips/:tripId/import-bookings'],
-  ['ImportPacking', 'trips/:tripId/import-packing'],
-  ['TripFiles', 'trips/:tripId/files'],
-  ['ExportAccount', 'settings/export'],
-].map(([name, path]) => ({
-  name,
-  path,
-  loadScreen: async () => (await loadScreens())[`${name}Screen`],
-}));
+export const fileRoutes = createChunkRoutes(() => import('./lazyScreens'), {
+  ImportBookings: 'trips/:tripId/import-bookings',
+  ImportPacking: 'trips/:tripId/import-packing',
+  TripFiles: 'trips/:tripId/files',
+  ExportAccount: 'settings/export',
+});

@@ -2,6 +2,6 @@ export const ideaRoutes = [
   {
     name: 'Ideas',
     path: 'trips/:tripId/ideas',
-    loadScreen: async () => (await import('../itinerary/screens')).IdeasScreen,
+    loadScreen: async () => (await import('../itinerary/lazyScreens')).IdeasScreen,
   },
 ];

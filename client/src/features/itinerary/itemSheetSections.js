@@ -1,6 +1,6 @@
-import { ItemAnswers } from '../answers/ItemAnswers';
+import { ItemAnswers } from '../answers/components/ItemAnswers';
 import { ItemDiscussionLink } from '../discussion/components/ItemDiscussionLink';
-import { ItemDayActions } from '../today/ItemDayActions';
+import { ItemDayActions } from '../today/components/ItemDayActions';
 import { ItemDetails } from './components/ItemDetails';
 
 /** The sections of the item sheet in order. Each receives `{ tripId, day, item, onClose }`. */

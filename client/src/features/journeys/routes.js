@@ -2,7 +2,7 @@ export const journeyRoutes = [
   {
     name: 'JourneyOverview',
     path: 'trips/:tripId/overview',
-    loadScreen: async () => (await import('./screens/OverviewScreen')).OverviewScreen,
+    loadScreen: async () => (await import('./screens/JourneyOverviewScreen')).JourneyOverviewScreen,
   },
   {
     name: 'RouteEditor',

@@ -2,6 +2,6 @@ export const memberRoutes = [
   {
     name: 'Members',
     path: 'trips/:tripId/members',
-    loadScreen: async () => (await import('./MembersScreen')).MembersScreen,
+    loadScreen: async () => (await import('./screens/MembersScreen')).MembersScreen,
   },
 ];

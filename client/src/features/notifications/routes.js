@@ -2,6 +2,6 @@ export const notificationRoutes = [
   {
     name: 'Inbox',
     path: 'inbox',
-    loadScreen: async () => (await import('./InboxScreen')).InboxScreen,
+    loadScreen: async () => (await import('./screens/InboxScreen')).InboxScreen,
   },
 ];

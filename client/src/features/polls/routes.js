@@ -2,6 +2,6 @@ export const pollRoutes = [
   {
     name: 'Polls',
     path: 'trips/:tripId/polls',
-    loadScreen: async () => (await import('./PollsScreen')).PollsScreen,
+    loadScreen: async () => (await import('./screens/PollsScreen')).PollsScreen,
   },
 ];

@@ -2,6 +2,6 @@ export const readinessRoutes = [
   {
     name: 'Readiness',
     path: 'trips/:tripId/readiness',
-    loadScreen: async () => (await import('./ReadinessScreen')).ReadinessScreen,
+    loadScreen: async () => (await import('./screens/ReadinessScreen')).ReadinessScreen,
   },
 ];

@@ -1,4 +1,6 @@
-const PATHS_BY_ROUTE_NAME = {
+import { createChunkRoutes } from '../chunkRoutes';
+
+export const settingsRoutes = createChunkRoutes(() => import('./lazyScreens'), {
   Settings: 'settings',
   NotificationSettings: 'settings/notifications',
   ChangePassword: 'settings/password',
@@ -6,10 +8,4 @@ const PATHS_BY_ROUTE_NAME = {
   Privacy: 'settings/privacy',
   CommunityRules: 'settings/community-rules',
   DataCredits: 'settings/data-credits',
-};
-
-export const settingsRoutes = Object.entries(PATHS_BY_ROUTE_NAME).map(([name, path]) => ({
-  name,
-  path,
-  loadScreen: async () => (await import('./screens'))[`${name}Screen`],
-}));
+});

@@ -1,9 +1,8 @@
-/** One chunk holds these screens: code shared by two chunks would join the launch download. */
-function createLoader(routeName) {
-  return async () => (await import('./screens')).SOCIAL_SCREENS[routeName];
-}
+import { createChunkRoutes } from '../chunkRoutes';
 
-const PATHS_BY_ROUTE_NAME = {
+const loadScreens = () => import('./lazyScreens');
+
+export const socialRoutes = createChunkRoutes(loadScreens, {
   Publish: 'trips/:tripId/publish',
   Templates: 'templates',
   Template: 'templates/:templateId',
@@ -21,20 +20,15 @@ const PATHS_BY_ROUTE_NAME = {
   FollowRequests: 'profile/requests',
   SavedPosts: 'profile/saved',
   BlockedAccounts: 'profile/blocked',
-};
-
-export const socialRoutes = Object.entries(PATHS_BY_ROUTE_NAME).map(([name, path]) => ({
-  name,
-  path,
-  loadScreen: createLoader(name),
-}));
+});
 
 function createTab(name, icon) {
-  return { name, path: name.toLowerCase(), icon, loadScreen: createLoader(name) };
+  const [route] = createChunkRoutes(loadScreens, { [name]: name.toLowerCase() });
+  return { ...route, icon };
 }
 
 export const feedTab = createTab('Feed', 'compass');
 export const libraryTab = createTab('Library', 'library');
 export const profileTab = createTab('Profile', 'person');
 
-export const loadTemplateField = async () => (await import('./screens')).TemplateField;
+export const loadTemplateField = async () => (await loadScreens()).TemplateField;

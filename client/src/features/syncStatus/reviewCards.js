@@ -8,9 +8,9 @@ import { copyWithNotice } from '../../components/transferText';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useSession } from '../../store/SessionProvider';
 import { createStyles } from '../../styles/theme';
-import { attemptEdit } from '../tripData/useTripEditor';
+import { attemptEdit } from '../tripData/hooks/useTripEditor';
 import { extractTypedText } from './extractTypedText';
-import { useConflict } from './useConflict';
+import { useConflict } from './hooks/useConflict';
 
 function ReviewCard({ caption, title, problem, args, primaryAction, dismissAction }) {
   const styles = useStyles();

@@ -2,6 +2,6 @@ export const syncStatusRoutes = [
   {
     name: 'ReviewChanges',
     path: 'changes',
-    loadScreen: async () => (await import('./ReviewChangesScreen')).ReviewChangesScreen,
+    loadScreen: async () => (await import('./screens/ReviewChangesScreen')).ReviewChangesScreen,
   },
 ];

@@ -9,17 +9,17 @@ export const HUB_TABS = [
   {
     value: 'itinerary',
     label: 'Itinerary',
-    loadTab: async () => (await import('../itinerary/screens')).ItineraryTab,
+    loadTab: async () => (await import('../itinerary/lazyScreens')).ItineraryTab,
   },
   {
     value: 'packing',
     label: 'Packing',
-    loadTab: async () => (await import('../packing/PackingTab')).PackingTab,
+    loadTab: async () => (await import('../packing/screens/PackingTab')).PackingTab,
   },
   {
     value: 'bookings',
     label: 'Bookings',
-    loadTab: async () => (await import('../bookings/BookingsTab')).BookingsTab,
+    loadTab: async () => (await import('../bookings/screens/BookingsTab')).BookingsTab,
   },
   journalHubTab,
 ].map((tab) => ({ ...tab, component: createLazyComponent(tab.loadTab) }));

@@ -2,6 +2,6 @@ export const tripHubRoutes = [
   {
     name: 'TripHub',
     path: 'trips/:tripId',
-    loadScreen: async () => (await import('./TripHubScreen')).TripHubScreen,
+    loadScreen: async () => (await import('./screens/TripHubScreen')).TripHubScreen,
   },
 ];

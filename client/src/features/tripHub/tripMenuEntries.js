@@ -1,5 +1,5 @@
 import { getTripStatus } from '@roamfold/domain/time';
-import { selectUnreadCommentCount } from '../discussion/useThreads';
+import { selectUnreadCommentCount } from '../discussion/hooks/useThreads';
 import { selectUnansweredPollCount } from '../polls/selectors';
 import { HUB_ACTIONS } from './hubActions';
 

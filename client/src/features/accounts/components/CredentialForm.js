@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Stack } from '../../../components/Stack';
 import { spacing } from '../../../styles/tokens';
-import { useCredentialForm } from '../useCredentialForm';
+import { useCredentialForm } from '../hooks/useCredentialForm';
 import { AppleSignInButton } from './AppleSignInButton';
 import { EmailField, PasswordField } from './credentialFields';
 

@@ -6,7 +6,7 @@ import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../hooks/useServices';
 import { AuthLayout } from '../components/AuthLayout';
 import { EmailField } from '../components/credentialFields';
-import { useCredentialForm } from '../useCredentialForm';
+import { useCredentialForm } from '../hooks/useCredentialForm';
 
 export function PasswordResetScreen({ navigation }) {
   const { auth } = useServices();

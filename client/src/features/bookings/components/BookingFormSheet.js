@@ -6,10 +6,10 @@ import {
 import { TextField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { ParticipantsField } from '../../participants/ParticipantsField';
-import { EditingPresence } from '../../presence/EditingPresence';
-import { useTrip } from '../../tripData/useTrip';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { ParticipantsField } from '../../participants/components/ParticipantsField';
+import { EditingPresence } from '../../presence/components/EditingPresence';
+import { useTrip } from '../../tripData/hooks/useTrip';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { TYPE_TEXTS } from '../bookingTexts';
 import { FIELDS_BY_TYPE } from './typeFields';
 

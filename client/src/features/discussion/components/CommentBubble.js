@@ -8,8 +8,8 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { createStyles } from '../../../styles/theme';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
-import { useTripMember } from '../../tripData/useTripMembers';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
+import { useTripMember } from '../../tripData/hooks/useTripMembers';
 
 function UnreadDivider() {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTrip } from '../../tripData/useTrip';
-import { useThread } from '../useThreads';
+import { useTrip } from '../../tripData/hooks/useTrip';
+import { useThread } from '../hooks/useThreads';
 import { ThreadRow } from './ThreadRow';
 
 /** The item sheet's section that opens the item's comments. */

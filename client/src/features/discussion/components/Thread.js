@@ -8,8 +8,8 @@ import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../styles/tokens';
-import { useTripEditor } from '../../tripData/useTripEditor';
-import { useThreadComments } from '../useThreadComments';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
+import { useThreadComments } from '../hooks/useThreadComments';
 import { CommentBubble } from './CommentBubble';
 import { ThreadComposer } from './ThreadComposer';
 

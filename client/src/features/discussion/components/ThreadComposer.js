@@ -5,8 +5,8 @@ import { CommentComposer } from '../../../components/comments/CommentComposer';
 import { ScreenFooter } from '../../../components/Screen';
 import { useAccount } from '../../../hooks/useAccount';
 import { createId } from '../../../services/ids';
-import { useTripEditor } from '../../tripData/useTripEditor';
-import { useTripMembers } from '../../tripData/useTripMembers';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
+import { useTripMembers } from '../../tripData/hooks/useTripMembers';
 
 /** Adds a comment to the thread, or changes `editedComment`. */
 export function ThreadComposer({ trip, itemId, dayId, editedComment, onEditEnd }) {

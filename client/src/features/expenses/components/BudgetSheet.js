@@ -4,7 +4,7 @@ import { tripKind } from '@roamfold/domain/trips';
 import { useState } from 'react';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { AmountFields } from './AmountFields';
 
 export function BudgetSheet({ trip, currencyCode, onClose }) {

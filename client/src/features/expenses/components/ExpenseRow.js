@@ -8,7 +8,7 @@ import { IconCircle } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../styles/tokens';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
 
 const ICONS_BY_CATEGORY = {
   Food: 'restaurant-outline',

@@ -9,7 +9,7 @@ import {
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { TextField } from '../../../components/form/fields';
-import { useTripRecords } from '../../tripData/useTrip';
+import { useTripRecords } from '../../tripData/hooks/useTrip';
 
 function describeConversion(amountText, rateText, currencyCode, tripCurrencyCode) {
   try {

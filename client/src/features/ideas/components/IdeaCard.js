@@ -5,10 +5,10 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../styles/tokens';
-import { AnswerPicker } from '../../answers/AnswerPicker';
-import { useSetAnswer } from '../../answers/useSetAnswer';
+import { AnswerPicker } from '../../answers/components/AnswerPicker';
+import { useSetAnswer } from '../../answers/hooks/useSetAnswer';
 import { ItemSummary } from '../../itinerary/components/ItemSummary';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
 
 export const IdeaCard = memo(function IdeaCard({ tripId, item, hasPicker, onSelect }) {
   const answer = getAnswer(item, useAccount().userId);

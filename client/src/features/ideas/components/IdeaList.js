@@ -5,7 +5,7 @@ import { ScreenFooter } from '../../../components/Screen';
 import { Row } from '../../../components/Stack';
 import { EmptyState } from '../../../components/States';
 import { spacing } from '../../../styles/tokens';
-import { useStableOrder } from '../useStableOrder';
+import { useStableOrder } from '../hooks/useStableOrder';
 import { IdeaCard } from './IdeaCard';
 
 export function IdeaList({ trip, ideas, onSelectItem, onAddIdea }) {

@@ -8,9 +8,9 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../styles/tokens';
-import { AnswerTally } from '../../answers/AnswerTally';
-import { useMemberNames } from '../../tripData/useMemberNames';
-import { useTripMember } from '../../tripData/useTripMembers';
+import { AnswerTally } from '../../answers/components/AnswerTally';
+import { useMemberNames } from '../../tripData/hooks/useMemberNames';
+import { useTripMember } from '../../tripData/hooks/useTripMembers';
 
 function DisputeLines({ trip, item }) {
   const { must, skip } = tallyAnswers(item, trip.memberIds);

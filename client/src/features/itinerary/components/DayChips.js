@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
-import { PresenceDots } from '../../presence/PresenceDots';
+import { PresenceDots } from '../../presence/components/PresenceDots';
 import { formatDayName, formatDayWithDate } from '../dayNames';
 
 const CHIP_WIDTH = 68;

@@ -3,8 +3,8 @@ import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/useProfiles';
-import { ParticipantsLine } from '../../participants/ParticipantsLine';
-import { useTrip } from '../../tripData/useTrip';
+import { ParticipantsLine } from '../../participants/components/ParticipantsLine';
+import { useTrip } from '../../tripData/hooks/useTrip';
 
 /** An answer is not a change to the item. */
 function getLastEditorId({ fieldVersions = {} }) {

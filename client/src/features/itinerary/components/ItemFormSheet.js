@@ -1,9 +1,9 @@
 import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { ParticipantsField } from '../../participants/ParticipantsField';
-import { EditingPresence } from '../../presence/EditingPresence';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { ParticipantsField } from '../../participants/components/ParticipantsField';
+import { EditingPresence } from '../../presence/components/EditingPresence';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
 import { createItemFormSchema, getItemFormValues } from '../itemForm';
 import { ItemFields } from './ItemFields';

@@ -4,7 +4,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, IconCircle } from '../../../components/Icon';
 import { NumberCircle } from '../../../components/NumberCircle';
 import { createStyles } from '../../../styles/theme';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
 import { ItemSummary } from './ItemSummary';
 
 /** The id of the selected or dragged item. A context, so that a change renders only card frames. */

@@ -2,7 +2,7 @@ import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
 import { useEffect, useState } from 'react';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/Sheet';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
 import { ITEM_SHEET_SECTIONS } from '../itemSheetSections';
 import { MoveItemOptions } from './MoveItemOptions';

@@ -5,11 +5,11 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../styles/tokens';
 import { describeTally } from '../../answers/answerAppearance';
-import { AnswerTally } from '../../answers/AnswerTally';
+import { AnswerTally } from '../../answers/components/AnswerTally';
 import { CommentCount } from '../../discussion/components/CommentCount';
-import { useThread } from '../../discussion/useThreads';
-import { ParticipantsLine } from '../../participants/ParticipantsLine';
-import { useTrip } from '../../tripData/useTrip';
+import { useThread } from '../../discussion/hooks/useThreads';
+import { ParticipantsLine } from '../../participants/components/ParticipantsLine';
+import { useTrip } from '../../tripData/hooks/useTrip';
 
 /** The pressable part of an item's card. `leading` and `trailing` are decorative. */
 export function ItemSummary({ tripId, item, leading, trailing, titleLineCount, onSelect, style }) {

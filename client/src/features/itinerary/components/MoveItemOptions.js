@@ -6,7 +6,7 @@ import { Field } from '../../../components/form/Field';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { formatDayName, formatDayWithDate } from '../dayNames';
 import { useMoveItem } from '../hooks/useMoveItem';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useBookingEntries } from '../../bookings/useBookingEntries';
+import { useBookingEntries } from '../../bookings/hooks/useBookingEntries';
 import { buildItineraryRows } from '../itineraryRows';
 
 const MAX_FONT_SCALE = 2;

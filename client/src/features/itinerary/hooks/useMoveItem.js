@@ -1,6 +1,6 @@
 import { IDEAS_DAY_ID } from '@roamfold/domain/itinerary';
 import { useCallback } from 'react';
-import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
+import { attemptEdit, useTripEditor } from '../../tripData/hooks/useTripEditor';
 
 /** Returns `moveItem(item, { targetDayId, afterItemId })`, which returns null when refused. */
 export function useMoveItem(tripId) {

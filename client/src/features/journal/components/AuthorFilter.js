@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ChipGroup } from '../../../components/Chip';
 import { useSession } from '../../../store/SessionProvider';
 import { spacing } from '../../../styles/tokens';
-import { useTripMembers } from '../../tripData/useTripMembers';
+import { useTripMembers } from '../../tripData/hooks/useTripMembers';
 
 export const ALL_AUTHORS = '*';
 

@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSession } from '../../../store/SessionProvider';
 import { sizes, spacing } from '../../../styles/tokens';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { formatEntryCaption } from '../journalTexts';
 

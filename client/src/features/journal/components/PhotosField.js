@@ -9,7 +9,7 @@ import { Photo } from '../../../components/media/Photo';
 import { Stack } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../styles/theme';
-import { PhotoSourceButtons } from '../../media/PhotoSourceButtons';
+import { PhotoSourceButtons } from '../../media/components/PhotoSourceButtons';
 
 function PhotoMenu({ keys, index, onChange, onRemove, onClose }) {
   const otherKeys = keys.filter((key) => key !== keys[index]);

@@ -2,7 +2,7 @@ import { groupEntriesByDate } from '@roamfold/domain/journalViews';
 import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/tokens';
-import { useTripMembers } from '../../tripData/useTripMembers';
+import { useTripMembers } from '../../tripData/hooks/useTripMembers';
 import { formatJournalDay } from '../journalTexts';
 import { DayHeader } from './DayHeader';
 import { EntryCard } from './EntryCard';

@@ -4,7 +4,7 @@ import { getJournalKind } from '@roamfold/domain/journal';
 import { openPlaceWithNotice } from '../../../components/externalApps';
 import { showNotice } from '../../../components/Notice';
 import { useSession } from '../../../store/SessionProvider';
-import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
+import { attemptEdit, useTripEditor } from '../../tripData/hooks/useTripEditor';
 
 /** Longer than the notice that offers Undo. */
 const UNSENT_PHOTO_RETENTION_MS = 30_000;

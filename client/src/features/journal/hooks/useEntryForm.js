@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useSession } from '../../../store/SessionProvider';
 import { selectIsUploadQueued } from '../../../sync/uploadState';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { getDraftKey, getVisibilityKey } from '../drafts';
 
 /**

@@ -6,7 +6,11 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { useSession } from '../../../store/SessionProvider';
 import { selectPageBoundary } from '../../../sync/pageBoundary';
 import { selectTripDocuments } from '../../../sync/tripView';
-import { useJourneyParts, useOpenParts, usePartRecords } from '../../journeys/useJourneyParts';
+import {
+  useJourneyParts,
+  useOpenParts,
+  usePartRecords,
+} from '../../journeys/hooks/useJourneyParts';
 
 /** Loads pages until the entries kept from earlier visits are live again. */
 function useRetainedEntryRefresh(parts, collectionName, entryLists) {

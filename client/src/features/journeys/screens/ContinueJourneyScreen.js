@@ -10,8 +10,8 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
 import { createId } from '../../../services/ids';
 import { selectQueueSummary } from '../../../sync/selectors';
-import { createTripScreen } from '../../tripData/TripGate';
-import { useTrip } from '../../tripData/useTrip';
+import { createTripScreen } from '../../tripData/createTripScreen';
+import { useTrip } from '../../tripData/hooks/useTrip';
 import { RouteInput } from '../components/RouteInput';
 
 function ContinueJourney({ tripId, navigation }) {

@@ -2,12 +2,12 @@ import { convertStopsToSchedule, listRouteStops, routeFormSchema } from '@roamfo
 import { useRef, useState } from 'react';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { createTripScreen } from '../../tripData/TripGate';
-import { useTrip, useTripDocuments } from '../../tripData/useTrip';
+import { createTripScreen } from '../../tripData/createTripScreen';
+import { useTrip, useTripDocuments } from '../../tripData/hooks/useTrip';
 import { FullPartGuide } from '../components/FullPartGuide';
 import { RouteFields } from '../components/RouteFields';
-import { useJourneyParts } from '../useJourneyParts';
-import { useReplan } from '../useReplan';
+import { useJourneyParts } from '../hooks/useJourneyParts';
+import { useReplan } from '../hooks/useReplan';
 
 function RouteEditor({ tripId, navigation }) {
   const [baseTrip] = useState(useTrip(tripId));

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/media/Photo';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/theme';
-import { TripCover } from '../../media/TripCover';
+import { TripCover } from '../../media/components/TripCover';
 
 /** A compact card. Its picture is `photoKey`, else the cover of `trip`, else an icon. */
 export function MemoryRow({ trip, photoKey, eyebrow, title, detail, onPress, style }) {

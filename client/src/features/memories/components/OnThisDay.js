@@ -1,6 +1,6 @@
+import { TitledSection } from '../../../components/TitledSection';
 import { useListAnniversaryEntriesQuery } from '../memoriesApi';
 import { AnniversaryRow, EntryRow } from './linkedRows';
-import { TitledSection } from './TitledSection';
 
 const MAX_ENTRY_COUNT = 5;
 

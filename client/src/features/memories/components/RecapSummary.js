@@ -15,8 +15,8 @@ import { createCountStat, StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../styles/tokens';
 import { formatEntryCaption } from '../../journal/journalTexts';
+import { useJourneyDays } from '../../tripMap/hooks/useJourneyDays';
 import { listJournalStops } from '../../tripMap/mapStops';
-import { useJourneyDays } from '../../tripMap/useJourneyDays';
 
 const MAX_PLACE_COUNT = 12;
 

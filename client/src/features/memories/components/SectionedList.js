@@ -1,7 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useContentBottomPadding } from '../../../components/Screen';
+import { TitledSection } from '../../../components/TitledSection';
 import { spacing } from '../../../styles/tokens';
-import { TitledSection } from './TitledSection';
 
 /** `sections` are `{ key, title, data }`; `renderRow(item, section)` draws one card. */
 export function SectionedList({ renderRow, ...listProps }) {

@@ -11,8 +11,8 @@ import { createId } from '../../../services/ids';
 import { useSession } from '../../../store/SessionProvider';
 import { selectTripDocuments } from '../../../sync/tripView';
 import { describeDates } from '../../journeys/journeyTexts';
-import { createTripScreen } from '../../tripData/TripGate';
-import { useTrip } from '../../tripData/useTrip';
+import { createTripScreen } from '../../tripData/createTripScreen';
+import { useTrip } from '../../tripData/hooks/useTrip';
 
 const PROPOSED_START_DAY_OFFSET = 30;
 

@@ -11,7 +11,7 @@ import { TripRow } from '../components/linkedRows';
 import { OnThisDay } from '../components/OnThisDay';
 import { SectionedList } from '../components/SectionedList';
 import { WorldCard } from '../components/WorldCard';
-import { useJourneys } from '../useJourneys';
+import { useJourneys } from '../hooks/useJourneys';
 
 function NoMemoriesState({ isLoading }) {
   const navigation = useNavigation();

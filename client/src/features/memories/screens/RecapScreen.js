@@ -6,7 +6,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { OlderEntriesStatus } from '../../journal/components/OlderEntriesStatus';
 import { Timeline } from '../../journal/components/Timeline';
 import { useJournal, usePageLoading } from '../../journal/hooks/useJournal';
-import { createTripScreen } from '../../tripData/TripGate';
+import { createTripScreen } from '../../tripData/createTripScreen';
 import { RecapSummary } from '../components/RecapSummary';
 
 /** The totals need the whole journal, which then reads from the first day to the last. */

@@ -3,8 +3,8 @@ import { Field } from '../../../components/form/Field';
 import { ChoiceField } from '../../../components/form/fields';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
-import { AssigneeField } from '../../tripData/AssigneeField';
-import { useTripMembers } from '../../tripData/useTripMembers';
+import { AssigneeField } from '../../tripData/components/AssigneeField';
+import { useTripMembers } from '../../tripData/hooks/useTripMembers';
 
 const SCOPE_OPTIONS = [
   { value: 'shared', label: 'One of us', hint: 'One is enough for the whole group.' },

@@ -10,8 +10,8 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
-import { GenerateButton } from '../../generation/GenerateButton';
-import { useTrip } from '../../tripData/useTrip';
+import { GenerateButton } from '../../generation/components/GenerateButton';
+import { useTrip } from '../../tripData/hooks/useTrip';
 import { usePackingItems } from '../hooks/usePackingItems';
 import { PACKING_FILTERS } from '../packingRows';
 

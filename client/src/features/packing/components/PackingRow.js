@@ -10,12 +10,12 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { createStyles } from '../../../styles/theme';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
-import { useTrip } from '../../tripData/useTrip';
-import { useTripMember } from '../../tripData/useTripMembers';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
+import { useTrip } from '../../tripData/hooks/useTrip';
+import { useTripMember } from '../../tripData/hooks/useTripMembers';
 import { usePackingEditor } from '../hooks/usePackingEditor';
 import { usePackingItem } from '../hooks/usePackingItems';
-import { describeItemStatus, getNamedUserId } from '../packingText';
+import { describeItemStatus, getNamedUserId } from '../packingTexts';
 
 const SCOPE_ICONS = { everyone: 'people-outline', private: 'lock-closed-outline' };
 

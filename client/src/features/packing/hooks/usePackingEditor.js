@@ -5,8 +5,8 @@ import { useStore } from 'react-redux';
 import { showNotice } from '../../../components/Notice';
 import { createId } from '../../../services/ids';
 import { selectTripDocuments } from '../../../sync/tripView';
-import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
-import { describeAddition } from '../packingText';
+import { attemptEdit, useTripEditor } from '../../tripData/hooks/useTripEditor';
+import { describeAddition } from '../packingTexts';
 
 function createPackingEditor(editor, listGroupItems) {
   const setPacked = ({ id, scope }, isPacked) =>

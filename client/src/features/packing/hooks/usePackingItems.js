@@ -2,7 +2,7 @@ import { getPackingKind, packingItemKind, privatePackingItemKind } from '@roamfo
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectTripDocuments } from '../../../sync/tripView';
-import { useTripRecords } from '../../tripData/useTrip';
+import { useTripRecords } from '../../tripData/hooks/useTrip';
 
 /** Returns the group's items and the user's private ones, in no particular order. */
 export function usePackingItems(tripId) {

@@ -8,10 +8,10 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../styles/tokens';
-import { RecordMarks } from '../../syncStatus/RecordMarks';
-import { AllNamesToggle } from '../../tripData/AllNamesToggle';
-import { useMemberNames } from '../../tripData/useMemberNames';
-import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
+import { RecordMarks } from '../../syncStatus/components/RecordMarks';
+import { AllNamesToggle } from '../../tripData/components/AllNamesToggle';
+import { useMemberNames } from '../../tripData/hooks/useMemberNames';
+import { attemptEdit, useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { PollOption } from './PollOption';
 import { PollWinnerAction } from './PollWinnerAction';
 

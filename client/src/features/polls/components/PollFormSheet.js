@@ -16,7 +16,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { TextInput } from '../../../components/form/TextInput';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/Stack';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 
 const formSchema = pollSchema.extend({
   options: z.preprocess((texts) => texts.filter((text) => text.trim()), pollSchema.shape.options),

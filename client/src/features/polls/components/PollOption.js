@@ -6,7 +6,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
-import { useMemberNames } from '../../tripData/useMemberNames';
+import { useMemberNames } from '../../tripData/hooks/useMemberNames';
 
 function getIconProps({ isClosed, isMultiple }, { isLeading }, isSelected) {
   if (isClosed && isLeading) return { name: 'trophy', color: 'accentText' };

@@ -3,8 +3,8 @@ import { getDayLabel, IDEAS_DAY_ID } from '@roamfold/domain/itinerary';
 import { getPollItemId } from '@roamfold/domain/polls';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { useTripRecords } from '../../tripData/useTrip';
-import { attemptEdit, useTripEditor } from '../../tripData/useTripEditor';
+import { useTripRecords } from '../../tripData/hooks/useTrip';
+import { attemptEdit, useTripEditor } from '../../tripData/hooks/useTripEditor';
 
 /** Adds a closed poll's winning `option` to the itinerary, or says where it already is. */
 export function PollWinnerAction({ trip, poll, option }) {

@@ -7,9 +7,9 @@ import { Row } from '../../../components/Stack';
 import { shareWithNotice } from '../../../components/transferText';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../store/SessionProvider';
-import { CountButton, LikeButton } from '../../social/CountButton';
-import { usePostLike } from '../../social/useLike';
-import { useToggle } from '../../social/useToggle';
+import { CountButton, LikeButton } from '../../social/components/CountButton';
+import { usePostLike } from '../../social/hooks/useLike';
+import { useToggle } from '../../social/hooks/useToggle';
 
 function useSavedState({ id: postId, isSaved, loadedAt }) {
   const { database, connectivity } = useServices();

@@ -6,9 +6,9 @@ import { ListRow } from '../../../components/ListRow';
 import { Stack } from '../../../components/Stack';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../styles/theme';
-import { FollowButton } from '../../follows/FollowButton';
-import { PersonAvatar } from '../../social/PersonAvatar';
-import { usePostAuthor } from '../usePostAuthor';
+import { FollowButton } from '../../follows/components/FollowButton';
+import { PersonAvatar } from '../../social/components/PersonAvatar';
+import { usePostAuthor } from '../hooks/usePostAuthor';
 import { PostCover } from './PostCover';
 import { PostSummary } from './PostSummary';
 

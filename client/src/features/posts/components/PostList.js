@@ -1,4 +1,4 @@
-import { PagedList } from '../../social/PagedList';
+import { PagedList } from '../../social/components/PagedList';
 import { PostCard } from './PostCard';
 
 const SKELETON_HEIGHT = 340;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { showErrorNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../store/SessionProvider';
-import { ContentMenuButton } from '../../safety/ContentMenuButton';
-import { useSocialAction } from '../../social/useSocialAction';
+import { ContentMenuButton } from '../../safety/components/ContentMenuButton';
+import { useSocialAction } from '../../social/hooks/useSocialAction';
 import { POST_KINDS } from '../postKinds';
 
 const DELETION_CONFIRMATION = {

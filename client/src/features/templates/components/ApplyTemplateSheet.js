@@ -5,12 +5,12 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { usePackingEditor } from '../../packing/hooks/usePackingEditor';
-import { UpcomingTripList } from '../../posts/components/AddIdeaSheet';
-import { LoadState } from '../../social/LoadState';
-import { useItineraryAddition } from '../../tripData/useItineraryAddition';
-import { useOpenTrip, useTrip } from '../../tripData/useTrip';
-import { attemptEdit } from '../../tripData/useTripEditor';
-import { useTemplate } from '../useTemplates';
+import { UpcomingTripList } from '../../posts/components/UpcomingTripList';
+import { LoadState } from '../../social/components/LoadState';
+import { useItineraryAddition } from '../../tripData/hooks/useItineraryAddition';
+import { useOpenTrip, useTrip } from '../../tripData/hooks/useTrip';
+import { attemptEdit } from '../../tripData/hooks/useTripEditor';
+import { useTemplate } from '../hooks/useTemplates';
 
 function ApplyOptions({ tripId, template, onDone }) {
   const { title, dayIds } = useTrip(tripId);

@@ -20,9 +20,9 @@ import { Sheet } from '../../../components/Sheet';
 import { Row } from '../../../components/Stack';
 import { EmptyState } from '../../../components/States';
 import { getErrorMessage } from '../../../services/errorMessages';
-import { LoadState } from '../../social/LoadState';
+import { LoadState } from '../../social/components/LoadState';
+import { useOwnTemplates, useTemplate } from '../hooks/useTemplates';
 import { describeTemplate, TEMPLATE_KINDS } from '../templateKinds';
-import { useOwnTemplates, useTemplate } from '../useTemplates';
 
 function OwnTemplateList({ onSelect }) {
   const templates = useOwnTemplates()?.filter(({ kind }) => kind !== 'guide');

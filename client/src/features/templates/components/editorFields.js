@@ -15,7 +15,7 @@ import { ItemFields } from '../../itinerary/components/ItemFields';
 import { createItemFormSchema, getItemFormValues } from '../../itinerary/itemForm';
 import { RouteInput } from '../../journeys/components/RouteInput';
 import { PackingItemFields } from '../../packing/components/PackingItemFields';
-import { formatPackingItem } from '../../packing/packingText';
+import { formatPackingItem } from '../../packing/packingTexts';
 import { ItemListEditor } from './ItemListEditor';
 
 const ITINERARY_ITEM_TYPE = {

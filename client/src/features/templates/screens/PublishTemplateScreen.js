@@ -1,10 +1,10 @@
 import { buildTemplateContent, templateDraftSchema } from '@roamfold/domain/templates';
 import { TextField } from '../../../components/form/fields';
 import { Screen } from '../../../components/Screen';
-import { PostCoverField } from '../../publishing/PostCoverField';
-import { PublishForm } from '../../publishing/PublishForm';
-import { usePostSources } from '../../publishing/usePostSources';
-import { LoadState } from '../../social/LoadState';
+import { PostCoverField } from '../../publishing/components/PostCoverField';
+import { PublishForm } from '../../publishing/components/PublishForm';
+import { usePostSources } from '../../publishing/hooks/usePostSources';
+import { LoadState } from '../../social/components/LoadState';
 import { useGetTemplateSourceQuery } from '../templatesApi';
 
 const LIBRARY_NOTES_BY_VISIBILITY = {

@@ -16,10 +16,10 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { createId } from '../../../services/ids';
 import { selectQueueSummary } from '../../../sync/selectors';
 import { selectTripDocuments } from '../../../sync/tripView';
-import { PostKindPicker } from '../../publishing/PostKindPicker';
-import { useActionCaller } from '../../social/useSocialAction';
-import { createTripScreen } from '../../tripData/TripGate';
-import { useItineraryDays, useTrip } from '../../tripData/useTrip';
+import { PostKindPicker } from '../../publishing/components/PostKindPicker';
+import { useActionCaller } from '../../social/hooks/useSocialAction';
+import { createTripScreen } from '../../tripData/createTripScreen';
+import { useItineraryDays, useTrip } from '../../tripData/hooks/useTrip';
 import { VisibilityField } from '../components/VisibilityField';
 import { describeTemplate, TEMPLATE_KINDS } from '../templateKinds';
 

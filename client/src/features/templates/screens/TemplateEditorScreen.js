@@ -15,13 +15,13 @@ import { PlaceField } from '../../../components/places/PlaceField';
 import { Screen } from '../../../components/Screen';
 import { getDeviceTimezone } from '../../../services/deviceTimezone';
 import { useSession } from '../../../store/SessionProvider';
-import { GuideFields } from '../../guides/GuideFields';
-import { LoadState } from '../../social/LoadState';
-import { useActionCaller } from '../../social/useSocialAction';
+import { GuideFields } from '../../guides/components/GuideFields';
+import { LoadState } from '../../social/components/LoadState';
+import { useActionCaller } from '../../social/hooks/useSocialAction';
 import { ItineraryFields, PackingFields } from '../components/editorFields';
 import { VisibilityField } from '../components/VisibilityField';
+import { getTemplateDraftKey, useTemplate } from '../hooks/useTemplates';
 import { TEMPLATE_KINDS } from '../templateKinds';
-import { getTemplateDraftKey, useTemplate } from '../useTemplates';
 
 function GuideBody({ header, footer, ...fieldProps }) {
   return (

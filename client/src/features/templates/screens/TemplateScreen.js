@@ -7,16 +7,16 @@ import { useProfile } from '../../../hooks/useProfiles';
 import { useSession } from '../../../store/SessionProvider';
 import { RouteMap } from '../../journeys/components/RouteMap';
 import { ElementList } from '../../posts/components/ElementList';
-import { useSectionElements } from '../../posts/useSectionElements';
-import { RedactionBanner } from '../../publishing/RedactionBanner';
-import { ContentMenuButton } from '../../safety/ContentMenuButton';
-import { LoadState } from '../../social/LoadState';
-import { PersonAvatar } from '../../social/PersonAvatar';
-import { useSocialAction } from '../../social/useSocialAction';
-import { TemplateActions } from '../components/sectionViews';
+import { useSectionElements } from '../../posts/hooks/useSectionElements';
+import { RedactionBanner } from '../../publishing/components/RedactionBanner';
+import { ContentMenuButton } from '../../safety/components/ContentMenuButton';
+import { LoadState } from '../../social/components/LoadState';
+import { PersonAvatar } from '../../social/components/PersonAvatar';
+import { useSocialAction } from '../../social/hooks/useSocialAction';
+import { TemplateActions } from '../components/TemplateActions';
 import { TemplateSummary } from '../components/TemplateCard';
+import { getTemplateDraftKey, useTemplate } from '../hooks/useTemplates';
 import { TEMPLATE_KINDS } from '../templateKinds';
-import { getTemplateDraftKey, useTemplate } from '../useTemplates';
 
 const DELETION_OPTIONS = {
   confirmation: {

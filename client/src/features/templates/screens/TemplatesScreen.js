@@ -8,10 +8,10 @@ import { EmptyState } from '../../../components/States';
 import { createId } from '../../../services/ids';
 import { selectDrafts } from '../../../sync/draftState';
 import { ElementList } from '../../posts/components/ElementList';
-import { LoadState } from '../../social/LoadState';
+import { LoadState } from '../../social/components/LoadState';
 import { TemplateCard } from '../components/TemplateCard';
+import { useOwnTemplates } from '../hooks/useTemplates';
 import { TEMPLATE_KINDS } from '../templateKinds';
-import { useOwnTemplates } from '../useTemplates';
 
 const selectTemplateDrafts = (state) =>
   selectDrafts(state).filter(({ kind }) => kind === 'template');

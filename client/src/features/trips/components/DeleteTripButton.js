@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { showDialog } from '../../../components/Dialog';
 import { showErrorNotice, showNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
-import { useJourneyParts } from '../../journeys/useJourneyParts';
+import { useJourneyParts } from '../../journeys/hooks/useJourneyParts';
 
 /** An action's `value` is `{ subject, shouldDeleteAllParts }`. */
 function createDeletionDialog({ title, partIndex, memberIds }, partCount) {

@@ -10,9 +10,9 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
-import { TripCover } from '../../media/TripCover';
-import { TripShortcut } from '../../today/TripShortcut';
-import { useTripMembers } from '../../tripData/useTripMembers';
+import { TripCover } from '../../media/components/TripCover';
+import { TripShortcut } from '../../today/components/TripShortcut';
+import { useTripMembers } from '../../tripData/hooks/useTripMembers';
 
 export const TripCard = memo(function TripCard({ trip, progressText, isOngoing, style }) {
   const styles = useStyles();

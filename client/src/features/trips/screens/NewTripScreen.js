@@ -18,7 +18,7 @@ import { getDeviceTimezone } from '../../../services/deviceTimezone';
 import { createId } from '../../../services/ids';
 import { RouteFields } from '../../journeys/components/RouteFields';
 import { loadTemplateField } from '../../social/routes';
-import { useTripEditor } from '../../tripData/useTripEditor';
+import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { DateRangeFields, StyleTagsField } from '../components/tripFields';
 
 const TRIP_TYPE_OPTIONS = [

@@ -9,12 +9,13 @@ import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../styles/tokens';
-import { ReceivedInvitations } from '../../invites/ReceivedInvitations';
+import { ReceivedInvitations } from '../../invites/components/ReceivedInvitations';
 import { AnniversaryRow } from '../../memories/components/linkedRows';
 import { MemoriesBar } from '../../memories/components/MemoriesBar';
-import { useJourneys } from '../../memories/useJourneys';
-import { InboxButton } from '../../notifications/InboxButton';
-import { RejectedEditsBanner, StorageBanner } from '../../syncStatus/banners';
+import { useJourneys } from '../../memories/hooks/useJourneys';
+import { InboxButton } from '../../notifications/components/InboxButton';
+import { RejectedEditsBanner } from '../../syncStatus/components/RejectedEditsBanner';
+import { StorageBanner } from '../../syncStatus/components/StorageBanner';
 import { TripCard } from '../components/TripCard';
 import { describeTripProgress, groupTripsByStatus } from '../tripSections';
 

@@ -1,8 +1,0 @@
-import { attemptEdit, useTripEditor } from '../tripData/useTripEditor';
-
-/** Returns `setAnswer(item, { choice, reason? })` for the user's own answer. */
-export function useSetAnswer(tripId) {
-  const editor = useTripEditor(tripId);
-  return ({ id, dayId }, answer) =>
-    attemptEdit(() => editor.runMutation('setItemAnswer', { id, dayId, ...answer }));
-}

@@ -1,7 +1,0 @@
-import { createLazyComponent } from '../../components/createLazyComponent';
-
-/** `BookingSheet` for screens other than the Bookings tab. */
-export const LazyBookingSheet = createLazyComponent(
-  async () => (await import('./BookingsTab')).BookingSheet,
-  { fallback: null },
-);

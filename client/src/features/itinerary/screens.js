@@ -1,3 +1,0 @@
-// One chunk: both show the item sheets, and code shared by two chunks loads at launch.
-export { IdeasScreen } from '../ideas/IdeasScreen';
-export { ItineraryTab } from './ItineraryTab';

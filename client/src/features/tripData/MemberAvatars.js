@@ -1,7 +1,0 @@
-import { AvatarStack } from '../../components/Avatar';
-import { useTripMembers } from './useTripMembers';
-
-export function MemberAvatars({ trip, userIds, ...stackProps }) {
-  const people = useTripMembers(trip, userIds);
-  return people.length > 0 && <AvatarStack people={people} {...stackProps} />;
-}
