@@ -3,7 +3,7 @@ import path from 'node:path';
 import { getDistanceKm } from '../src/geo/index.js';
 import { encodeKeyList } from '../src/places/keyLists.js';
 import { encodeArea, encodeNameBlocks, encodeRecord } from '../src/places/records.js';
-import { createSearchKey, splitSearchWords } from '../src/places/searchKeys.js';
+import { createPhoneticKey, createSearchKey, splitSearchWords } from '../src/places/searchKeys.js';
 import { groupBy } from './collections.js';
 import { readAirports } from './sources/airports.js';
 import { buildCountries, buildCountryWords } from './sources/countries.js';
@@ -11,6 +11,7 @@ import { readDataDirectory, readDataFile } from './sources/dataFiles.js';
 import { promoteDestinations } from './sources/destinations.js';
 import { buildRegions } from './sources/regions.js';
 import { buildSupplement } from './sources/supplement.js';
+import { selectTouristAreaTowns } from './sources/touristAreaTowns.js';
 import { readTowns, selectIndexedTowns } from './sources/towns.js';
 
 const MIN_PROMINENT_RANK = 51;
@@ -40,9 +41,14 @@ function collectPlaces(dataDirectory) {
   const countries = buildCountries(townsByCountry);
   const countryNames = new Map(countries.map(({ countryCode, name }) => [countryCode, name]));
 
+  const notableTowns = selectIndexedTowns(towns);
+  const attractions = [...supplement, ...towns.filter((town) => town.isDestination)];
+  const indexedTowns = notableTowns.concat(
+    selectTouristAreaTowns(towns, notableTowns, attractions),
+  );
+
   // A duplicate town (Capri, Singapore) still names positions, but is not a second search result.
   // The supplement row that replaces it takes over its names in other languages.
-  const indexedTowns = selectIndexedTowns(towns);
   for (const town of indexedTowns) {
     const supplementPlace = findInSupplement(town);
     supplementPlace?.aliases.push(...town.aliases);
@@ -81,6 +87,10 @@ function buildKeyLists(places) {
     }
     for (const alias of place.aliases ?? []) addEntry(alias, 'aliases');
   });
+  entriesByListName.phonetic = entriesByListName.prominent.map(([key, rowIndex]) => [
+    createPhoneticKey(key),
+    rowIndex,
+  ]);
   return Object.fromEntries(
     Object.entries(entriesByListName).map(([name, entries]) => [name, encodeKeyList(entries)]),
   );

@@ -41,6 +41,10 @@ function getLocalizedName(countryCode, locale) {
   return new Intl.DisplayNames(locale, { type: 'region' }).of(countryCode);
 }
 
+function listAliases(countryCode) {
+  return ALIAS_LOCALES.map((locale) => getLocalizedName(countryCode, locale));
+}
+
 function listSynonyms(countryCode) {
   const { native, alias = [] } = countries[countryCode];
   return [
@@ -66,7 +70,11 @@ export function buildCountryWords() {
   return Object.fromEntries(
     Object.entries(countries).map(([countryCode, { name }]) => {
       const words = [countryCode, name, ...listSynonyms(countryCode)].flatMap(splitSearchWords);
-      return [countryCode, [...new Set(words)].join(' ')];
+      // The "de" of a translated name would be read as the code of Germany.
+      const aliasWords = listAliases(countryCode)
+        .flatMap(splitSearchWords)
+        .filter((word) => word.length > 2);
+      return [countryCode, [...new Set([...words, ...aliasWords])].join(' ')];
     }),
   );
 }
@@ -81,7 +89,7 @@ export function buildCountries(townsByCountry) {
       kind: 'country',
       name: countries[countryCode].name,
       synonyms: listSynonyms(countryCode),
-      aliases: ALIAS_LOCALES.map((locale) => getLocalizedName(countryCode, locale)),
+      aliases: listAliases(countryCode),
       regionName: '',
       countryCode,
       lat,

@@ -3,7 +3,7 @@ import { findMinimum, groupBy } from '../collections.js';
 import { filterAliases } from './towns.js';
 
 /** A rank moves most of the way to its tier's target, which keeps destinations in size order. */
-const TARGET_RANKS_BY_TIER = { 1: 70, 2: 56 };
+const TARGET_RANKS_BY_TIER = { 1: 70, 2: 56, 3: 48 };
 const PROMOTION_RATIO = 0.75;
 
 /** Raises the rank of the towns in destinations.csv above that of their larger namesakes. */

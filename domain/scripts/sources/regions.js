@@ -9,6 +9,7 @@ const STATE_BONUS = 12;
 
 /** Keeps the state of New York below the city. */
 const NAMESAKE_TOWN_MARGIN = 8;
+const MIN_CITY_POPULATION = 50_000;
 
 const GENERIC_WORD_PATTERN =
   /^(State|Province|Region|Republic|Canton) of | (Province|Region|Department|District|County|Governorate|Prefecture|Oblast|State|Parish|Municipality|Division)$/;
@@ -32,11 +33,16 @@ function buildRegion(towns) {
 
   const key = createSearchKey(shortName);
   const mainTown = findMinimum(towns, (town) => -town.rank);
-  const hasNamesakeTown = [mainTown.name, ...(mainTown.synonyms ?? [])]
-    .concat(regionCode ? [] : mainTown.aliases)
-    .some((townName) => createSearchKey(townName) === key);
+  const namesakeTown = [
+    mainTown,
+    ...towns.filter((town) => town.population >= MIN_CITY_POPULATION),
+  ].find((town) =>
+    [town.name, ...(town.synonyms ?? [])]
+      .concat(regionCode || town !== mainTown ? [] : town.aliases)
+      .some((townName) => createSearchKey(townName) === key),
+  );
   // The district of Lisbon would only repeat the city in the results.
-  if (hasNamesakeTown && !regionCode) return null;
+  if (namesakeTown === mainTown && !regionCode) return null;
 
   return {
     kind: 'region',
@@ -47,7 +53,7 @@ function buildRegion(towns) {
     lat,
     lng,
     timezone,
-    rank: hasNamesakeTown ? Math.min(rank, mainTown.rank - NAMESAKE_TOWN_MARGIN) : rank,
+    rank: namesakeTown ? Math.min(rank, namesakeTown.rank - NAMESAKE_TOWN_MARGIN) : rank,
   };
 }
 

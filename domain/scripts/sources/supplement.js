@@ -7,8 +7,8 @@ import { findMinimum } from '../collections.js';
 
 const RANKS_BY_KIND = { region: 64, island: 64, nature: 63, landmark: 61, town: 56 };
 
-/** Tier 2 is less known. Its villages stay below the rank that small-scale maps label. */
-const PENALTIES_BY_TIER = { 1: 0, 2: 6 };
+/** Tier 2 villages stay off small-scale maps, and tier 3 places rank below a namesake city. */
+const PENALTIES_BY_TIER = { 1: 0, 2: 6, 3: 14 };
 
 /** Within this distance a town's zone is more reliable than tz-lookup's simplified borders. */
 const MAX_TOWN_TIMEZONE_DISTANCE_KM = 20;

@@ -1,16 +1,22 @@
 /** Words that state a place's kind without naming it, as `splitSearchWords` returns them. */
 const DESCRIPTORS_BY_KIND = {
-  island:
-    'island islands isle isles isla islas ile iles isola isole ilha insel pulau koh archipelago',
-  nature: `national nacional nazionale state provincial natural park parque parc parco nationalpark np
-    game reserve conservancy safari forest rainforest desert oasis delta river lake lakes lago lac
-    laguna loch mount mountain mountains monte mont cerro gunung jebel volcano volcan crater glacier
-    glaciar pass valley valle gorge gorges canyon cave caves cenote falls waterfall waterfalls
-    cascades cataratas bay beach playa praia plage rice terraces trail trek track hike circuit loop`,
-  landmark: `museum museo musee castle castillo castello chateau schloss palace palacio palazzo fort
-    fortress temple temples shrine pagoda stupa mosque monastery abbey cathedral catedral church
-    ruins ruinas pyramids garden gardens market square stadium`,
+  island: `island islands isle isles isla islas ile iles isola isole ilha ilhas insel otok pulau koh
+    adasi archipelago atoll`,
+  nature: `national nacional nazionale state provincial natural naturel nature marine park parque
+    parc parco nationalpark np game wildlife reserve reserva sanctuary conservancy safari forest
+    rainforest desert desierto dunes oasis delta river lake lakes lago lac lagoa laguna lagoon loch
+    lough danau tasik jezero jezioro golu reservoir fjord mount mountain mountains hills monte mont
+    pico cerro gunung jebel volcano volcan crater glacier glaciar pass passo valley valle vallee
+    gorge gorges canyon canon cave caves cueva cuevas grotte cenote falls waterfall waterfalls
+    cascada cascades cascate cachoeira cataratas bay bahia reef beach playa praia plage spiaggia
+    pantai rice terraces trail trek track hike walk summit circuit loop`,
+  landmark: `museum museo musee museu castle castillo castello castelo chateau schloss palace palacio
+    palazzo palais fort fortress citadel temple temples templo shrine pagoda stupa mosque monastery
+    monasterio mosteiro abbey abbaye basilica cathedral catedral cathedrale church ruins ruinas
+    pyramids garden gardens market square stadium bridge`,
   region: 'region area peninsula coast',
+  // No place has this kind, so "Flachau ski resort" finds its town only as a namesake.
+  resort: 'ski resort village onsen',
 };
 const KINDS_BY_DESCRIPTOR = new Map(
   Object.entries(DESCRIPTORS_BY_KIND).flatMap(([kind, text]) =>
@@ -18,9 +24,9 @@ const KINDS_BY_DESCRIPTOR = new Map(
   ),
 );
 const OTHER_GENERIC_WORDS = new Set(
-  'hotel hostel resort spa marina port harbour harbor station central old town city'.split(' '),
+  'hotel hostel spa marina port harbour harbor station central old town city'.split(' '),
 );
-const PREPOSITIONS = new Set('of de del des di do da du'.split(' '));
+const PREPOSITIONS = new Set('of de del della des di do dos da das du'.split(' '));
 
 const AIRPORT_WORDS = '(airport|aeropuerto|aeroporto?|flughafen|luchthaven)';
 const AIRPORT_DESCRIPTOR_PATTERN = new RegExp(

@@ -11,7 +11,13 @@ const MAX_QUERY_LENGTH = 120;
 const IATA_CODE_PATTERN = /^[A-Z]{3}($| .*[a-z])/;
 
 const PLACE_SOURCES = [
-  { listName: 'prominent', penalty: 0, maxPrefixMatchCount: 800, typoPolicy: 'eager' },
+  {
+    listName: 'prominent',
+    phoneticListName: 'phonetic',
+    penalty: 0,
+    maxPrefixMatchCount: 800,
+    typoPolicy: 'eager',
+  },
   { listName: 'common', penalty: 0, maxPrefixMatchCount: 150, typoPolicy: 'eager' },
   { listName: 'rare', penalty: 0, maxPrefixMatchCount: 100, typoPolicy: 'fallback' },
   {
@@ -40,6 +46,11 @@ const TOP_PLACE_SCORE = 70;
 /** Of the airports named Florence, prefers the one that serves the best-known Florence. */
 const NAMESAKE_AIRPORT_BONUS = 5;
 
+const MIN_LARGE_AIRPORT_RANK = 50;
+
+/** More matches than this come from a short prefix, and not from a complete name. */
+const MAX_NAMESAKE_MATCH_COUNT = 50;
+
 /** A village such as Home, Washington reaches this score only with the proximity bonus. */
 const MIN_EXACT_PLACE_SCORE = 35;
 
@@ -57,7 +68,26 @@ function scorePlaces(placeIndex, words, query, isExactOnly) {
   const sources = [...PLACE_SOURCES, AIRPORT_SOURCE];
   // Words such as "gym" and "bus" are also airport codes.
   if (isCode || !isExactOnly) sources.push({ ...AIRPORT_CODE_SOURCE, penalty: codePenalty });
-  return scoreMatches(placeIndex, words, sources, isExactOnly);
+  const scores = scoreMatches(placeIndex, words, sources, isExactOnly);
+  if (!isCode) demoteNamesakeAirport(placeIndex, scores);
+  return scores;
+}
+
+/** A small airport outranks the village or island that it is named after; this swaps the two. */
+function demoteNamesakeAirport(placeIndex, scores) {
+  if (scores.size < 2 || scores.size > MAX_NAMESAKE_MATCH_COUNT) return;
+  const [[airportRowIndex, airportScore], ...otherMatches] = sortMatches(scores);
+  if (readKind(placeIndex, airportRowIndex) !== 'airport') return;
+  if (readRank(placeIndex, airportRowIndex) >= MIN_LARGE_AIRPORT_RANK) return;
+  const position = readPosition(placeIndex, airportRowIndex);
+  const namesakeMatch = otherMatches.find(
+    ([rowIndex]) =>
+      readKind(placeIndex, rowIndex) !== 'airport' &&
+      getDistanceKm(position, readPosition(placeIndex, rowIndex)) <= AIRPORT_CATCHMENT_KM,
+  );
+  if (!namesakeMatch) return;
+  const [namesakeRowIndex, namesakeScore] = namesakeMatch;
+  scores.set(namesakeRowIndex, airportScore).set(airportRowIndex, namesakeScore);
 }
 
 /** Scores airports by code and name, and those that serve the best place for `words` (Kyoto). */

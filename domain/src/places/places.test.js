@@ -62,6 +62,19 @@ test.each([
   ['Flachau', 'Flachau', 'AT'],
   ['Lavenham', 'Lavenham', 'GB'],
   ['Phillipines', 'Philippines', 'PH'],
+  ['Edinborough', 'Edinburgh', 'GB'],
+  ['Pukhet', 'Phuket', 'TH'],
+  ['Opera House Sydney', 'Sydney Opera House', 'AU'],
+  ['Garmisch Germany', 'Garmisch-Partenkirchen', 'DE'],
+  ['Jigokudani park', 'Jigokudani Monkey Park', 'JP'],
+  ['Flachau ski resort', 'Flachau', 'AT'],
+  ['Lake Viverone Italy', 'Viverone', 'IT'],
+  ['Lagos Portogallo', 'Lagos', 'PT'],
+  ['Leiden, Holland', 'Leiden', 'NL'],
+  ['Richmond near Vancouver', 'Richmond', 'CA'],
+  ['North Hills', 'North Hills', 'US'],
+  ['Ceduna', 'Ceduna', 'AU'],
+  ['Oud Metha', 'Oud Metha', 'AE'],
 ])('%p finds %s in %s first', (query, name, countryCode) => {
   expect(findFirstPlace(query)).toMatchObject({ name, countryCode });
 });
@@ -73,6 +86,7 @@ test.each([
   ['Florence airport', 'FLR'],
   ['Kos airport', 'KGS'],
   ['SAN airport', 'SAN'],
+  ['London Southend Airport', 'SEN'],
 ])('%p finds the airport %s first', (query, iataCode) => {
   expect(findFirstPlace(query).iataCode).toBe(iataCode);
 });

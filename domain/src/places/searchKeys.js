@@ -28,11 +28,28 @@ const ABBREVIATIONS = new Map([
   ['mtns', 'mountains'],
   ['natl', 'national'],
   ['pt', 'point'],
+  ['pto', 'puerto'],
+  ['pta', 'punta'],
+  ['cd', 'ciudad'],
+  ['gt', 'great'],
   ['sta', 'santa'],
+  ['sto', 'santo'],
   ['ft', 'fort'],
   ['ko', 'koh'],
 ]);
 const STOP_WORDS = new Set(['the', 'and']);
+
+const PHONETIC_REPLACEMENTS = [
+  [/f/g, 'p'],
+  [/c(?=[eiy])|z/g, 's'],
+  [/[cq]/g, 'k'],
+  [/x/g, 'ks'],
+  [/w/g, 'v'],
+  [/[jy]/g, 'i'],
+  [/\Bh/g, ''],
+  [/(.)\1/g, '$1'],
+  [/([aeiou])(.*)/, (_, firstVowel, suffix) => firstVowel + suffix.replace(/[aeiou]/g, '')],
+];
 
 /**
  * Splits `text` into lower-case words without accents or punctuation. The last word may be
@@ -67,4 +84,13 @@ export function joinSearchWords(words) {
 
 export function createSearchKey(text) {
   return joinSearchWords(splitSearchWords(text));
+}
+
+/** Reduces a search key to its first vowel and consonant sounds: "pukhet" equals "phuket". */
+export function createPhoneticKey(key) {
+  if (!LATIN_KEY_PATTERN.test(key)) return key;
+  return PHONETIC_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    key,
+  );
 }
