@@ -37,19 +37,28 @@ const INFORMAL_NAMES = {
   VI: ['USVI'],
 };
 
+/** Their aliases in countries-list are former names, such as Portuguese Guinea and Gold Coast. */
+const RENAMED_COUNTRY_CODES = new Set(
+  'BD BF BJ BW BZ CF EH ET GH GW ID KI LS ML MW NA TV TW TZ VU ZM ZW'.split(' '),
+);
+
 function getLocalizedName(countryCode, locale) {
   return new Intl.DisplayNames(locale, { type: 'region' }).of(countryCode);
 }
 
 function listAliases(countryCode) {
-  return ALIAS_LOCALES.map((locale) => getLocalizedName(countryCode, locale));
+  const { alias = [] } = countries[countryCode];
+  return [
+    ...(RENAMED_COUNTRY_CODES.has(countryCode) ? alias : []),
+    ...ALIAS_LOCALES.map((locale) => getLocalizedName(countryCode, locale)),
+  ];
 }
 
 function listSynonyms(countryCode) {
   const { native, alias = [] } = countries[countryCode];
   return [
     native,
-    ...alias,
+    ...(RENAMED_COUNTRY_CODES.has(countryCode) ? [] : alias),
     ...(INFORMAL_NAMES[countryCode] ?? []),
     getLocalizedName(countryCode, 'en'),
   ];

@@ -73,6 +73,7 @@ test.each([
   ['Leiden, Holland', 'Leiden', 'NL'],
   ['Richmond near Vancouver', 'Richmond', 'CA'],
   ['North Hills', 'North Hills', 'US'],
+  ['Gold Coast', 'Gold Coast', 'AU'],
   ['Ceduna', 'Ceduna', 'AU'],
   ['Oud Metha', 'Oud Metha', 'AE'],
 ])('%p finds %s in %s first', (query, name, countryCode) => {
@@ -89,6 +90,13 @@ test.each([
   ['London Southend Airport', 'SEN'],
 ])('%p finds the airport %s first', (query, iataCode) => {
   expect(findFirstPlace(query).iataCode).toBe(iataCode);
+});
+
+test("a prefix of a country's former name does not outrank current names", () => {
+  const names = findPlaces(placeIndex, 'Port', 5).map(({ name }) => name);
+  expect(names).toContain('Porto');
+  expect(names).not.toContain('Guinea-Bissau');
+  expect(findFirstPlace('Portuguese Guinea').name).toBe('Guinea-Bissau');
 });
 
 test('the article of an unknown name is not read as an abbreviation', () => {
