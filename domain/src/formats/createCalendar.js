@@ -86,14 +86,12 @@ function createItemEvents({ tripId, date, leg: { timezone }, items }) {
 
 /** Times are in UTC, which needs no zone definitions. A booking with no date has no event. */
 export function createCalendar({ days, bookings }) {
-  const properties = [
-    ['version', {}, 'text', '2.0'],
-    ['prodid', {}, 'text', '-//Roamfold//Trip export//EN'],
-  ];
-  const bookingEvents = bookings.filter(({ startAt }) => startAt).map(createBookingEvent);
-  return ICAL.stringify([
-    'vcalendar',
-    properties,
-    [...bookingEvents, ...days.flatMap(createItemEvents)],
-  ]);
+  // Day by day, so that the garbage collector never has to copy every event's components.
+  const formatEvents = (events) => events.map((event) => ICAL.stringify(event)).join('');
+  return [
+    'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Roamfold//Trip export//EN\r\n',
+    formatEvents(bookings.filter(({ startAt }) => startAt).map(createBookingEvent)),
+    ...days.map((day) => formatEvents(createItemEvents(day))),
+    'END:VCALENDAR\r\n',
+  ].join('');
 }
