@@ -21,6 +21,7 @@ const importZones = [
   { target: './domain', from: ['./client', './functions', './dev'] },
   { target: './functions', from: ['./client', './dev'] },
   { target: './client', from: ['./functions', './dev'] },
+  { target: ['./scripts/build', './scripts/support'], from: './dev' },
   ...CLIENT_LAYERS.slice(1).map((target, index) => ({
     target,
     from: CLIENT_LAYERS.slice(0, index + 1),

@@ -1,4 +1,4 @@
-import { LaunchError, runCommand, runProcess } from '../dev/launcher/processes.js';
+import { LaunchError, runCommand, runProcess } from './support/processes.js';
 
 /** Each of these suites uses about one core, so two sequences run side by side. */
 const PARALLEL_SEQUENCES = [

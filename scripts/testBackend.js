@@ -1,11 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { getEmulatorVariables, resolvePath } from '../dev/launcher/environment.js';
-import { LaunchError, runCommand, runProcess } from '../dev/launcher/processes.js';
+import { getEmulatorVariables } from '../dev/launcher/environment.js';
 import { startTestEmulators } from '../dev/launcher/testStack.js';
 import { PROJECT_ID } from '../dev/stackConfig.js';
 import { listQueryCoverageGaps } from './coverage/queryCoverage.js';
 import { listRuleCoverageGaps, loadRules } from './coverage/ruleCoverage.js';
+import { resolvePath } from './support/paths.js';
+import { LaunchError, runCommand, runProcess } from './support/processes.js';
 
 await runCommand(async () => {
   const ports = await startTestEmulators({ shouldStartFunctions: false });

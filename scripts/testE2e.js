@@ -1,6 +1,6 @@
 import { getLaunchOptions } from '../dev/browser/browserOptions.js';
-import { runCommand, runProcess } from '../dev/launcher/processes.js';
 import { serveTestApp, startTestEmulators } from '../dev/launcher/testStack.js';
+import { runCommand, runProcess } from './support/processes.js';
 
 await runCommand(async () => {
   const env = { CHROMIUM_PATH: getLaunchOptions().executablePath };

@@ -1,6 +1,6 @@
+import { LaunchError } from '../../scripts/support/processes.js';
 import { getAppUrl } from '../launcher/environment.js';
 import { findExecutable } from '../launcher/prerequisites.js';
-import { LaunchError } from '../launcher/processes.js';
 
 export function getLaunchOptions() {
   const executablePath =

@@ -4,13 +4,19 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
+import { resolvePath } from '../../scripts/support/paths.js';
+import {
+  exitCommand,
+  LaunchError,
+  startProcess,
+  waitUntil,
+} from '../../scripts/support/processes.js';
+import { createTemporaryDirectory } from '../../scripts/support/temporaryDirectory.js';
 import { startFakeAiServer } from '../fakeAi/fakeAiServer.js';
 import { PROJECT_ID } from '../stackConfig.js';
-import { getFunctionUrl, LOOPBACK_HOST, resolvePath } from './environment.js';
+import { getFunctionUrl, LOOPBACK_HOST } from './environment.js';
 import { getFunctionParameters, getFunctionSecrets } from './functionParameters.js';
 import { assertEmulatorPrerequisites } from './prerequisites.js';
-import { exitCommand, LaunchError, startProcess, waitUntil } from './processes.js';
-import { createTemporaryDirectory } from './temporaryDirectory.js';
 
 const WARMED_FUNCTION_NAMES = ['callAction', 'pushMutations'];
 const ROUTINE_LOG_PATTERN =

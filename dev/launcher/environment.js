@@ -1,9 +1,6 @@
-import path from 'node:path';
-
+import { LaunchError } from '../../scripts/support/processes.js';
 import { getPorts, PROJECT_ID } from '../stackConfig.js';
-import { LaunchError } from './processes.js';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const BASE_APP_PORT = 8081;
@@ -12,10 +9,6 @@ const MAX_PORT_OFFSET = 20000;
 
 /** Tests and benchmarks use a running `npm run dev` instead of starting a stack of their own. */
 export const shouldReuseDevStack = process.env.ROAMFOLD_REUSE_DEV === '1';
-
-export function resolvePath(...segments) {
-  return path.join(ROOT_DIRECTORY, ...segments);
-}
 
 export function getDevPorts() {
   const offsetText = process.env.ROAMFOLD_PORT_OFFSET || '0';

@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import path from 'node:path';
 
-import { LaunchError } from './processes.js';
+import { LaunchError } from '../../scripts/support/processes.js';
 
 /** Returns the path of the first of `names` that is on PATH, or undefined. */
 export function findExecutable(...names) {

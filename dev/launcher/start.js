@@ -4,13 +4,19 @@ import { parseArgs } from 'node:util';
 
 import { watch } from 'chokidar';
 
+import { runExpo } from '../../scripts/support/expo.js';
+import { resolvePath } from '../../scripts/support/paths.js';
+import {
+  exitCommand,
+  registerCleanup,
+  runCommand,
+  waitUntil,
+} from '../../scripts/support/processes.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demoData/demoAccounts.js';
 import { seedDemoData } from '../demoData/seedDemoData.js';
 import { startEmulators } from './emulators.js';
-import { getAppUrl, getDevPorts, LOOPBACK_HOST, resolvePath } from './environment.js';
-import { runExpo } from './expo.js';
+import { getAppUrl, getDevPorts, LOOPBACK_HOST } from './environment.js';
 import { assertEmulatorPrerequisites, assertPortsFree, isPortListening } from './prerequisites.js';
-import { exitCommand, registerCleanup, runCommand, waitUntil } from './processes.js';
 
 const DATA_DIRECTORY = resolvePath('dev/.data');
 

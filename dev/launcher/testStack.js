@@ -3,12 +3,13 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
+import { exportApp } from '../../scripts/support/expo.js';
+import { APP_SOURCE_PATHS, buildIfChanged } from '../../scripts/support/files.js';
+import { resolvePath } from '../../scripts/support/paths.js';
+import { LaunchError } from '../../scripts/support/processes.js';
 import { startEmulators } from './emulators.js';
-import { getTestPorts, LOOPBACK_HOST, resolvePath, shouldReuseDevStack } from './environment.js';
-import { exportApp } from './expo.js';
-import { APP_SOURCE_PATHS, buildIfChanged } from './files.js';
+import { getTestPorts, LOOPBACK_HOST, shouldReuseDevStack } from './environment.js';
 import { assertPortsFree, isPortListening } from './prerequisites.js';
-import { LaunchError } from './processes.js';
 
 const EXPORT_DIRECTORY = resolvePath('.cache/dev-export');
 const DEV_ENTRY_PATHS = ['dev/index.js', 'dev/app.config.js', 'dev/stackConfig.js', 'dev/app'];

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { ROOT_DIRECTORY } from '../../dev/launcher/environment.js';
-import { exportApp } from '../../dev/launcher/expo.js';
-import { listFiles } from '../../dev/launcher/files.js';
-import { LaunchError } from '../../dev/launcher/processes.js';
-import { createTemporaryDirectory } from '../../dev/launcher/temporaryDirectory.js';
+import { exportApp } from '../support/expo.js';
+import { listFiles } from '../support/files.js';
+import { ROOT_DIRECTORY } from '../support/paths.js';
+import { LaunchError } from '../support/processes.js';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 
 const PRODUCTION_ENTRY_PATH = 'client/index.js';
 const DEV_SOURCE_PATTERN = /^(dev|node_modules\/@roamfold\/dev)\//;

@@ -4,8 +4,8 @@ import { pathToFileURL } from 'node:url';
 
 import { build } from 'esbuild';
 
-import { resolvePath, ROOT_DIRECTORY } from '../../dev/launcher/environment.js';
-import { LaunchError, runProcess } from '../../dev/launcher/processes.js';
+import { resolvePath, ROOT_DIRECTORY } from '../support/paths.js';
+import { LaunchError, runProcess } from '../support/processes.js';
 
 const NODE_VERSION = '22';
 const PARAMETER_FILE_PATTERN = /^\.env(?!\.local$)/;

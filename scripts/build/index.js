@@ -1,5 +1,5 @@
-import { resolvePath } from '../../dev/launcher/environment.js';
-import { LaunchError, runCommand } from '../../dev/launcher/processes.js';
+import { resolvePath } from '../support/paths.js';
+import { LaunchError, runCommand } from '../support/processes.js';
 import { buildApp } from './buildApp.js';
 import { buildFunctions } from './buildFunctions.js';
 

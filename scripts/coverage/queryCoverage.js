@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { resolvePath } from '../../dev/launcher/environment.js';
+import { resolvePath } from '../support/paths.js';
 
 const SOURCE_DIRECTORY = 'functions/src';
 

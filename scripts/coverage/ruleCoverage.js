@@ -1,7 +1,8 @@
 import assert from 'node:assert';
 import { readFileSync } from 'node:fs';
 
-import { LOOPBACK_HOST, resolvePath } from '../../dev/launcher/environment.js';
+import { LOOPBACK_HOST } from '../../dev/launcher/environment.js';
+import { resolvePath } from '../support/paths.js';
 
 const rules = readFileSync(resolvePath('firestore.rules'), 'utf8');
 

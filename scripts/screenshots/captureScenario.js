@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { resolvePath } from '../../dev/launcher/environment.js';
 import { listAxeViolations } from '../../e2e/harness/accessibility.js';
+import { resolvePath } from '../support/paths.js';
 import { openScenario } from './openScenario.js';
 
 export const OUTPUT_DIRECTORY = resolvePath('dist/screenshots');

@@ -4,8 +4,8 @@ import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '../../dev/browser/browserOptions.js';
 import { seedDemoData } from '../../dev/demoData/seedDemoData.js';
-import { LaunchError, registerCleanup, runCommand } from '../../dev/launcher/processes.js';
 import { serveTestApp, startTestEmulators } from '../../dev/launcher/testStack.js';
+import { LaunchError, registerCleanup, runCommand } from '../support/processes.js';
 import { CAPTURES } from './captures.js';
 import { captureScenario, OUTPUT_DIRECTORY } from './captureScenario.js';
 import { loadRoutes } from './loadRoutes.js';

@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 
-import { resolvePath } from '../../dev/launcher/environment.js';
+import { resolvePath } from '../support/paths.js';
 
 const ENTRY_SOURCE = `
   import { signedOutRoutes } from './features/accounts/routes';

@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { openAppPage } from '../../dev/browser/appPages.js';
 import { getContextOptions } from '../../dev/browser/browserOptions.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demoData/demoAccounts.js';
-import { getTestPorts, resolvePath } from '../../dev/launcher/environment.js';
+import { getTestPorts } from '../../dev/launcher/environment.js';
+import { resolvePath } from '../support/paths.js';
 import { CAPTURES } from './captures.js';
 import { openScenario } from './openScenario.js';
 

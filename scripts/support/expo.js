@@ -1,4 +1,4 @@
-import { resolvePath } from './environment.js';
+import { resolvePath } from './paths.js';
 import { LaunchError, runProcess } from './processes.js';
 
 /** Runs the Expo CLI in a workspace, with no account or network, and returns its exit code. */

@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { resolvePath } from './environment.js';
+import { resolvePath } from './paths.js';
 
 const IGNORED_NAME_PATTERN = /^(node_modules|dist|\.expo)$|\.test\.js$/;
 
