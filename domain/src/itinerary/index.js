@@ -6,6 +6,7 @@ export {
   MAX_IDEA_COUNT,
   resolveDayId,
 } from './days.js';
+export { createItemFormSchema, getItemFormValues } from './itemForm.js';
 export { itineraryItemKind, itineraryItemSchema } from './itineraryItemKind.js';
 export { itineraryMutations } from './itineraryMutations.js';
 export { listDayLegs, listItineraryDays } from './listItineraryDays.js';

@@ -12,7 +12,7 @@ export const MAX_POLL_OPTION_COUNT = 10;
 const pollOptionSchema = createRequiredTextSchema('An option', 80, 'Fill in this option.');
 
 /** `targetDayId` is where the winning option goes. */
-export const pollSchema = z.object({
+const pollSchema = z.object({
   question: createRequiredTextSchema('A question', 160, 'Ask a question.'),
   options: z
     .array(pollOptionSchema)
@@ -24,6 +24,11 @@ export const pollSchema = z.object({
     ),
   isMultiple: z.boolean().default(false),
   targetDayId: idSchema.default(IDEAS_DAY_ID),
+});
+
+/** An option that is left empty is dropped. */
+export const pollFormSchema = pollSchema.extend({
+  options: z.preprocess((texts) => texts.filter((text) => text.trim()), pollSchema.shape.options),
 });
 
 export const pollKind = defineRecordKind({

@@ -4,7 +4,8 @@ export {
   listPublicationPhotoKeys,
   listPublicationRedactions,
 } from './publication.js';
-export { canPublishEntry, listDefaultHighlights, sortEntries } from './highlights.js';
+export { createDraftChoices } from './draftChoices.js';
+export { canPublishEntry, listDefaultHighlights } from './highlights.js';
 export { listRedactions } from './listRedactions.js';
 export {
   MAX_HIGHLIGHT_COUNT,

@@ -3,7 +3,7 @@ import { joinDetails } from '@roamfold/domain/text';
 import { formatLocalDateTime } from '@roamfold/domain/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { DateField, TimeField } from '../../../components/form/fields';
 import { Icon } from '../../../components/Icon';
@@ -44,11 +44,17 @@ export function EndPlaceField({ form, trip, type, endName, ...fieldProps }) {
 function TimezoneButton({ form, label, endName, end }) {
   const [isSearching, setIsSearching] = useState(false);
   const text = formatEndTimezone(end);
+
+  function openSearch() {
+    Keyboard.dismiss();
+    setIsSearching(true);
+  }
+
   return (
     <>
       <Touchable
         label={`Change the zone of ${label}: ${text}`}
-        onPress={() => setIsSearching(true)}
+        onPress={openSearch}
         style={styles.timezone}
       >
         <Icon name="globe-outline" size={16} color="textMuted" />

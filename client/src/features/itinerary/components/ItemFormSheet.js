@@ -1,11 +1,15 @@
-import { IDEAS_DAY_ID, itineraryItemKind } from '@roamfold/domain/itinerary';
+import {
+  createItemFormSchema,
+  getItemFormValues,
+  IDEAS_DAY_ID,
+  itineraryItemKind,
+} from '@roamfold/domain/itinerary';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { ParticipantsField } from '../../participants/components/ParticipantsField';
 import { EditingPresence } from '../../presence/components/EditingPresence';
 import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 import { formatDayWithDate } from '../dayNames';
-import { createItemFormSchema, getItemFormValues } from '../itemForm';
 import { ItemFields } from './ItemFields';
 
 const formSchema = createItemFormSchema(itineraryItemKind.fieldsSchema);

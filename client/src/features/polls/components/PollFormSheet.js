@@ -2,12 +2,11 @@ import { getDayLabel, IDEAS_DAY_ID } from '@roamfold/domain/itinerary';
 import {
   MAX_POLL_OPTION_COUNT,
   MIN_POLL_OPTION_COUNT,
+  pollFormSchema,
   pollKind,
-  pollSchema,
 } from '@roamfold/domain/polls';
 import { useController } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { z } from 'zod/v3';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
@@ -18,10 +17,6 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/Stack';
 import { useTripEditor } from '../../tripData/hooks/useTripEditor';
 
-const formSchema = pollSchema.extend({
-  options: z.preprocess((texts) => texts.filter((text) => text.trim()), pollSchema.shape.options),
-});
-
 const DEFAULT_VALUES = {
   question: '',
   options: Array(MIN_POLL_OPTION_COUNT).fill(''),
@@ -29,7 +24,6 @@ const DEFAULT_VALUES = {
   targetDayId: IDEAS_DAY_ID,
 };
 
-/** An option that is left empty is dropped. */
 function OptionsField({ control }) {
   const { field, fieldState } = useController({ control, name: 'options' });
   const { value: options, onChange } = field;
@@ -78,7 +72,7 @@ function ScrollingChipGroup(chipGroupProps) {
 export function PollFormSheet({ trip, onClose }) {
   const editor = useTripEditor(trip.id);
   const form = useSchemaForm({
-    schema: formSchema,
+    schema: pollFormSchema,
     hasErrorSummary: true,
     defaultValues: DEFAULT_VALUES,
     onSubmit(fields) {

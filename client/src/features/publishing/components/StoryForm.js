@@ -1,12 +1,12 @@
 import {
   buildStoryContent,
   canPublishEntry,
+  createDraftChoices,
   listDefaultHighlights,
   storyDraftSchema,
 } from '@roamfold/domain/publishing';
 import { TextField } from '../../../components/form/fields';
 import { useSession } from '../../../store/SessionProvider';
-import { createDraftChoices } from '../createDraftChoices';
 import { HighlightsField } from './HighlightsField';
 import { PostCoverField } from './PostCoverField';
 import { PublishForm } from './PublishForm';

@@ -1,8 +1,7 @@
 import { listDatedLegs } from '@roamfold/domain/journeys';
-import { buildTipContent, tipDraftSchema } from '@roamfold/domain/publishing';
+import { buildTipContent, createDraftChoices, tipDraftSchema } from '@roamfold/domain/publishing';
 import { ChoiceField, TextField } from '../../../components/form/fields';
 import { useSession } from '../../../store/SessionProvider';
-import { createDraftChoices } from '../createDraftChoices';
 import { HighlightsField } from './HighlightsField';
 import { PostCoverField } from './PostCoverField';
 import { PublishForm } from './PublishForm';

@@ -1,4 +1,9 @@
-import { itineraryItemSchema, MAX_DAY_ITEM_COUNT } from '@roamfold/domain/itinerary';
+import {
+  createItemFormSchema,
+  getItemFormValues,
+  itineraryItemSchema,
+  MAX_DAY_ITEM_COUNT,
+} from '@roamfold/domain/itinerary';
 import {
   MAX_PACKING_ITEM_COUNT,
   PACKING_CATEGORIES,
@@ -12,7 +17,6 @@ import { Banner } from '../../../components/Banner';
 import { Field } from '../../../components/form/Field';
 import { ControlledField } from '../../../components/form/fields';
 import { ItemFields } from '../../itinerary/components/ItemFields';
-import { createItemFormSchema, getItemFormValues } from '../../itinerary/itemForm';
 import { RouteInput } from '../../journeys/components/RouteInput';
 import { PackingItemFields } from '../../packing/components/PackingItemFields';
 import { formatPackingItem } from '../../packing/packingTexts';

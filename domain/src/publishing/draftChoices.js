@@ -1,4 +1,4 @@
-import { sortEntries } from '@roamfold/domain/publishing';
+import { sortEntries } from './highlights.js';
 
 /** The trip is live, so a chosen entry or cover may stop being available while the form is open. */
 export function createDraftChoices({ source, postSource }, isAllowed, tripCoverKeys = []) {
