@@ -111,7 +111,7 @@ test('a saved trip is posted without its code, added to another trip, and used o
   await expect(page.getByText(/1 item will go to Ideas/)).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Create trip');
-  await expect(getButton(page, /Ferry K7Q2XD/).first()).toBeVisible();
+  await expect(getButton(page, /Ferry •••/).first()).toBeVisible();
 });
 
 test('a guide with a photo survives a reload as a draft, and reaches the Library', async ({

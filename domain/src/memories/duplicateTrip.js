@@ -6,6 +6,7 @@ import {
   MAX_IDEA_COUNT,
 } from '../itinerary/index.js';
 import { privatePackingItemKind } from '../packing/index.js';
+import { redactCopiedContent } from '../publishing/index.js';
 import { pickFields } from '../records/index.js';
 import { createInitialSchedule, tripFieldsSchema } from '../trips/index.js';
 
@@ -47,11 +48,15 @@ function listItineraryMutations(trip, dayDocuments, dayIds) {
 
 /**
  * Returns the mutations that build a copy of `trip` from its `documents`: the route, the plan and
- * the unticked packing list. Members, bookings and the journal belong to the original.
+ * the unticked packing list. Members, bookings, their codes and the journal belong to the original.
  */
 export function listDuplicateMutations(trip, documents, { title, startDate }) {
   const { legs, type, styleTags } = trip;
-  const { days = {}, packingItems = {}, privatePackingItems = {} } = documents;
+  const { bookings = {}, privatePackingItems = {} } = documents;
+  const { days, packingItems } = redactCopiedContent(
+    { days: documents.days ?? {}, packingItems: documents.packingItems ?? {} },
+    Object.values(bookings),
+  );
   const items = Object.values(packingItems).map((item) => pickFields(item, PACKING_FIELD_NAMES));
   return [
     { name: 'createTrip', args: { title, startDate, legs, type, styleTags } },

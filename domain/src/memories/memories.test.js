@@ -131,3 +131,15 @@ test('a duplicate has the whole plan on new dates, with nothing ticked', () => {
   expect(copy.listDocuments('packingItems')).toMatchObject([{ name: 'Tent', assigneeId: null }]);
   expect(copy.listDocuments('privatePackingItems')).toMatchObject([{ name: 'Ring' }]);
 });
+
+test('a duplicate gets no confirmation code of the bookings that it leaves behind', () => {
+  const trip = createTestTrip().getTrip();
+  const documents = {
+    bookings: { casa: { confirmationCode: 'K7Q2XD' } },
+    days: { 'day-1': { items: [{ title: 'Check in', note: 'Quote k7q2xd' }] } },
+    packingItems: { voucher: { name: 'Voucher K7Q2XD' } },
+  };
+  const mutationsJson = JSON.stringify(listDuplicateMutations(trip, documents, trip));
+  expect(mutationsJson).toMatch(/Quote •••.*Voucher •••/);
+  expect(mutationsJson).not.toMatch(/k7q2xd/i);
+});

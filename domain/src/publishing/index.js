@@ -14,7 +14,12 @@ export {
   storyDraftSchema,
   tipDraftSchema,
 } from './postSchemas.js';
-export { createRedactor, redactPublishedContent } from './redaction.js';
+export {
+  createRedactor,
+  limitRedactedLength,
+  redactCopiedContent,
+  redactPublishedContent,
+} from './redaction.js';
 export { getSnapshotChunkId, splitSections } from './snapshotChunks.js';
 export {
   buildStoryContent,

@@ -71,10 +71,26 @@ export function createRedactor(bookings) {
   };
 }
 
+/** The mark is longer than a short code, and a copy must still pass a trip's length limits. */
+export function limitRedactedLength(redactText) {
+  return (text) => {
+    const redactedText = redactText(text);
+    return redactedText?.length > text?.length ? redactedText.replace(/•+/g, '•') : redactedText;
+  };
+}
+
 /** Returns the JSON value `content` with `redactText` applied to its text, or null if unchanged. */
 export function redactPublishedContent(content, redactText) {
   const json = JSON.stringify(content, (field, value) =>
     typeof value === 'string' && TEXT_FIELD_PATTERN.test(field) ? redactText(value) : value,
   );
   return json === JSON.stringify(content) ? null : JSON.parse(json);
+}
+
+/**
+ * Removes the codes of `bookings` from `content` that is copied to another trip. That trip lacks the
+ * bookings, so publishing it could not recognize them.
+ */
+export function redactCopiedContent(content, bookings) {
+  return redactPublishedContent(content, limitRedactedLength(createRedactor(bookings))) ?? content;
 }

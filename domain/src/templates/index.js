@@ -1,4 +1,4 @@
-export { listNewTripMutations, listTemplateDayIds } from './applyTemplate.js';
+export { listNewTripMutations, listTemplateDayIds, removeTemplateCodes } from './applyTemplate.js';
 export {
   buildTemplateContent,
   convertTripToTemplate,

@@ -4,6 +4,7 @@ import { listDayLegs, MAX_DAY_ITEM_COUNT } from '../itinerary/index.js';
 import { groupPackingItems } from '../packing/index.js';
 import {
   createRedactor,
+  limitRedactedLength,
   pickPublicItem,
   pickPublicLeg,
   postFieldsShape,
@@ -42,11 +43,7 @@ export function pickTemplateContent(
   { kind, title, legs, sections },
   redactCodes = createRedactor([]),
 ) {
-  // The mark is longer than a short code, and the result must still pass a trip's length limits.
-  function redactText(text) {
-    const redactedText = redactCodes(text);
-    return redactedText?.length > text?.length ? redactedText.replace(/•+/g, '•') : redactedText;
-  }
+  const redactText = limitRedactedLength(redactCodes);
   const publicLegs = legs.map((leg) => ({
     ...pickPublicLeg(leg, redactText),
     timezone: leg.timezone,

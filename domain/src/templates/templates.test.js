@@ -120,6 +120,14 @@ test.each([
   );
 });
 
+test('a new trip gets no confirmation code from its owner’s template', () => {
+  const redactions = [{ code: 'K7Q2XD', bookingTitle: 'Casa' }];
+  const template = { ...createItinerary({ 'day-1': 'Ferry k7q2xd' }), redactions };
+  const tripArguments = createTripArguments({ dayCount: 5 });
+  const [, addition] = listNewTripMutations(template, tripArguments, listTemplateDayIds(5));
+  expect(addition.args.days[0].items[0].title).toBe('Ferry •••');
+});
+
 const socks = { name: 'Socks', category: 'Clothes', quantity: 5 };
 const packingList = {
   kind: 'packing',

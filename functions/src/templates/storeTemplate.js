@@ -37,7 +37,7 @@ function createChunks(sections, photosByKey) {
 }
 
 /** The first chunk's `card` holds the fields that the owner sees instead of the document's. */
-function createOriginalChunks({ title, legs, sections }, redactions, photosByKey) {
+function createOwnerChunks({ title, legs, sections }, redactions, photosByKey) {
   const [firstChunk, ...otherChunks] = createChunks(sections, photosByKey);
   return [{ ...firstChunk, card: { title, legs, redactions } }, ...otherChunks];
 }
@@ -68,11 +68,9 @@ async function commitTemplate(dependencies, request) {
     keys: photoKeys,
     previousKeys: previous?.photoKeys,
   });
-  const chunks = createChunks(sections, photosByKey);
-  const originalChunks =
-    isPublic && redactions.length > 0
-      ? createOriginalChunks(original, redactions, photosByKey)
-      : [];
+  const ownerChunks = createOwnerChunks(original, redactions, photosByKey);
+  const chunks = isPublic ? createChunks(sections, photosByKey) : ownerChunks;
+  const originalChunks = isPublic && redactions.length > 0 ? ownerChunks : [];
   const fields = {
     ...card,
     ...getTemplateTotals(content),

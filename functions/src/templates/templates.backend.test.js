@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { removeTemplateCodes } from '@roamfold/domain/templates';
 import { createTripArguments } from '@roamfold/domain/testing';
 import { listOpenReports, resolveReport } from '../safety/moderation.js';
 import {
@@ -59,6 +60,8 @@ test('codes are removed when a template is public, also after the trip is delete
   const templateId = await saveGuide({ sections, sourceTripId: tripId, visibility: 'private' });
   const path = `templates/${templateId}`;
   expect(await readStoredText(path)).toContain('k7q2xd and zz99yy');
+  const { template } = await owner.callAction('getTemplateSource', { templateId });
+  expect(removeTemplateCodes(template).sections[0].text).toBe('••• and zz99yy');
 
   await addBooking('ZZ99YY');
   const postId = await publishTemplate({ templateId, caption: 'ZZ99YY' });

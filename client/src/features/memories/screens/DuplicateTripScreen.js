@@ -61,7 +61,7 @@ function DuplicateTrip({ tripId, navigation }) {
       <Banner
         icon="copy-outline"
         title="Same plan, new dates"
-        message="The route, itinerary and packing list are copied. Members, bookings and the journal stay with the original."
+        message="The route, itinerary and packing list are copied. Members, bookings, confirmation codes and the journal stay with the original."
       />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { removeTemplateCodes } from '@roamfold/domain/templates';
 import { joinDetails } from '@roamfold/domain/text';
 import { formatWeekdayDate } from '@roamfold/domain/time';
 import { useState } from 'react';
@@ -39,6 +40,7 @@ function PublicItemRow({ item, number, onAdd }) {
 
 export function DaySection({ post, section: { dayNumber, date, destinationName, items } }) {
   const [addedItem, setAddedItem] = useState(null);
+  const addItem = (item) => setAddedItem(removeTemplateCodes(post, item));
   return (
     <Card>
       <Stack gap="md">
@@ -51,12 +53,7 @@ export function DaySection({ post, section: { dayNumber, date, destinationName, 
           </Text>
         </View>
         {items.map((item, index) => (
-          <PublicItemRow
-            key={index}
-            item={item}
-            number={index + 1}
-            onAdd={post.id && setAddedItem}
-          />
+          <PublicItemRow key={index} item={item} number={index + 1} onAdd={post.id && addItem} />
         ))}
       </Stack>
       {addedItem && <AddIdeaSheet item={addedItem} onClose={() => setAddedItem(null)} />}

@@ -1,4 +1,4 @@
-import { listTemplateItems } from '@roamfold/domain/templates';
+import { listTemplateItems, removeTemplateCodes } from '@roamfold/domain/templates';
 import { formatCount } from '@roamfold/domain/text';
 import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
@@ -32,10 +32,14 @@ function ApplyOptions({ tripId, template, onDone }) {
   }
 
   function applyTemplate(shouldReplace) {
-    const days = sections.map(({ dayNumber, items }) => ({ dayId: dayIds[dayNumber - 1], items }));
+    const content = removeTemplateCodes(template);
+    const days = content.sections.map(({ dayNumber, items }) => ({
+      dayId: dayIds[dayNumber - 1],
+      items,
+    }));
     attemptEdit(() =>
       isPacking
-        ? addItems(listTemplateItems(template), { shouldReplace })
+        ? addItems(listTemplateItems(content), { shouldReplace })
         : addDays(days, { shouldReplace }),
     );
     onDone();

@@ -92,7 +92,13 @@ function TemplateDetail({ template }) {
   const header = (
     <Stack key="header" gap="sm">
       <TemplateSummary template={template} role="heading" aria-level={2} variant="page" />
-      <RedactionBanner redactions={template.redactions ?? []} nextStep="save this again" />
+      <RedactionBanner
+        redactions={template.redactions ?? []}
+        titlePrefix={
+          template.visibility === 'public' ? 'Others and new trips get' : 'New trips get'
+        }
+        nextStep="save this again"
+      />
       <ListRow
         leading={<PersonAvatar person={owner} size={40} />}
         title={owner.displayName}
