@@ -4,6 +4,7 @@ export {
   isMutationProcessed,
   MAX_BATCH_CHARACTER_COUNT,
   MAX_BATCH_MUTATION_COUNT,
+  OVERSIZED_CHANGE_MESSAGE,
   PROTOCOL_VERSION,
   pushRequestSchema,
 } from './protocol.js';

@@ -4,6 +4,7 @@ import { idSchema } from '../validation/index.js';
 export const PROTOCOL_VERSION = 1;
 export const MAX_BATCH_MUTATION_COUNT = 250;
 export const MAX_BATCH_CHARACTER_COUNT = 600_000;
+export const OVERSIZED_CHANGE_MESSAGE = 'This change is too large to save.';
 
 export const pushRequestSchema = z.object({
   protocolVersion: z.literal(PROTOCOL_VERSION),
@@ -23,7 +24,7 @@ export const pushRequestSchema = z.object({
     .max(MAX_BATCH_MUTATION_COUNT)
     .refine(
       (mutations) => JSON.stringify(mutations).length <= MAX_BATCH_CHARACTER_COUNT,
-      'This change is too large to save.',
+      OVERSIZED_CHANGE_MESSAGE,
     ),
   acknowledgedRejectionIds: z.array(idSchema).max(MAX_BATCH_MUTATION_COUNT).default([]),
 });

@@ -1,5 +1,10 @@
 import { assertCondition, ReasonError } from '@roamfold/domain/errors';
-import { applyMutation, getMutationId, isMutationProcessed } from '@roamfold/domain/mutations';
+import {
+  applyMutation,
+  getMutationId,
+  isMutationProcessed,
+  OVERSIZED_CHANGE_MESSAGE,
+} from '@roamfold/domain/mutations';
 import { pruneClients } from './syncState.js';
 
 /**
@@ -8,7 +13,14 @@ import { pruneClients } from './syncState.js';
  *
  * @returns {{syncState, unexpectedErrors: Error[]}}
  */
-export function applyBatch({ documents, previousSyncState, request, userId, receivedAt }) {
+export function applyBatch({
+  documents,
+  previousSyncState,
+  request,
+  userId,
+  receivedAt,
+  isOversized,
+}) {
   const syncState = structuredClone(previousSyncState);
   const clockOffsetMs = receivedAt - request.sentAt;
   const unexpectedErrors = [];
@@ -26,6 +38,9 @@ export function applyBatch({ documents, previousSyncState, request, userId, rece
         syncState.isMember || mutation.name === 'createTrip',
         syncState.accessEndReason === 'deleted' ? 'trip-deleted' : 'not-a-member',
       );
+      assertCondition(!isOversized, 'invalid-input', 'mutation exceeds the commit size limit', {
+        message: OVERSIZED_CHANGE_MESSAGE,
+      });
       applyMutation(
         documents,
         { ...mutation, updatedAt },

@@ -29,8 +29,10 @@ function listInvalidations(trip, userId, request) {
  *
  * @param store `{ getAll(paths), commit(writes) }`; see `createDocumentStore`.
  * @param call.authorizeAccount Runs for a caller whom no sync state admits as a member.
+ * @param [call.isOversized] Refuses the request's new mutations as too large to commit.
  */
-export async function commitMutations(store, { userId, request, receivedAt, authorizeAccount }) {
+export async function commitMutations(store, call) {
+  const { userId, request, receivedAt, authorizeAccount } = call;
   const scope = { tripId: request.tripId, userId };
   const syncStatePath = getSyncStatePath(request.tripId, userId);
   const getPath = (collection, id) => `${collectionsByName[collection].getPath(scope)}/${id}`;
@@ -42,7 +44,7 @@ export async function commitMutations(store, { userId, request, receivedAt, auth
         ? ASSUMED_SYNC_STATE
         : { ...createSyncState(), ...storedSyncState };
     const documents = createDocumentOverlay((collection, id) => readPath(getPath(collection, id)));
-    const outcome = applyBatch({ documents, previousSyncState, request, userId, receivedAt });
+    const outcome = applyBatch({ ...call, documents, previousSyncState });
     return { ...outcome, previousSyncState, documentWrites: documents.listWrites() };
   });
   const { previousSyncState, syncState, documentWrites, unexpectedErrors } = result;

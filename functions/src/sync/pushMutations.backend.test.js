@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createTripArguments } from '@roamfold/domain/testing';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { INVITE_CODE_RATE_LIMIT } from '../invites/inviteCodes.js';
 import {
   createSharedTrip,
@@ -31,6 +32,22 @@ const createTrip = () => ({ name: 'createTrip', args: createTripArguments() });
 const readItems = async () => (await readDocument(`trips/${tripId}/days/day-1`))?.items ?? [];
 const listReasons = ({ rejections }) => rejections.map(({ reason }) => reason);
 
+/** The emulator does not count index entries towards a commit's size, so the test sets the limit. */
+function limitCommitSize(maxCharacterCount) {
+  function createBatch() {
+    const batch = firestore.batch();
+    const { calls } = jest.spyOn(batch, 'create').mock;
+    const commitBatch = batch.commit.bind(batch);
+    batch.commit = async () => {
+      const characterCount = JSON.stringify(calls.map(([, fields]) => fields)).length;
+      if (characterCount <= maxCharacterCount) return commitBatch();
+      throw Object.assign(new Error('Transaction too big'), { code: GrpcStatus.INVALID_ARGUMENT });
+    };
+    return batch;
+  }
+  return Object.create(firestore, { batch: { value: createBatch } });
+}
+
 beforeAll(async () => {
   users = await createTestUsers(23);
   [owner, member, stranger] = users;
@@ -38,6 +55,25 @@ beforeAll(async () => {
 beforeEach(async () => ({ tripId, code } = await createSharedTrip(owner, [member])));
 
 describe('pushMutations', () => {
+  test('a batch over the commit limit is applied in order, except a mutation that is over it alone', async () => {
+    const request = member.createPushRequest(tripId, [
+      ...['a', 'b', 'c', 'd'].map((id) => createItem(id)),
+      createItem('oversized', { note: 'x'.repeat(2000) }),
+      ...['e', 'f', 'g'].map((id) => createItem(id)),
+    ]);
+    const overrides = { firestore: limitCommitSize(2000), logger: { error: jest.fn() } };
+    const { rejections } = await member.sendPushRequest(request, overrides);
+    expect(rejections).toMatchObject([
+      { details: { message: 'This change is too large to save.' } },
+    ]);
+    expect(overrides.logger.error).toHaveBeenCalledTimes(1);
+    expect((await readItems()).map(({ id }) => id)).toEqual([...'abcdefg']);
+    const addedTitles = (await readCollection(`trips/${tripId}/activityEntries`))
+      .sort((first, second) => first.createdAt - second.createdAt)
+      .flatMap(({ summary }) => /^added “(.+)”/.exec(summary)?.[1] ?? []);
+    expect(addedTitles).toEqual([...'abcdefg']);
+  });
+
   test('a replayed batch changes nothing and returns the original result', async () => {
     const request = member.createPushRequest(tripId, [
       createItem('blank', { title: ' ' }),

@@ -1,23 +1,14 @@
 import { pushRequestSchema } from '@roamfold/domain/mutations';
-import { retryOnContention } from '../platform/contention.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
-import { commitMutations } from './commitMutations.js';
-import { createDocumentStore } from './documentStore.js';
+import { commitRequest } from './commitRequest.js';
 
 export const pushMutations = defineCallable({
   access: 'deferred',
   schema: pushRequestSchema,
   rateLimit: { name: 'createTrip', maxCallCount: 300, windowMs: HOUR_MS },
-  async handle({ firestore, getNow, logger }, { userId, input, authorizeAccount }) {
-    const store = createDocumentStore(firestore);
-    const call = { userId, request: input, receivedAt: getNow(), authorizeAccount };
-    const { rejections, unexpectedErrors } = await retryOnContention(() =>
-      commitMutations(store, call),
-    );
-    unexpectedErrors.forEach((error) =>
-      logger.error(`mutation failed in trip ${input.tripId}`, error),
-    );
-    return { rejections };
+  handle(dependencies, { userId, input: request, authorizeAccount }) {
+    const receivedAt = dependencies.getNow();
+    return commitRequest(dependencies, { userId, request, receivedAt, authorizeAccount });
   },
 });
