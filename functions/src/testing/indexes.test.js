@@ -4,7 +4,6 @@ import { Linter } from 'eslint';
 import { hasIndex } from './indexes.js';
 
 const CLIENT_DIRECTORY = 'client/src';
-/** Its queries come from the collection registry, and have a test of their own. */
 
 /** These build their queries from the collection registry, which the second test checks. */
 const TRIP_LISTENER_FILES = ['tripListener', 'pagedCollection', 'incrementalCollection'].map(
@@ -68,6 +67,14 @@ test('every listened trip collection has an index', () => {
     });
   expect(queries.map(({ collectionId }) => collectionId)).toContain('days');
   expect(queries.filter((query) => !hasIndex(query))).toEqual([]);
+});
+
+test('an incremental collection indexes only savedAt, since index entries count towards a commit', () => {
+  const fullyIndexedNames = Object.values(collectionsByName)
+    .filter(({ isIncremental }) => isIncremental)
+    .map(({ name }) => name)
+    .filter((collectionId) => hasIndex({ collectionId, where: [['updatedBy', '==']] }));
+  expect(fullyIndexedNames).toEqual([]);
 });
 
 test.each([
