@@ -119,6 +119,24 @@ test('the server refuses what the caller may not publish', async () => {
   expect(await listPostIds(owner, { list: 'author' })).toEqual([]);
 });
 
+test('a refused publication frees the photos that it copied, and keeps the published ones', async () => {
+  const [entryA, entryB] = [await addEntry(owner, 'A'), await addEntry(owner, 'B')];
+  const coverKey = `${owner.id}_queued`;
+  const pendingDraft = { highlights: [entryA, entryB], coverKey, uploadedCoverKey: coverKey };
+  async function expectUnchangedUsage() {
+    const usagePath = `users/${owner.id}/quotas/mediaStorage`;
+    const expectedUsage = await readDocument(usagePath);
+    await expectRefusal(publishStory(pendingDraft), 'post-photo-pending');
+    await runPendingJobs();
+    expect(await readDocument(usagePath)).toEqual(expectedUsage);
+  }
+  await expectUnchangedUsage();
+  const postId = await publishStory({ highlights: [entryA] });
+  await expectUnchangedUsage();
+  const [{ photos }] = await readSections(postId, 'entry');
+  await assertSucceeds(readAs(reader, getPhotoPath(photos[0])));
+});
+
 test('a deleted entry stays public with a notice until republishing, which keeps the rest', async () => {
   const [entryA, entryB] = [await addEntry(owner, 'A'), await addEntry(owner, 'B')];
   const postId = await publishStory({ highlights: [entryA, entryB] });

@@ -1,4 +1,4 @@
-import { assertCondition } from '@roamfold/domain/errors';
+import { assertCondition, ReasonError } from '@roamfold/domain/errors';
 import {
   getSnapshotChunkId,
   listPublicationPhotoKeys,
@@ -9,6 +9,7 @@ import { getPostRank } from '@roamfold/domain/social';
 import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { attachMedia, copyMedia, getCopyKey } from '../media/attachMedia.js';
+import { deleteParentMedia } from '../media/deleteMedia.js';
 import { retryOnContention } from '../platform/contention.js';
 
 function assertPublishable(postSource, { postId, origin, entries }) {
@@ -74,6 +75,14 @@ async function copyPhotos(dependencies, { postId, origin, publication }) {
   };
 }
 
+/** Copies that no revision shows would use their author's quota with no post to delete. */
+async function discardStagedPhotos(dependencies, postId, revision) {
+  const postSource = await dependencies.firestore.doc(`postSources/${postId}`).get();
+  if (postSource.get('stagedRevision') > revision) return;
+  const keptKeys = postSource.get('mediaKeys');
+  await deleteParentMedia(dependencies, { parentPath: `posts/${postId}`, keptKeys });
+}
+
 function createPost({ firestore, getNow }, batch, postId, fields) {
   const { authorId } = fields;
   const createdAt = getNow();
@@ -126,7 +135,12 @@ async function commitRevision(dependencies, request, { revision, chunkCount, pub
  */
 export async function storePublication(dependencies, request) {
   const revision = await stageRevision(dependencies, request);
-  const publication = await copyPhotos(dependencies, request);
+  const publication = await copyPhotos(dependencies, request).catch(async (error) => {
+    // After a transient failure the copies stay, so that the retry resumes.
+    if (error instanceof ReasonError)
+      await discardStagedPhotos(dependencies, request.postId, revision);
+    throw error;
+  });
   const chunks = splitSections(publication.sections);
   const chunkCollection = dependencies.firestore.collection(
     `posts/${request.postId}/snapshotChunks`,
