@@ -1,12 +1,15 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { runJob } from '../jobs/runJob.js';
 import {
   createSharedTrip,
   createTestUsers,
+  dependencies,
   firestore,
   readCollection,
   runPendingJobs,
 } from '../testing/backend.js';
 import { getClientFirestore } from '../testing/rules.js';
+import { addTestComment, followUser, publishTestTip } from '../testing/social.js';
 
 let ana, ben, cleo, stranger, tripId;
 
@@ -61,6 +64,23 @@ test('a private item, a muted kind and a block notify nobody', async () => {
   });
   expect(await listKinds(cleo)).toEqual([]);
   expect(await listKinds(ben)).toEqual(['tripJoin']);
+}, 60_000);
+
+test('a job that runs after its comment, post or actor was deleted notifies nobody', async () => {
+  const [postId, deletedPostId] = [await publishTestTip(stranger), await publishTestTip(stranger)];
+  await runPendingJobs();
+  const commentId = await addTestComment(ana, postId);
+  await ben.callAction('setPostLike', { postId: deletedPostId, isLiked: true });
+  await followUser(cleo, stranger);
+  const { docs: delayedJobs } = await firestore.collection('jobs').get();
+  await Promise.all(delayedJobs.map(({ ref }) => ref.delete()));
+
+  await ana.callAction('deletePostComment', { postId, commentId });
+  await stranger.callAction('deletePost', { postId: deletedPostId });
+  await firestore.doc(`users/${cleo.id}`).update({ isDeleted: true });
+  await runPendingJobs();
+  for (const job of delayedJobs) await runJob(dependencies, job);
+  expect(await listKinds(stranger)).toEqual([]);
 }, 60_000);
 
 test('a user reads only their own notifications, and changes only the read flag', async () => {

@@ -5,6 +5,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
+import { readSnapshots } from '../platform/paging.js';
 
 export function getNotificationReference(firestore, recipientId, { kind, key }) {
   return firestore.doc(`users/${recipientId}/notifications/${kind}_${key}`);
@@ -38,8 +39,21 @@ async function deliverNotification(dependencies, recipientId, notification) {
   });
 }
 
-/** The job handler. It skips the actor, deleted accounts, muted kinds and blocks. */
+/** Jobs run in any order, so the job that removes a source's notifications may have run already. */
+async function isSourceDeleted({ firestore }, { actorId, target }) {
+  const { postId, commentId } = target ?? {};
+  const paths = [
+    `users/${actorId}`,
+    postId && `posts/${postId}`,
+    commentId && `posts/${postId}/postComments/${commentId}`,
+  ];
+  const snapshots = await readSnapshots(firestore, paths.filter(Boolean));
+  return snapshots.some((snapshot) => !snapshot.exists || snapshot.get('isDeleted'));
+}
+
+/** The job handler. It skips the actor, deleted accounts and content, muted kinds and blocks. */
 export async function sendNotification(dependencies, { recipientIds, ...notification }) {
+  if (await isSourceDeleted(dependencies, notification)) return;
   const deliverTo = (recipientId) =>
     retryOnContention(() => deliverNotification(dependencies, recipientId, notification));
   await Promise.all(recipientIds.filter((id) => id !== notification.actorId).map(deliverTo));
