@@ -7,6 +7,7 @@ import { relayAppleSignIn } from './relayAppleSignIn.js';
 
 describe('revokeAuthorization', () => {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const redirectUri = 'https://functions.example.com/relayAppleSignIn';
   const requests = [];
   const server = createServer(async (request, response) => {
     const fields = Object.fromEntries(new URLSearchParams(await readText(request)));
@@ -19,7 +20,7 @@ describe('revokeAuthorization', () => {
   beforeAll(async () => {
     await once(server.listen(0, '127.0.0.1'), 'listening');
     const baseUrl = `http://127.0.0.1:${server.address().port}`;
-    const client = { serviceId: 'service', teamId: 'team', keyId: 'key' };
+    const client = { serviceId: 'service', teamId: 'team', keyId: 'key', redirectUri };
     appleService = createAppleService({ ...client, baseUrl, getPrivateKey: () => privateKey });
   });
 
@@ -31,6 +32,7 @@ describe('revokeAuthorization', () => {
       { url: '/auth/token', client_id: 'service', grant_type: 'authorization_code', code: 'code' },
       { url: '/auth/revoke', client_id: 'service', token: 'refresh-token' },
     ]);
+    expect(requests[0].redirect_uri).toBe(redirectUri);
     const parts = requests[0].client_secret.split('.');
     const [header, claims, signature] = parts.map((part) => Buffer.from(part, 'base64url'));
     expect(JSON.parse(header)).toEqual({ alg: 'ES256', kid: 'key' });

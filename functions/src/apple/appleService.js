@@ -1,6 +1,6 @@
 import { sign } from 'node:crypto';
 import { assertCondition, ReasonError } from '@roamfold/domain/errors';
-import { defineSecret } from 'firebase-functions/params';
+import { defineSecret, projectID } from 'firebase-functions/params';
 
 const APPLE_URL = 'https://appleid.apple.com';
 const CLIENT_SECRET_LIFETIME_SECONDS = 300;
@@ -22,8 +22,8 @@ function createClientSecret({ serviceId, teamId, keyId, getPrivateKey }) {
   return `${content}.${sign('sha256', Buffer.from(content), key).toString('base64url')}`;
 }
 
-/** A client for the Sign in with Apple REST API. */
-export function createAppleService({ baseUrl, ...client }) {
+/** A client for the Sign in with Apple REST API. `redirectUri` is the one that the app sends. */
+export function createAppleService({ baseUrl, redirectUri, ...client }) {
   async function postForm(path, fields) {
     const credentials = { client_id: client.serviceId, client_secret: createClientSecret(client) };
     const response = await fetch(`${baseUrl}${path}`, {
@@ -40,7 +40,11 @@ export function createAppleService({ baseUrl, ...client }) {
   return {
     /** Exchanges a fresh `code` for a token and revokes that, so no token is ever stored. */
     async revokeAuthorization(code) {
-      const response = await postForm('/auth/token', { grant_type: 'authorization_code', code });
+      const response = await postForm('/auth/token', {
+        grant_type: 'authorization_code',
+        code,
+        redirect_uri: redirectUri,
+      });
       const { refresh_token: token } = await response.json();
       await postForm('/auth/revoke', { token, token_type_hint: 'refresh_token' });
     },
@@ -52,6 +56,7 @@ export function getConfiguredAppleService() {
   if (!process.env.APPLE_SERVICE_ID) return null;
   return createAppleService({
     baseUrl: APPLE_URL,
+    redirectUri: `https://us-central1-${projectID.value()}.cloudfunctions.net/relayAppleSignIn`,
     serviceId: process.env.APPLE_SERVICE_ID,
     teamId: process.env.APPLE_TEAM_ID,
     keyId: process.env.APPLE_KEY_ID,
