@@ -17,9 +17,12 @@ import { pushMutations as runPushMutations } from './src/sync/pushMutations.js';
 
 export { openLink } from './src/links/openLink.js';
 
-export const callAction = serveCallable(routeAction);
+// An instance serves 80 requests at once, and by default has 256 MiB, half of which the SDKs use.
+// Publishing copies photos 8 MB at a time, and a trip edit or a job can load as much.
+export const callAction = serveCallable(routeAction, { memory: '1GiB' });
 
 export const pushMutations = serveCallable(runPushMutations, {
+  memory: '512MiB',
   minInstances: defineInt('PUSH_MUTATIONS_MIN_INSTANCES', { default: 1 }),
 });
 
@@ -39,6 +42,6 @@ export const processAiJob = onDocumentCreated(
 );
 
 export const processJob = onDocumentCreated(
-  { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540 },
+  { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540, memory: '512MiB' },
   (event) => runJob(getDependencies(), event.data),
 );
