@@ -1,5 +1,5 @@
 import { getLocalDate } from '@roamfold/domain/time';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { CredentialDraftProvider } from '../features/accounts/components/CredentialDraft';
 import { loadProfileSetupScreen, signedOutRoutes } from '../features/accounts/routes';
 import { HUB_TABS } from '../features/tripHub/hubTabs';
@@ -33,6 +33,8 @@ const ROUTE_NAMES_BY_TEXT = {
   'Renew passport': ['Readiness'],
   'The flat': ['Expenses'],
   'Ferry at dusk': ['Feed', 'Profile', 'Post', 'PostComments', 'SavedPosts'],
+  'Which pier?': ['Post', 'PostComments'],
+  'Who can see it': ['Publish', 'PublishTemplate'],
   'Ben Ito': ['Person', 'Followers', 'Following', 'PostLikes'],
   'Carry-on': ['Library', 'Template'],
   Socks: ['TemplateEditor'],
@@ -59,6 +61,7 @@ test.each(ROUTES)('$name renders', async ({ name, loadScreen, params }) => {
     services: createSampleServices(),
   });
   await act(async () => {});
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
   for (const [text, routeNames] of Object.entries(ROUTE_NAMES_BY_TEXT)) {
     if (routeNames.includes(name)) await screen.findAllByText(text, { exact: false });
   }

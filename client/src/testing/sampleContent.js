@@ -72,7 +72,34 @@ export function createPostPage(title, id = title) {
   };
 }
 
-/** Services that answer with one post, one person and one template. Other requests stay pending. */
+const DOCUMENTS_BY_COLLECTION_ID = {
+  templates: [{ ...SAMPLE_TEMPLATE, revision: 1, chunkCount: 1 }],
+  snapshotChunks: [{ sections: SAMPLE_TEMPLATE.sections }],
+  private: [{ mutedNotificationKinds: [] }],
+  postComments: [
+    {
+      id: 'comment',
+      postId: 'post',
+      authorId: 'ben',
+      text: 'Which pier?',
+      likeCount: 1,
+      replyCount: 0,
+      createdAt: 1,
+    },
+  ],
+  notifications: [
+    {
+      id: 'like',
+      kind: 'postLike',
+      actorId: 'ben',
+      target: { postId: 'post' },
+      subject: 'Ferry at dusk',
+      createdAt: 1,
+    },
+  ],
+};
+
+/** Services that answer with one post, person, template, comment and notification. */
 export function createSampleServices() {
   const postPage = createPostPage('Ferry at dusk', SAMPLE_PARAMS.postId);
   const responses = {
@@ -80,15 +107,27 @@ export function createSampleServices() {
     getPost: postPage,
     listPeople: { people: [PERSON], cursor: null },
     getProfile: { people: [PERSON], trips: [] },
+    listHiddenUsers: { userIds: [] },
+    getTemplateSource: { template: { ...SAMPLE_TEMPLATE, photoKeys: [] }, bookings: [] },
     searchLibrary: { templates: [SAMPLE_TEMPLATE], cursor: null },
   };
   const services = createFakeServices();
   const pendingResponse = new Promise(() => {});
   services.backend.call.mockImplementation(async (action) => responses[action] ?? pendingResponse);
-  services.database.getDocument.mockImplementation(async (path) =>
-    path.startsWith('templates/')
-      ? { ...SAMPLE_TEMPLATE, revision: 1, chunkCount: 1 }
-      : pendingResponse,
-  );
+  const { database } = services;
+  const readDocuments = async ({ path }) =>
+    DOCUMENTS_BY_COLLECTION_ID[path.split('/').at(-1)] ?? [];
+  const readDocument = async (path) =>
+    DOCUMENTS_BY_COLLECTION_ID[path.split('/').at(-2)]?.[0] ?? pendingResponse;
+  const createListener =
+    (readData) =>
+    (target, { onData }) => {
+      readData(target).then(onData);
+      return () => {};
+    };
+  database.getDocument.mockImplementation(readDocument);
+  database.getDocuments.mockImplementation(readDocuments);
+  database.listenToDocument.mockImplementation(createListener(readDocument));
+  database.listenToQuery.mockImplementation(createListener(readDocuments));
   return services;
 }
