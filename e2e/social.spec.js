@@ -160,6 +160,11 @@ test('acceptance 11: liking twice returns to 0, and comments are live until a bl
   await expect(comments.last().getByRole('link')).toHaveText('example.com/map');
   await expect(getButton(page, 'Like comment, 1 like')).toBeVisible();
 
+  // Ana's other device removes the like.
+  const [{ commentId }] = await api.getDocuments(`posts/${postId}/commentLikes`);
+  await ana.call('setCommentLike', { postId, commentId, isLiked: false });
+  await expect(getButton(anaPage, 'Like comment, 0 likes')).toHaveCount(2);
+
   await clickButton(comments.first(), 'Comment options');
   await clickButton(page, 'Edit comment');
   await expect(getTextbox(page, 'Comment')).toHaveValue(`@${ana.handle} which stop?`);

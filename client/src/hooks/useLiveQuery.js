@@ -4,17 +4,22 @@ import { systemClock } from '../sync/scope';
 import { useServices } from './useServices';
 
 /**
- * Listens to a database query outside a trip's content. Returns its documents, or null until the
- * server first answers. While a changed query loads, the previous documents stay.
+ * Listens to a database query outside a trip's content. Returns `{ documents, receivedAt }`, with
+ * null documents until the server first answers. While a changed query loads, the result stays.
  */
-export function useLiveQuery(query) {
+export function useLiveResult(query) {
   const { database } = useServices();
-  const [documents, setDocuments] = useState(null);
+  const [result, setResult] = useState({ documents: null, receivedAt: 0 });
   const serializedQuery = JSON.stringify(query);
   useEffect(() => {
     const startListener = (observer) =>
       database.listenToQuery(JSON.parse(serializedQuery), observer);
-    return listenWithRetry(systemClock, startListener, { onData: setDocuments });
+    const onData = (documents) => setResult({ documents, receivedAt: systemClock.getNow() });
+    return listenWithRetry(systemClock, startListener, { onData });
   }, [database, serializedQuery]);
-  return documents;
+  return result;
+}
+
+export function useLiveQuery(query) {
+  return useLiveResult(query).documents;
 }

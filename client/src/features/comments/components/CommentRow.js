@@ -49,8 +49,9 @@ export function CommentRow({ comment, context }) {
   const actions = useCommentActions(comment, context);
   const { id: commentId, postId, likeCount } = comment;
   const target = { postId, commentId };
-  const isLiked = Boolean(context.ownLikes?.some((like) => like.commentId === commentId));
-  const like = useLike('setCommentLike', target, { isLiked, likeCount, loadedAt: 0 });
+  const { documents: ownLikes, receivedAt: loadedAt } = context.ownLikes;
+  const isLiked = Boolean(ownLikes?.some((like) => like.commentId === commentId));
+  const like = useLike('setCommentLike', target, { isLiked, likeCount, loadedAt });
   const openProfile = (userId) => navigation.navigate('Person', { userId });
   const details = joinDetails(
     comment.authorId === context.post.authorId && 'Author',

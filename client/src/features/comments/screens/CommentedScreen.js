@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { useLiveResult } from '../../../hooks/useLiveQuery';
 import { useSession } from '../../../store/SessionProvider';
 import { ElementList } from '../../posts/components/ElementList';
 import { LoadState } from '../../social/components/LoadState';
@@ -31,7 +31,7 @@ export function CommentedScreen({
   const { comments, hasEarlier, showEarlier } = useCommentPage(post.id, null);
   // Nothing else tells this device of a block that the other person made.
   const hiddenUsersQuery = useListHiddenUsersQuery(undefined, { refetchOnMountOrArgChange: true });
-  const ownLikes = useLiveQuery({
+  const ownLikes = useLiveResult({
     path: `posts/${post.id}/commentLikes`,
     where: [['userId', '==', userId]],
   });
