@@ -7,12 +7,13 @@ import { selectTripDocuments } from '../sync/tripView';
 import { selectUploadKeys } from '../sync/uploadState';
 import { createFakeServices } from '../testing/createFakeServices';
 import { renderScreen, TEST_TRIP_ID } from '../testing/renderScreen';
-import { createPostPage, SAMPLE_TEMPLATE } from '../testing/sampleContent';
+import { createPostPage, createSampleServices, SAMPLE_TEMPLATE } from '../testing/sampleContent';
 import { pressLabel, pressText, typeText } from '../testing/userEvents';
 import { FeedScreen } from './feed/screens/FeedScreen';
 import { JournalComposerScreen } from './journal/screens/JournalComposerScreen';
 import { JournalTab } from './journal/screens/JournalTab';
 import { EditProfileScreen } from './profiles/screens/EditProfileScreen';
+import { PublishScreen } from './publishing/screens/PublishScreen';
 import { TemplateEditorScreen } from './templates/screens/TemplateEditorScreen';
 import { TemplateScreen } from './templates/screens/TemplateScreen';
 
@@ -132,15 +133,22 @@ test('a slow position does not replace the place that was chosen meanwhile', asy
 });
 
 test.each([
-  ['a profile', EditProfileScreen, 'Choose from library'],
-  ['a guide', TemplateEditorScreen, 'Add photo'],
-])('%s cannot be saved without the photo that is uploading', async (_name, Screen, label) => {
+  ['a profile', EditProfileScreen, { label: 'Choose from library' }],
+  [
+    'a guide',
+    TemplateEditorScreen,
+    { label: 'Add photo', params: { templateId: 'new', kind: 'guide' } },
+  ],
+  ['a post', PublishScreen, { label: 'Upload a cover', submitLabel: 'Preview', trip: {} }],
+])('%s cannot be saved without the photo that is uploading', async (_name, Screen, testCase) => {
+  const { label, submitLabel = 'Save', ...renderOptions } = testCase;
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
-  const { services } = await renderScreen(Screen, { params: { templateId: 'new', kind: 'guide' } });
+  const services = createSampleServices();
+  await renderScreen(Screen, { ...renderOptions, services });
   let finishUpload;
   services.mediaStore.put.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
   await pressLabel(label);
-  expect(screen.getByLabelText('Save')).toBeDisabled();
+  expect(screen.getByLabelText(submitLabel)).toBeDisabled();
   await act(async () => finishUpload());
-  expect(screen.getByLabelText('Save')).toBeEnabled();
+  expect(screen.getByLabelText(submitLabel)).toBeEnabled();
 });

@@ -6,7 +6,6 @@ import { Photo } from '../../../components/media/Photo';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../styles/theme';
-import { usePhotoUpload } from '../../media/hooks/useSinglePhoto';
 
 function TileLabel({ icon, label }) {
   return (
@@ -19,13 +18,12 @@ function TileLabel({ icon, label }) {
   );
 }
 
-/** Chooses the map, one of `listCoverKeys(draft)`, or a new photo. */
-export function PostCoverField({ control, listCoverKeys }) {
+/** Chooses the map, one of `listCoverKeys(draft)`, or a new photo from `usePhotoUpload`. */
+export function PostCoverField({ control, listCoverKeys, pickPhoto, isBusy }) {
   const styles = useStyles();
   const { field: coverField } = useController({ control, name: 'coverKey' });
   const { field: uploadField } = useController({ control, name: 'uploadedCoverKey' });
   const highlights = useWatch({ control, name: 'highlights' });
-  const { pickPhoto, isBusy } = usePhotoUpload();
   const coverKeys = [null, ...listCoverKeys({ highlights, uploadedCoverKey: uploadField.value })];
   const selectedKey = coverKeys.includes(coverField.value) ? coverField.value : null;
 

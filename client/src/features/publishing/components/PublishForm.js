@@ -10,6 +10,7 @@ import { useUnloadWarning } from '../../../components/form/useUnloadWarning';
 import { Screen } from '../../../components/Screen';
 import { useAccount } from '../../../hooks/useAccount';
 import { createId } from '../../../services/ids';
+import { usePhotoUpload } from '../../media/hooks/useSinglePhoto';
 import { AUDIENCE_OPTIONS, describeAudience } from '../audiences';
 import { PostKindPicker } from './PostKindPicker';
 import { PublishPreview } from './PublishPreview';
@@ -21,7 +22,7 @@ const EMPTY_DRAFT = { caption: '', coverKey: null, uploadedCoverKey: null, audie
  *
  * @param props.postSource The record of the post to republish. Without one, `newDraft` is used.
  * @param props.resolveDraft `(draft) => draft` without choices that `source` no longer offers.
- * @param props.renderFields `(control) => element` with the fields above the audience.
+ * @param props.renderFields `(control, coverUpload) => element` with the fields above the audience.
  * @param [props.kindPicker] `{ options, onChange }` of the kinds to switch between.
  */
 export function PublishForm({
@@ -46,6 +47,7 @@ export function PublishForm({
     onSubmit: setPreviewedDraft,
   });
   const audience = useWatch({ control: form.control, name: 'audience' });
+  const coverUpload = usePhotoUpload();
 
   useUnloadWarning(form.isDirty);
   usePreventRemove(form.isDirty || Boolean(previewedDraft), async ({ data }) => {
@@ -79,10 +81,10 @@ export function PublishForm({
           <PostKindPicker {...kindPicker} value={previewProps.kind} isDirty={form.isDirty} />
         )
       }
-      footer={<SubmitButton form={form} label="Preview" />}
+      footer={<SubmitButton form={form} label="Preview" isDisabled={coverUpload.isBusy} />}
     >
       <Banner tone="teal" icon="shield-checkmark" message={privacyNote} />
-      {renderFields(form.control)}
+      {renderFields(form.control, coverUpload)}
       <ChoiceField
         control={form.control}
         name="audience"

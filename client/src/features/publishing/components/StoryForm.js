@@ -27,7 +27,7 @@ export function StoryForm({ tripId, entryId, ...formProps }) {
       resolveDraft={resolveDraft}
       newDraft={createDraft({ tripId, highlights: listDefaultHighlights(entries, userId) })}
       privacyNote="Shares the route, the itinerary with its notes, and the highlights you choose. Bookings and their codes stay private."
-      renderFields={(control) => (
+      renderFields={(control, coverUpload) => (
         <>
           <TextField
             control={control}
@@ -42,7 +42,7 @@ export function StoryForm({ tripId, entryId, ...formProps }) {
             label="Journal highlights"
             hint="Other members’ entries are offered only if they allowed it. Private ones never are."
           />
-          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} {...coverUpload} />
         </>
       )}
     />

@@ -32,7 +32,7 @@ export function TipForm({ tripId, entryId, ...formProps }) {
       resolveDraft={resolveDraft}
       newDraft={newDraft}
       privacyNote="Shares only what you put here and the destination, not the trip’s plan or dates."
-      renderFields={(control) => (
+      renderFields={(control, coverUpload) => (
         <>
           <TextField
             control={control}
@@ -66,7 +66,7 @@ export function TipForm({ tripId, entryId, ...formProps }) {
               isSingle
             />
           )}
-          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} {...coverUpload} />
         </>
       )}
     />

@@ -39,7 +39,7 @@ export function PublishTemplateScreen({ route }) {
       resolveDraft={resolveDraft}
       newDraft={{ templateId, coverKey: photoKeys[0] ?? null }}
       privacyNote={`Shares the template as it is now, without booking codes. ${LIBRARY_NOTES_BY_VISIBILITY[visibility]}`}
-      renderFields={(control) => (
+      renderFields={(control, coverUpload) => (
         <>
           <TextField
             control={control}
@@ -48,7 +48,7 @@ export function PublishTemplateScreen({ route }) {
             placeholder="Who is this good for?"
             multiline
           />
-          <PostCoverField control={control} listCoverKeys={listCoverKeys} />
+          <PostCoverField control={control} listCoverKeys={listCoverKeys} {...coverUpload} />
         </>
       )}
     />
