@@ -9,13 +9,13 @@ import {
 import { assertImportable } from './importLimits.js';
 
 const OFFSET_TIME_PATTERN =
-  /^(DTSTART|DTEND)[^:\n]*:(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)\d\d([+-]\d\d):?(\d\d)$/gm;
+  /^(DTSTART|DTEND)[^:\n]*:(\d{4})-?(\d\d)-?(\d\d)T(\d\d):?(\d\d):?\d\d(?:\.\d+)?(?:Z|([+-]\d\d):?(\d\d)?) *$/gim;
 
-/** iCalendar has no UTC offsets, but some senders write them, and the parser would ignore them. */
+/** Some senders write an ISO 8601 offset or fraction, after which the parser would ignore the zone. */
 export function convertOffsetsToUtc(text) {
   return text.replace(
     OFFSET_TIME_PATTERN,
-    (line, name, year, month, day, hour, minute, offsetHours, offsetMinutes) => {
+    (line, name, year, month, day, hour, minute, offsetHours = '+00', offsetMinutes = '00') => {
       const instantText = new Date(
         `${year}-${month}-${day}T${hour}:${minute}:00${offsetHours}:${offsetMinutes}`,
       ).toJSON();

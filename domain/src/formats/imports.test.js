@@ -38,6 +38,9 @@ describe('calendar files', () => {
       '2027-09-20',
     ],
     [['DTSTART:20270610T130000+0200'], '2027-06-10T12:00', null],
+    [['DTSTART:20270610T130000+02'], '2027-06-10T12:00', null],
+    [['DTSTART:20270610T130000.000Z'], '2027-06-10T14:00', null],
+    [['DTSTART:2027-06-10T13:00:00-03:30'], '2027-06-10T17:30', null],
     [['DTSTART:20270919'], '2027-09-19', null],
     [['DTSTART:20270610T130000Z', 'DURATION:PT90M'], '2027-06-10T14:00', '2027-06-10T15:30'],
     [['DTSTART:20270610T130000'], '2027-06-10T13:00', null],
@@ -58,10 +61,20 @@ describe('calendar files', () => {
     ['Your confirmation number is ABC123.', 'ABC123'],
     ['Record Locator: ABCDEF', 'ABCDEF'],
     ['Confirmation #: 12345678', '12345678'],
+    ['Confirmation number: 1234 567 890', '1234 567 890'],
+    ['Booking\u00a0ref:\u00a0ABC123', 'ABC123'],
     ['Your confirmation is attached. PNR X7K2LM', 'X7K2LM'],
   ])('%j holds the code %s', (description, confirmationCode) => {
     const lines = ['DTSTART:20270610T100000', `DESCRIPTION:${description}`];
     expect(parseEvents([lines])).toMatchObject([{ confirmationCode }]);
+  });
+
+  test('spaces at the ends of lines hide no event', () => {
+    const event = wrapLines('VEVENT', ['SUMMARY:Dinner', 'DTSTART:20270610T190000+0200']);
+    const text = wrapLines('VCALENDAR', event).join('  \r\n');
+    expect(parseCalendarBookings(text, 'UTC')).toMatchObject([
+      { title: 'Dinner', startAt: '2027-06-10T17:00' },
+    ]);
   });
 
   test('a time without a zone takes that of its departure airport, or else of its date', () => {
@@ -133,7 +146,13 @@ describe('packing lists', () => {
     '5 pairs of Socks',
     'Socks x 5',
     'Socks (5)',
+    'Socks (5 pairs)',
     'Socks - 5',
+    'Socks - 5x',
+    'Socks: 5 pairs',
+    '5 - Socks',
+    '- **5 Socks**',
+    '- [Socks](https://example.com/socks) x5',
     'Socks: 5',
     'Socks, 5',
     'Socks\t5',
@@ -149,6 +168,10 @@ describe('packing lists', () => {
     '35 mm film',
     'Sunscreen SPF 15',
     '2-in-1 shampoo',
+    '7 day pill box',
+    '10 ft cable',
+    'Omega 3',
+    'AirPods Pro 2',
     'Packing cubes',
     'Plugs (EU, UK)',
     '1,5 l bottle',
@@ -177,6 +200,7 @@ describe('packing lists', () => {
 
   test.each([
     ['Things to pack: socks, hat', ['socks', 'hat']],
+    ['socks, hat, and towel', ['socks', 'hat', 'towel']],
     ['passport, checklist, pen', ['passport', 'checklist', 'pen']],
     ['Hat\nToiletries\nElectronics\nCharger', ['Hat', 'Toiletries', 'Charger']],
     ['Socks,,\n"Shirts, long",,', ['Socks', 'Shirts, long']],

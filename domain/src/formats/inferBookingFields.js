@@ -15,7 +15,7 @@ const KINDS_BY_PATTERN = [
 const AIRPORTS_PATTERN = /\b([A-Z]{3})\)? ?(?:to|->|[-–—→>/✈]) ?(?:[^()]{1,40}\()?([A-Z]{3})\b/;
 const FLIGHT_NUMBER_PATTERN = /\b(?:[A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/;
 const CODE_PATTERN =
-  /\b(?:(?:booking|confirmation|reservation) (?:reference|ref\.?|code|number|no\.?|id)|confirmation|PNR|record locator|Buchungs(?:code|nummer)|Auftragsnummer)( ?[:#]{1,2}| is:?)?\s{0,3}\b([a-z\d][a-z\d.-]{2,38}[a-z\d])/gi;
+  /\b(?:(?:booking|confirmation|reservation) (?:reference|ref\.?|code|number|no\.?|id)|confirmation|PNR|record locator|Buchungs(?:code|nummer)|Auftragsnummer)( ?[:#]{1,2}| is:?)?\s{0,3}\b(\d{3,4}(?: \d{3,4}\b){1,3}|[a-z\d][a-z\d.-]{2,38}[a-z\d])/gi;
 /** Google Calendar names only the departure airport, as in "London LHR". */
 const LOCATION_AIRPORT_PATTERN = /\b([A-Z]{3})\)?$/;
 
@@ -26,7 +26,10 @@ function findConfirmationCode(text) {
 }
 
 /** Guesses a booking's kind, code, flight number and airports from an event's text. */
-export function inferBookingFields({ title, description, location }, findAirport) {
+export function inferBookingFields(event, findAirport) {
+  const [title, description, location] = [event.title, event.description, event.location].map(
+    (text) => text.normalize('NFKC'),
+  );
   const [, titleStartCode, endCode] = AIRPORTS_PATTERN.exec(title) ?? [];
   const [, kindFields] = KINDS_BY_PATTERN.find(([pattern]) => pattern.test(title)) ?? [];
   const fields = {

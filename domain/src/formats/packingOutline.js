@@ -49,6 +49,7 @@ export function parsePackingOutline(text) {
     return (isLabelled ? labelledEntries : content)
       .split(SEPARATOR_PATTERN)
       .filter((entry) => entry.trim())
+      .map((entry) => entry.replace(/^ (?:and|&) /, ''))
       .map((entry) =>
         parseListEntry(entry.replace(/[,;|\t]\s*(\d+)\s*$/, ' x$1'), isLabelled ? label : category),
       );

@@ -8,11 +8,13 @@ import { assertImportable, assertImportRowCount, cleanImportedText } from './imp
 import { inferBookingFields } from './inferBookingFields.js';
 
 const MAX_LENGTHS = { summary: 120, location: 120, description: 2000 };
+/** The parser would take trailing spaces as part of a component's name, and find no event. */
+const PADDED_BOUNDARY_PATTERN = /^((?:BEGIN|END):\w+)[ \t]+$/gim;
 
 function listEvents(text) {
   assertImportable(/^BEGIN:VCALENDAR/i.test(text), 'This isn’t a calendar (.ics) file.');
   try {
-    const parsed = ICAL.parse(convertOffsetsToUtc(text));
+    const parsed = ICAL.parse(convertOffsetsToUtc(text.replace(PADDED_BOUNDARY_PATTERN, '$1')));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.flatMap((calendar) =>
       new ICAL.Component(calendar).getAllSubcomponents('vevent'),

@@ -10,11 +10,16 @@ export function createInviteCode(randomBytes) {
   return Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
-/** Accepts a code in any letter case, with spaces or dashes, or text that holds its link. */
+/** Accepts a code in any letter case, with spaces or punctuation, or text that holds its link. */
 export const inviteCodeSchema = z
   .string()
   .transform((text) => /\/join\/(\w+)/.exec(text)?.[1] ?? text)
-  .transform((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .transform((text) =>
+    text
+      .normalize('NFKC')
+      .replace(/[^\p{L}\p{N}]/gu, '')
+      .toUpperCase(),
+  )
   .pipe(
     z
       .string()

@@ -7,9 +7,9 @@ const MAX_MENTION_COUNT = 20;
 /** Stored text names a person as `<@uid>`, so that a rename or a deleted account shows in it. */
 const STORED_MENTION_PATTERN = /<@([A-Za-z0-9][\w-]{0,127})>/g;
 
-/** The prefix excludes the `@` of an e-mail address or a link's path. */
-const TYPED_MENTION_PATTERN = /(^|[\s([“"',;])@(\w+)/g;
-const PARTIAL_MENTION_PATTERN = /(?:^|[\s([“"',;])@([^\s@]*)$/;
+/** The prefix, a space, punctuation or an emoji, excludes an e-mail address and a link's path. */
+const TYPED_MENTION_PATTERN = /(^|[\s([“‘"',;:!?\udc00-\udfff]|\ufe0f)@(\w+)/g;
+const PARTIAL_MENTION_PATTERN = /(?:^|[\s([“‘"',;:!?\udc00-\udfff]|\ufe0f)@([^\s@]*)$/;
 
 /** No typed mention is shorter, so encoding never takes a valid comment over the limit. */
 const SHORTEST_MENTION = '@abc';

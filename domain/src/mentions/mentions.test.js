@@ -7,6 +7,7 @@ const PEOPLE = [{ userId: USER_ID, handle: 'Ana' }];
 test.each([
   ['@ana, hi', `<@${USER_ID}>, hi`],
   ['ask (@ANA)', `ask (<@${USER_ID}>)`],
+  ['😍@ana cc:@ana', `😍<@${USER_ID}> cc:<@${USER_ID}>`],
   ['@anabel @ben', '@anabel @ben'],
   ['me@ana.com example.com/@ana', 'me@ana.com example.com/@ana'],
 ])('%j is stored as %j', (typedText, expectedText) => {

@@ -6,7 +6,7 @@ import { suggestPackingCategory } from './categories.js';
  */
 export function parsePackingEntry(text) {
   const entry = text.trim().replace(/\s+/g, ' ');
-  const match = entry.match(/^(\d+) ?(?:x |[×*] ?)/i) ?? entry.match(/ [x×*] ?(\d+)$/i);
+  const match = entry.match(/^(\d+) ?(?:x |[×*] ?)/i) ?? entry.match(/(?: [x*]| ?×) ?(\d+)$/i);
   const name = match
     ? entry.slice(0, match.index) + entry.slice(match.index + match[0].length)
     : entry;
