@@ -1,5 +1,6 @@
 import { getDistanceKm, hasPosition } from '../geo/index.js';
 import { isGenericWord, removeAirportDescriptors } from './descriptors.js';
+import { findNearbySightRows } from './nearbySights.js';
 import { readKind, readPlace, readPosition, readRank } from './records.js';
 import { scoreMatches } from './scoreMatches.js';
 import { splitSearchWords } from './searchKeys.js';
@@ -38,6 +39,9 @@ const AIRPORT_SEARCH_CODE_BONUS = 30;
 
 const MAX_PROXIMITY_BONUS = 36;
 const HALF_BONUS_DISTANCE_KM = 120;
+
+/** Exceeds the proximity bonus, so that "Lyon" in Paris is the city before Gare de Lyon. */
+const PARTIAL_NAME_PENALTY = 38;
 
 const AIRPORT_CATCHMENT_KM = 100;
 const CATCHMENT_PENALTY_PER_KM = 0.2;
@@ -114,6 +118,13 @@ function scoreAirports(placeIndex, words, codePenalty, isExactOnly) {
   return scores;
 }
 
+function addNearbySights(placeIndex, scores, words, near) {
+  for (const rowIndex of findNearbySightRows(placeIndex, words, near)) {
+    const score = readRank(placeIndex, rowIndex) - PARTIAL_NAME_PENALTY;
+    scores.set(rowIndex, Math.max(score, scores.get(rowIndex) ?? score));
+  }
+}
+
 function scoreQuery(placeIndex, query, { near, isAirportOnly, isExactOnly }) {
   const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH));
   if (words.length === 0) return new Map();
@@ -122,6 +133,7 @@ function scoreQuery(placeIndex, query, { near, isAirportOnly, isExactOnly }) {
     ? scoreAirports(placeIndex, words, -AIRPORT_SEARCH_CODE_BONUS, isExactOnly)
     : scorePlaces(placeIndex, words, query, isExactOnly);
   if (hasPosition(near)) {
+    if (!isAirportOnly && !isExactOnly) addNearbySights(placeIndex, scores, words, near);
     scores.forEach((score, rowIndex) => {
       const distanceKm = getDistanceKm(near, readPosition(placeIndex, rowIndex));
       scores.set(rowIndex, score + MAX_PROXIMITY_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM));

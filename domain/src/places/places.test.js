@@ -176,6 +176,16 @@ test('near prefers a namesake in the surroundings', () => {
 });
 
 test.each([
+  ['lello', 'Porto', 'Livraria Lello'],
+  ['batllo', 'Barcelona', 'Casa Batlló'],
+  ['navona', 'Rome', 'Piazza Navona'],
+  ['orangerie', 'Paris', expect.stringMatching(/l.Orangerie$/)],
+  ['lyon', 'Paris', 'Lyon'],
+])('%p near %s finds %p first', (query, townName, name) => {
+  expect(findFirstPlace(query, { near: findFirstPlace(townName) })).toMatchObject({ name });
+});
+
+test.each([
   ['lis', 'LIS'],
   ['Lisboa', 'LIS'],
   ['Haneda', 'HND'],
