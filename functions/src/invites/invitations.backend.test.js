@@ -7,6 +7,7 @@ import {
   runPendingJobs,
 } from '../testing/backend.js';
 import { listNotificationKinds } from '../testing/social.js';
+import { refreshInvitations } from './refreshInvitations.js';
 
 let owner, guest, tripId, code;
 
@@ -49,6 +50,27 @@ test('a journey has one invitation per person, which shows its current title and
   expect(await listGuestPreviews()).toMatchObject([{ endDate: '2027-06-16' }]);
   await owner.callAction('deleteTrip', { tripId: lastTripId });
   expect(await listGuestPreviews()).toMatchObject([tripPreview]);
+});
+
+test('a refresh that a later one overtakes does not restore the old dates', async () => {
+  await callAction('sendInvitation');
+  let overtakingChange;
+  const createDelayedQuery = (...filter) => ({
+    async get() {
+      await (overtakingChange ??= addPart(tripId).then(() => runPendingJobs()));
+      return firestore
+        .collection('invitations')
+        .where(...filter)
+        .get();
+    },
+  });
+  const delayedFirestore = {
+    doc: (path) => firestore.doc(path),
+    collection: (path) =>
+      path === 'invitations' ? { where: createDelayedQuery } : firestore.collection(path),
+  };
+  await refreshInvitations({ firestore: delayedFirestore }, { journeyId: tripId });
+  expect(await listGuestPreviews()).toMatchObject([{ endDate: '2027-06-10' }]);
 });
 
 test('cancelling removes the notification, and a new invitation notifies again', async () => {

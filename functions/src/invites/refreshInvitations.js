@@ -13,8 +13,15 @@ async function readParts(firestore, journeyId) {
 /** A job that gives a journey's unanswered invitations its current title and dates. */
 export function refreshInvitations({ firestore }, { journeyId }) {
   return retryOnContention(async () => {
+    const invitations = await readJourneyInvitations(
+      firestore,
+      await readParts(firestore, journeyId),
+    );
+    if (invitations.length === 0) return;
+    // Read after the invitations, so that an overlapping job with newer parts fails a precondition.
     const parts = await readParts(firestore, journeyId);
-    for (const { ref, updateTime } of await readJourneyInvitations(firestore, parts)) {
+    if (parts.length === 0) return;
+    for (const { ref, updateTime } of invitations) {
       await ref.update({ tripPreview: createTripPreview(parts) }, { lastUpdateTime: updateTime });
     }
   });
