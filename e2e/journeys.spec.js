@@ -77,6 +77,7 @@ test('a 58-day journey is built, flown across the date line, extended and contin
   await clickButton(page, 'Continue the journey');
   await chooseBestMatch(page, 'Add a stop', 'San Francisco');
   await clickButton(page, 'Add this part');
+  await expect(page.getByText('Next part added')).toBeVisible();
   await clickButton(page, 'San Francisco, 30 Apr – 2 May 2038 · 3 days');
   await expect(page.getByText('Part 2 · 30 Apr')).toBeVisible();
   await clickButton(page, 'Back');

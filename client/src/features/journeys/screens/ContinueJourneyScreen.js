@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { ControlledField } from '../../../components/form/fields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { showNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 import { createId } from '../../../services/ids';
 import { selectQueueSummary } from '../../../sync/selectors';
@@ -28,6 +29,7 @@ function ContinueJourney({ tripId, navigation }) {
       assertCondition(isSaved, 'unsent-changes');
       const { legs } = convertStopsToSchedule(values);
       await backend.call('continueJourney', { tripId, nextTripId, legs });
+      showNotice({ message: 'Next part added to the journey’s overview', tone: 'success' });
       navigation.goBack();
     },
   });

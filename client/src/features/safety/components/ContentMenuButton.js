@@ -20,7 +20,8 @@ export function ContentMenuButton({ label, color, target, author, actions = [], 
       title: `Block ${author.displayName}?`,
       message:
         'You won’t see each other’s posts or comments, and they can’t mention or invite you. ' +
-        'Follows, likes, comments and replies between you are removed for good. ' +
+        'Follows, invitations, likes and comments between you are removed for good, ' +
+        'with everyone’s replies to them. ' +
         'Trips you already share stay shared.',
       confirmLabel: 'Block',
     };
