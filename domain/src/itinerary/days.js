@@ -32,3 +32,8 @@ export function createPositions(items, targetIndex, count = 1) {
     items.slice(targetIndex).find(({ position }) => position !== lowerBound)?.position ?? null;
   return generateNKeysBetween(lowerBound, upperBound, count);
 }
+
+/** The place name to show under an item's title, or null where it would repeat the title. */
+export function getPlaceDetail({ title, placeName }) {
+  return placeName?.toLowerCase() === title.toLowerCase() ? null : placeName;
+}

@@ -1,5 +1,6 @@
 export {
   getDayLabel,
+  getPlaceDetail,
   IDEAS_DAY_ID,
   listDayItems,
   MAX_DAY_ITEM_COUNT,

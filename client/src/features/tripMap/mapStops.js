@@ -1,4 +1,5 @@
 import { hasPosition } from '@roamfold/domain/geo';
+import { getPlaceDetail } from '@roamfold/domain/itinerary';
 import { listEntryPhotos } from '@roamfold/domain/journalViews';
 import { joinDetails } from '@roamfold/domain/text';
 import { formatLocalDateTime } from '@roamfold/domain/time';
@@ -16,7 +17,7 @@ export function listPlanStops({ items }) {
       placeName,
       label: title,
       number: index + 1,
-      detail: joinDetails(time, placeName),
+      detail: joinDetails(time, getPlaceDetail({ title, placeName })),
     }))
     .filter(hasPosition);
 }

@@ -1,3 +1,4 @@
+import { getPlaceDetail } from '@roamfold/domain/itinerary';
 import { joinDetails } from '@roamfold/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Stack';
@@ -15,7 +16,7 @@ import { useTrip } from '../../tripData/hooks/useTrip';
 export function ItemSummary({ tripId, item, leading, trailing, titleLineCount, onSelect, style }) {
   const trip = useTrip(tripId);
   const thread = useThread(tripId, item.id);
-  const details = joinDetails(item.placeName, item.note?.split('\n')[0]);
+  const details = joinDetails(getPlaceDetail(item), item.note?.split('\n')[0]);
   const hasDetails = Boolean(item.time || details);
   const tallyText = describeTally(item, trip.memberIds);
   const unreadText = thread.unreadCount > 0 && 'unread comments';

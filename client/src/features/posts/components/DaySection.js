@@ -1,3 +1,4 @@
+import { getPlaceDetail } from '@roamfold/domain/itinerary';
 import { removeTemplateCodes } from '@roamfold/domain/templates';
 import { joinDetails } from '@roamfold/domain/text';
 import { formatWeekdayDate } from '@roamfold/domain/time';
@@ -12,8 +13,8 @@ import { spacing } from '../../../styles/tokens';
 import { AddIdeaSheet } from './AddIdeaSheet';
 
 function PublicItemRow({ item, number, onAdd }) {
-  const { title, time, placeName, note } = item;
-  const details = joinDetails(time, placeName);
+  const { title, time, note } = item;
+  const details = joinDetails(time, getPlaceDetail(item));
   return (
     <Row testID="post-item" gap="md" align="flex-start">
       <NumberCircle number={number} />

@@ -1,6 +1,7 @@
 import {
   createItemFormSchema,
   getItemFormValues,
+  getPlaceDetail,
   itineraryItemSchema,
   MAX_DAY_ITEM_COUNT,
 } from '@roamfold/domain/itinerary';
@@ -27,7 +28,7 @@ const ITINERARY_ITEM_TYPE = {
   getValues: getItemFormValues,
   describeItem: ({ title, time, placeName }) => ({
     title,
-    subtitle: joinDetails(time, placeName),
+    subtitle: joinDetails(time, getPlaceDetail({ title, placeName })),
   }),
   Fields: ItemFields,
 };

@@ -1,3 +1,4 @@
+import { getPlaceDetail } from '@roamfold/domain/itinerary';
 import { joinDetails } from '@roamfold/domain/text';
 import { convertToInstant, formatDuration } from '@roamfold/domain/time';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -18,7 +19,7 @@ function describeStart({ date, leg }, { time }, now) {
 export function NextItemCard({ tripId, day, item, now }) {
   const { colors } = useTheme();
   const { setIsDone, startEntry, openPlace } = useItemActions(tripId, item);
-  const details = joinDetails(item.time, item.placeName);
+  const details = joinDetails(item.time, getPlaceDetail(item));
   return (
     <LinearGradient
       testID="next-item"

@@ -1,3 +1,4 @@
+import { getPlaceDetail } from '@roamfold/domain/itinerary';
 import { joinDetails } from '@roamfold/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
@@ -9,7 +10,7 @@ import { useItemActions } from '../hooks/useItemActions';
 
 export function TodayItemRow({ tripId, item }) {
   const { setIsDone, startEntry } = useItemActions(tripId, item);
-  const details = joinDetails(item.time, item.placeName);
+  const details = joinDetails(item.time, getPlaceDetail(item));
   return (
     <Row style={styles.row}>
       <Checkbox
