@@ -8,7 +8,8 @@ export {
   editPostComment,
 } from './postComments/commentActions.js';
 export { publishPost } from './posts/publishPost.js';
-export { deletePost, withdrawEntry } from './posts/removePost.js';
+export { deletePost } from './posts/removePost.js';
+export { withdrawEntry } from './posts/withdrawEntry.js';
 export { listPeople } from './profiles/listPeople.js';
 export { getProfile, updateProfile } from './profiles/profileActions.js';
 export { listHiddenUsers, setBlock } from './safety/blockActions.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod/v3';
-import { assertCondition } from '../errors/index.js';
 import { itineraryItemKind } from '../itinerary/index.js';
 import { commentTextSchema, listMentionedUserIds } from '../mentions/index.js';
 import { notifyMembers } from '../notifications/index.js';
@@ -55,8 +54,7 @@ const createTripComment = {
     fields: tripCommentKind.fieldsSchema,
   }),
   apply(transaction, { id, itemId, dayId, fields }) {
-    const existingComment = transaction.findRecord(tripCommentKind, { id });
-    assertCondition(!existingComment, 'record-exists', `TripComment ${id} already exists`);
+    transaction.assertRecordAbsent(tripCommentKind, id);
     transaction.insertRecord(tripCommentKind, { ...fields, id, itemId, postedAt: transaction.now });
     if (!itemId) return 'commented on the trip';
     const item = transaction.findRecord(itineraryItemKind, { id: itemId, dayId });

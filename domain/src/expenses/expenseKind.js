@@ -60,10 +60,10 @@ function validateExpense(transaction, expense) {
   const problem = getExpenseProblem(expense);
   assertCondition(!problem, 'invalid-input', `${problem?.field}: ${problem?.message}`, problem);
   const { memberIds, memberColorIndexes } = transaction.getTrip();
-  const strangerId = listUserIds(expense).find(
+  const unknownUserId = listUserIds(expense).find(
     (id) => !memberIds.includes(id) && !(id in memberColorIndexes),
   );
-  assertCondition(!strangerId, 'invalid-input', `user ${strangerId} was never a member`, {
+  assertCondition(!unknownUserId, 'invalid-input', `user ${unknownUserId} was never a member`, {
     field: 'shares',
     message: 'An expense can only name people from this trip.',
   });

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { getDistanceKm, hasPosition } from '../geo/index.js';
 import { itineraryItemSchema, MAX_DAY_ITEM_COUNT } from '../itinerary/index.js';
+import { splitIntoChunks } from '../lists/index.js';
 
 /** Small enough for a model to finish within the timeout. */
 const DAYS_PER_PART = 4;
@@ -25,14 +26,11 @@ function listParts({ options, days }) {
     dayOfStay = day.destinationName === days[index - 1]?.destinationName ? dayOfStay + 1 : 1;
     return { ...day, dayOfStay };
   });
-  return Array.from({ length: Math.ceil(days.length / DAYS_PER_PART) }, (_, partIndex) => {
-    const partDays = promptDays.slice(partIndex * DAYS_PER_PART, (partIndex + 1) * DAYS_PER_PART);
-    return {
-      instructions: INSTRUCTIONS,
-      data: { ...options, days: partDays },
-      schema: z.object({ days: z.array(daySchema).length(partDays.length) }),
-    };
-  });
+  return splitIntoChunks(promptDays, DAYS_PER_PART).map((partDays) => ({
+    instructions: INSTRUCTIONS,
+    data: { ...options, days: partDays },
+    schema: z.object({ days: z.array(daySchema).length(partDays.length) }),
+  }));
 }
 
 function clearDistantPosition(item, day) {

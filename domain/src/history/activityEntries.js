@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../lists/index.js';
 import {
   DOCUMENT_FORMAT_VERSION,
   getExpiryTime,
@@ -22,14 +23,14 @@ function serializeChange({ kind, id, before, after }) {
 }
 
 function writeChangeChunks({ documents, mutationId, now }, changes) {
-  const chunkCount = Math.ceil(changes.length / CHANGE_CHUNK_SIZE);
-  for (let index = 0; index < chunkCount; index += 1) {
+  const chunks = splitIntoChunks(changes, CHANGE_CHUNK_SIZE);
+  chunks.forEach((chunk, index) =>
     documents.set('changeChunks', `${mutationId}-${index}`, {
-      changes: changes.slice(index * CHANGE_CHUNK_SIZE, (index + 1) * CHANGE_CHUNK_SIZE),
+      changes: chunk,
       expiresAt: getExpiryTime(now),
-    });
-  }
-  return chunkCount;
+    }),
+  );
+  return chunks.length;
 }
 
 /** Logs the transaction's shared changes under the mutation's id, with what undo needs. */

@@ -5,6 +5,7 @@ import {
   MAX_DAY_ITEM_COUNT,
   MAX_IDEA_COUNT,
 } from '../itinerary/index.js';
+import { splitIntoChunks } from '../lists/index.js';
 import { privatePackingItemKind } from '../packing/index.js';
 import { redactCopiedContent } from '../publishing/index.js';
 import { pickFields } from '../records/index.js';
@@ -34,10 +35,7 @@ function listItineraryMutations(trip, dayDocuments, dayIds) {
     `idea count must be <= ${MAX_IDEA_COUNT}, got ${ideas.length}`,
     { maxCount: MAX_IDEA_COUNT, pluralNoun: 'ideas' },
   );
-  const ideaBatches = Array.from(
-    { length: Math.ceil(ideas.length / IDEA_BATCH_SIZE) },
-    (_, index) => ideas.slice(index * IDEA_BATCH_SIZE, (index + 1) * IDEA_BATCH_SIZE),
-  );
+  const ideaBatches = splitIntoChunks(ideas, IDEA_BATCH_SIZE);
   return [
     ...days.flatMap(({ dayIndex, items }) =>
       createItemsMutation(dayIds[dayIndex], items.slice(0, MAX_DAY_ITEM_COUNT)),

@@ -39,8 +39,7 @@ function defineCreateMutation(kind) {
   return {
     schema: z.object({ id: idSchema, fields: kind.fieldsSchema }),
     apply(transaction, { id, fields }) {
-      const existingItem = transaction.findRecord(kind, { id });
-      assertCondition(!existingItem, 'record-exists', `${kind.name} ${id} already exists`);
+      transaction.assertRecordAbsent(kind, id);
       return `added ${kind.getLabel(insertItem(transaction, { ...fields, id }))} to the packing list`;
     },
   };

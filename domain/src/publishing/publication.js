@@ -1,12 +1,12 @@
 import { assertCondition } from '../errors/index.js';
 import { listDestinationKeys } from '../social/index.js';
+import { hashText } from '../text/index.js';
 import { listRedactions } from './listRedactions.js';
 import { MAX_POST_PHOTO_COUNT } from './postSchemas.js';
 import { createRedactor } from './redaction.js';
 
 const MAX_CARD_PLACE_COUNT = 24;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
 
 /** Thins a long route evenly, keeping its ends, so that the post document stays small. */
 function sampleLegs(legs) {
@@ -56,9 +56,5 @@ export function listPublicationRedactions(buildContent, { source, ...context }) 
 /** A checksum (FNV-1a and length) with which the server confirms that it built what was previewed. */
 export function getPublicationDigest(publication) {
   const json = JSON.stringify(publication);
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < json.length; index += 1) {
-    hash = Math.imul(hash ^ json.charCodeAt(index), FNV_PRIME);
-  }
-  return `${json.length}-${(hash >>> 0).toString(16)}`;
+  return `${json.length}-${hashText(json, FNV_OFFSET_BASIS).toString(16)}`;
 }

@@ -21,8 +21,7 @@ export function createRecordMutations(kind) {
     [`create${kind.name}`]: {
       schema: z.object({ id: idSchema, fields: kind.fieldsSchema }),
       apply(transaction, { id, fields }) {
-        const existingRecord = transaction.findRecord(kind, { id });
-        assertCondition(!existingRecord, 'record-exists', `${kind.name} ${id} already exists`);
+        transaction.assertRecordAbsent(kind, id);
         return `added ${kind.getLabel(transaction.insertRecord(kind, { ...fields, id }))}`;
       },
     },

@@ -45,6 +45,11 @@ export function createTransaction(documents, context) {
       assertCondition(record, 'record-deleted', `${kind.name} ${locator.id} does not exist`);
       return record;
     },
+    assertRecordAbsent(kind, id) {
+      const record = transaction.findRecord(kind, { id });
+      assertCondition(!record, 'record-exists', `${kind.name} ${id} already exists`);
+    },
+
     /** The caller ensures that no record has `fields.id`. */
     insertRecord: (kind, fields) =>
       writeRecord(kind, fields.id, null, {

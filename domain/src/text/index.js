@@ -9,8 +9,8 @@ export function joinDetails(...details) {
 }
 
 /** A 32-bit FNV hash. Stored checksums and ids depend on its values; it is not for secrets. */
-export function hashText(text) {
-  let hash = 0;
+export function hashText(text, offsetBasis = 0) {
+  let hash = offsetBasis;
   for (let index = 0; index < text.length; index += 1) {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193) >>> 0;
   }

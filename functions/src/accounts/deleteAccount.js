@@ -1,8 +1,8 @@
 import { accountDeletionSchema, getHandleKey } from '@roamfold/domain/accounts';
 import { assertCondition } from '@roamfold/domain/errors';
-import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
+import { createFieldDeletions } from '../platform/createFieldDeletions.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS, MINUTE_MS } from '../platform/rateLimit.js';
 import { setTripAccess } from '../trips/membership.js';
@@ -25,10 +25,10 @@ function markAccountDeleted(dependencies, jobInput) {
   return retryOnContention(async () => {
     const user = await firestore.doc(`users/${jobInput.userId}`).get();
     if (user.get('isDeleted')) return;
-    const deletions = Object.keys(user.data())
-      .filter((field) => !RETAINED_FIELDS.includes(field))
-      .map((field) => [field, FieldValue.delete()]);
-    const fields = { ...Object.fromEntries(deletions), isDeleted: true };
+    const deletions = createFieldDeletions(
+      Object.keys(user.data()).filter((field) => !RETAINED_FIELDS.includes(field)),
+    );
+    const fields = { ...deletions, isDeleted: true };
     const batch = firestore
       .batch()
       .update(user.ref, fields, { lastUpdateTime: user.updateTime })

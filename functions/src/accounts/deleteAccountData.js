@@ -1,6 +1,6 @@
 import { DOCUMENT_FORMAT_VERSION } from '@roamfold/domain/records';
 import { deleteParentMedia, deleteUnreferencedMedia } from '../media/deleteMedia.js';
-import { deleteCollections } from '../platform/concurrency.js';
+import { deleteCollections } from '../platform/deleteCollections.js';
 import { removeAuthoredContent } from '../safety/moderation.js';
 import { deleteUserTemplates } from '../templates/removeTemplates.js';
 import {

@@ -1,10 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { removeMatchingFollows } from '../follows/followStorage.js';
-import { enqueueJob } from '../jobs/enqueueJob.js';
 import { removeCommentLike } from '../likes/commentLikes.js';
 import { removePostLike } from '../likes/postLikes.js';
-import { forEachMatchConcurrently } from '../platform/concurrency.js';
-import { deleteMatches, forEachMatch } from '../platform/paging.js';
+import { deleteMatches, forEachMatch, forEachMatchConcurrently } from '../platform/scans.js';
+import { commitWithdrawal } from '../posts/withdrawEntry.js';
 
 /** Takes the user's journal entries out of other people's posts. */
 export function withdrawPublishedEntries({ firestore }, { userId }) {
@@ -12,11 +10,10 @@ export function withdrawPublishedEntries({ firestore }, { userId }) {
   return forEachMatch(sources.where('entryAuthorIds', 'array-contains', userId), async (source) => {
     const entries = source.get('entries').filter(({ authorId }) => authorId === userId);
     if (entries.length === 0) return;
-    const withdrawnEntryIds = FieldValue.arrayUnion(...entries.map(({ id }) => id));
-    const batch = firestore.batch();
-    batch.update(source.ref, { withdrawnEntryIds }, { lastUpdateTime: source.updateTime });
-    enqueueJob(firestore, batch, 'reconcilePost', { postId: source.id });
-    await batch.commit();
+    await commitWithdrawal(
+      source,
+      entries.map(({ id }) => id),
+    );
   });
 }
 

@@ -5,8 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { removeTripMember } from '../members/changeMembers.js';
-import { forEachMatchConcurrently } from '../platform/concurrency.js';
-import { deleteMatches, forEachMatch } from '../platform/paging.js';
+import { deleteMatches, forEachMatch, forEachMatchConcurrently } from '../platform/scans.js';
 import { markTripDeleted } from '../trips/deleteTrip.js';
 
 const PRIVATE_KINDS = Object.values(kindsByName).filter(({ isPrivate }) => isPrivate);

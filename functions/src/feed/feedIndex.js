@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { forEachPage } from '../platform/paging.js';
+import { forEachPage } from '../platform/scans.js';
 
 /**
  * One server-only document per user: `followeeIds`, written with each follow, and `latestPostTimes`

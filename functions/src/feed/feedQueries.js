@@ -1,7 +1,8 @@
 import { idSchema } from '@roamfold/domain/validation';
 import { z } from 'zod/v3';
 import { defineCallable } from '../platform/defineCallable.js';
-import { cursorSchema, readMatches, readPage } from '../platform/paging.js';
+import { readMatches } from '../platform/lookups.js';
+import { cursorSchema, readPage } from '../platform/paging.js';
 import { assertPostVisible } from '../posts/postAccess.js';
 import { POST_KINDS } from '../posts/postKinds.js';
 import { describePeople, pickPublicProfile, readLiveUsers } from '../profiles/people.js';

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@roamfold/domain/lists';
 import { getNextCursor, PAGE_SIZE, readPage } from '../platform/paging.js';
 import { getFeedIndexReference } from './feedIndex.js';
 
@@ -29,8 +30,7 @@ export async function readFollowingPage({ firestore }, { userId, cursor }) {
     ...authors.filter(({ time }) => time >= minTime).map(({ authorId }) => authorId),
   ];
   const pages = await Promise.all(
-    Array.from({ length: Math.ceil(authorIds.length / MAX_IN_VALUE_COUNT) }, (_, index) => {
-      const ids = authorIds.slice(index * MAX_IN_VALUE_COUNT, (index + 1) * MAX_IN_VALUE_COUNT);
+    splitIntoChunks(authorIds, MAX_IN_VALUE_COUNT).map((ids) => {
       const query = firestore
         .collection('posts')
         .where('authorId', 'in', ids)

@@ -1,4 +1,5 @@
-import { readPage, readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
+import { readPage } from '../platform/paging.js';
 import { canViewPost, filterVisiblePosts } from '../posts/postAccess.js';
 
 /** Returns the query for the posts of `authorId` that `viewerId` may see, or null if blocked. */

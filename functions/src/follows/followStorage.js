@@ -9,7 +9,7 @@ import {
 } from '../feed/feedIndex.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
-import { forEachPage } from '../platform/paging.js';
+import { forEachPage } from '../platform/scans.js';
 
 export function getFollowReference(firestore, followerId, followeeId) {
   return firestore.doc(`follows/${followerId}_${followeeId}`);

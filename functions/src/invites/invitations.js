@@ -11,6 +11,7 @@ import {
 } from '../notifications/sendNotification.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
+import { isLiveUser } from '../profiles/people.js';
 import { changeJourney } from '../trips/changeTrip.js';
 import { addMember, assertMemberCapacity } from '../trips/membership.js';
 import {
@@ -30,7 +31,7 @@ async function getInvitableUser(dependencies, inviterId, recipientId) {
     dependencies.firestore.doc(`users/${recipientId}`).get(),
     hasBlockBetween(dependencies, inviterId, recipientId),
   ]);
-  const isInvitable = user.exists && !user.get('isDeleted') && !isBlocked;
+  const isInvitable = isLiveUser(user) && !isBlocked;
   assertCondition(isInvitable, 'invitee-unknown', 'no account has this handle');
   return user.data();
 }

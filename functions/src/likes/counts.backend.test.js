@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deleteMatches } from '../platform/paging.js';
+import { deleteMatches } from '../platform/scans.js';
 import { createTestUsers, firestore, readCollection, readDocument } from '../testing/backend.js';
 import { addTestComment, publishTestTip } from '../testing/social.js';
 

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 import { assertCondition } from '@roamfold/domain/errors';
 import { assertAttachable, setMediaParent } from '@roamfold/domain/media';
+import { readSnapshots } from '../platform/lookups.js';
 import { groupByCommit, storeMedia } from './mediaStorage.js';
 
 function getMediaSnapshots(firestore, keys) {
-  if (keys.length === 0) return [];
-  return firestore.getAll(...[...new Set(keys)].map((key) => firestore.doc(`media/${key}`)));
+  return readSnapshots(
+    firestore,
+    [...new Set(keys)].map((key) => `media/${key}`),
+  );
 }
 
 function describePhoto(key, { thumbhash, width, height }) {

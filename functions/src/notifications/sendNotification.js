@@ -5,7 +5,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
-import { readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
+import { isLiveUser } from '../profiles/people.js';
 
 export function getNotificationReference(firestore, recipientId, { kind, key }) {
   return firestore.doc(`users/${recipientId}/notifications/${kind}_${key}`);
@@ -23,9 +24,8 @@ async function deliverNotification(dependencies, recipientId, notification) {
     ),
     hasBlockBetween(dependencies, actorId, recipientId),
   ]);
-  const isLive = recipient.exists && !recipient.get('isDeleted');
   const isMuted = settings.get('mutedNotificationKinds')?.includes(kind);
-  if (previous.exists || !isLive || isMuted || isBlocked) return;
+  if (previous.exists || !isLiveUser(recipient) || isMuted || isBlocked) return;
   await reference.create({
     formatVersion: DOCUMENT_FORMAT_VERSION,
     kind,

@@ -23,3 +23,13 @@ export async function retryOnContention(runAttempt) {
     }
   }
 }
+
+/**
+ * Commits the batch that `prepareBatch()` resolves to, if any. It prepares again while the batch's
+ * preconditions fail.
+ */
+export function commitPreparedBatch(prepareBatch) {
+  return retryOnContention(async () => {
+    await (await prepareBatch())?.commit();
+  });
+}

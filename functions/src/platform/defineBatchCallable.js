@@ -3,16 +3,6 @@ import { assertHasProfile, readAdmission } from './admitCaller.js';
 import { retryOnContention } from './contention.js';
 import { defineCallable } from './defineCallable.js';
 
-/**
- * Commits the batch that `prepareBatch()` resolves to, if any. It prepares again while the batch's
- * preconditions fail.
- */
-export function commitPreparedBatch(prepareBatch) {
-  return retryOnContention(async () => {
-    await (await prepareBatch())?.commit();
-  });
-}
-
 /** Returns a `getAll` whose concurrent calls share one request, and which reads a document once. */
 function createCombinedReader(firestore) {
   const loader = new DataLoader((references) => firestore.getAll(...references), {

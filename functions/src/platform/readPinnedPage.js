@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { readPage, readSnapshots } from './paging.js';
+import { readSnapshots } from './lookups.js';
+import { readPage } from './paging.js';
 import { MINUTE_MS } from './rateLimit.js';
 
 /** Firestore serves reads as of any instant in the past hour. */

@@ -15,7 +15,7 @@ import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueNotification } from '../notifications/sendNotification.js';
 import { defineBatchCallable } from '../platform/defineBatchCallable.js';
 import { defineCallable } from '../platform/defineCallable.js';
-import { readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
 import { assertPostVisible, canViewPost } from '../posts/postAccess.js';
 import { postLocatorShape, readPostDocuments } from '../posts/postLocator.js';
 import { readHiddenUserIds } from '../safety/hiddenUsers.js';

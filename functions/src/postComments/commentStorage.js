@@ -2,9 +2,8 @@ import { assertCondition } from '@roamfold/domain/errors';
 import { FieldValue } from 'firebase-admin/firestore';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
-import { retryOnContention } from '../platform/contention.js';
-import { commitPreparedBatch } from '../platform/defineBatchCallable.js';
-import { deleteMatches, forEachPage } from '../platform/paging.js';
+import { commitPreparedBatch, retryOnContention } from '../platform/contention.js';
+import { deleteMatches, forEachPage } from '../platform/scans.js';
 
 export function getCommentReference(firestore, postId, commentId) {
   return firestore.doc(`posts/${postId}/postComments/${commentId}`);

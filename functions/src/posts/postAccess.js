@@ -1,7 +1,7 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { getFollowReference } from '../follows/followStorage.js';
-import { readMatches } from '../platform/paging.js';
+import { readMatches } from '../platform/lookups.js';
 import { readHiddenUserIds } from '../safety/hiddenUsers.js';
 
 /** The server's form of `canReadPost` in firestore.rules. */

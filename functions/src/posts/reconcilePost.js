@@ -1,9 +1,10 @@
 import { canPublishEntry, getSnapshotChunkId } from '@roamfold/domain/publishing';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteParentMedia } from '../media/deleteMedia.js';
-import { deleteCollections } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
-import { deleteMatches, readSnapshots } from '../platform/paging.js';
+import { deleteCollections } from '../platform/deleteCollections.js';
+import { readSnapshots } from '../platform/lookups.js';
+import { deleteMatches } from '../platform/scans.js';
 
 async function deletePostContent(dependencies, postId) {
   const { firestore } = dependencies;

@@ -1,8 +1,8 @@
 import { createRedactor, redactPublishedContent } from '@roamfold/domain/publishing';
 import { pickFields } from '@roamfold/domain/records';
 import { FieldValue } from 'firebase-admin/firestore';
-import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
+import { forEachMatchConcurrently } from '../platform/scans.js';
 import { storeTemplate } from '../templates/storeTemplate.js';
 import { readOriginalTemplate } from '../templates/templateSource.js';
 

@@ -5,6 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { retryOnContention } from '../platform/contention.js';
+import { createFieldDeletions } from '../platform/createFieldDeletions.js';
 import { defineCallable } from '../platform/defineCallable.js';
 import { SOCIAL_RATE_LIMITS } from '../safety/socialRateLimits.js';
 
@@ -19,9 +20,9 @@ export function removePost({ firestore }, postId, { shouldUpdateFeeds = true } =
     const [source, post] = await firestore.getAll(...references);
     if (!source.exists || source.get('isDeleted')) return;
     const authorId = source.get('authorId');
-    const deletions = Object.keys(source.data()).map((field) => [field, FieldValue.delete()]);
+    const deletions = createFieldDeletions(Object.keys(source.data()));
     const tombstone = { formatVersion: DOCUMENT_FORMAT_VERSION, isDeleted: true };
-    const fields = { ...Object.fromEntries(deletions), ...tombstone };
+    const fields = { ...deletions, ...tombstone };
     const batch = firestore.batch();
     batch.update(source.ref, fields, { lastUpdateTime: source.updateTime });
     enqueueJob(firestore, batch, 'reconcilePost', { postId });
@@ -44,29 +45,5 @@ export const deletePost = defineCallable({
     if (!authorId) return;
     assertCondition(authorId === userId, 'author-only', `${userId} did not write post ${postId}`);
     await removePost(dependencies, postId);
-  },
-});
-
-/** Takes the caller's journal entry out of a post for good, also after they have left the trip. */
-export const withdrawEntry = defineCallable({
-  access: 'account',
-  schema: z.object({ postId: idSchema, entryId: idSchema }),
-  rateLimit: SOCIAL_RATE_LIMITS.remove,
-  handle({ firestore }, { userId, input: { postId, entryId } }) {
-    return retryOnContention(async () => {
-      const source = await firestore.doc(`postSources/${postId}`).get();
-      const entry = source.get('entries')?.find(({ id }) => id === entryId);
-      if (!entry) return;
-      assertCondition(
-        entry.authorId === userId,
-        'author-only',
-        `user ${userId} did not write journal entry ${entryId}`,
-      );
-      const fields = { withdrawnEntryIds: FieldValue.arrayUnion(entryId) };
-      const batch = firestore.batch();
-      batch.update(source.ref, fields, { lastUpdateTime: source.updateTime });
-      enqueueJob(firestore, batch, 'reconcilePost', { postId });
-      await batch.commit();
-    });
   },
 });

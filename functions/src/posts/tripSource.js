@@ -1,6 +1,6 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { unpackDocument } from '@roamfold/domain/records';
-import { readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
 import { readJourneyParts } from '../trips/changeTrip.js';
 
 async function readRecords(query) {

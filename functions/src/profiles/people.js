@@ -1,8 +1,8 @@
 import { assertCondition } from '@roamfold/domain/errors';
-import { readMatches, readSnapshots } from '../platform/paging.js';
+import { readMatches, readSnapshots } from '../platform/lookups.js';
 import { readHiddenUserIds } from '../safety/hiddenUsers.js';
 
-const isLiveUser = (snapshot) => snapshot.exists && !snapshot.get('isDeleted');
+export const isLiveUser = (snapshot) => snapshot.exists && !snapshot.get('isDeleted');
 
 /** A missing account and a block fail alike. */
 export function assertUserAvailable(snapshot, isBlocked = false) {

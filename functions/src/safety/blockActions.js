@@ -6,7 +6,7 @@ import { hasBlockBetween } from '../accounts/blocks.js';
 import { removeFollow } from '../follows/followStorage.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { defineCallable } from '../platform/defineCallable.js';
-import { deleteMatches } from '../platform/paging.js';
+import { deleteMatches } from '../platform/scans.js';
 import { assertUserAvailable } from '../profiles/people.js';
 import { getPairId } from './hiddenUsers.js';
 import { removeInteractions } from './removeInteractions.js';

@@ -1,4 +1,4 @@
-import { readMatches } from '../platform/paging.js';
+import { readMatches } from '../platform/lookups.js';
 
 /** The same for both directions, so that one query finds the blocks with a page of people. */
 export function getPairId(firstUserId, secondUserId) {

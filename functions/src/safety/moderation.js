@@ -1,7 +1,6 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { updateFollowerFeeds } from '../feed/feedIndex.js';
-import { forEachMatchConcurrently } from '../platform/concurrency.js';
-import { forEachPage } from '../platform/paging.js';
+import { forEachMatchConcurrently, forEachPage } from '../platform/scans.js';
 import { removeComment } from '../postComments/commentStorage.js';
 import { removePost } from '../posts/removePost.js';
 import { changeProfile } from '../profiles/profileActions.js';

@@ -1,6 +1,7 @@
 import { removeCommentLike } from '../likes/commentLikes.js';
 import { removePostLike } from '../likes/postLikes.js';
-import { forEachPage, readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
+import { forEachPage } from '../platform/scans.js';
 import { removeComment } from '../postComments/commentStorage.js';
 
 /** `commentField` names the comment, if any, that an interaction is directed at. */

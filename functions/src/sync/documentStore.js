@@ -1,5 +1,6 @@
 import { packDocument, unpackDocument } from '@roamfold/domain/records';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
+import { createFieldDeletions } from '../platform/createFieldDeletions.js';
 
 /** A time-to-live policy needs a timestamp; domain code uses epoch milliseconds. */
 function decodeDocument(data) {
@@ -20,8 +21,8 @@ function addWrite(batch, reference, { data, patch, previous }) {
   if (!previous?.data) return data && batch.create(reference, fields);
   const precondition = { lastUpdateTime: previous.version };
   if (!data) return batch.delete(reference, precondition);
-  const deletions = Object.keys(previous.data).map((field) => [field, FieldValue.delete()]);
-  return batch.update(reference, { ...Object.fromEntries(deletions), ...fields }, precondition);
+  const deletions = createFieldDeletions(Object.keys(previous.data));
+  return batch.update(reference, { ...deletions, ...fields }, precondition);
 }
 
 /**

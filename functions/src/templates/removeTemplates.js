@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteParentMedia } from '../media/deleteMedia.js';
-import { forEachMatchConcurrently } from '../platform/concurrency.js';
 import { retryOnContention } from '../platform/contention.js';
-import { deleteMatches, readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
+import { deleteMatches, forEachMatchConcurrently } from '../platform/scans.js';
 import { removePost } from '../posts/removePost.js';
 import { listChunkPaths } from './templateSource.js';
 

@@ -7,7 +7,7 @@ import { z } from 'zod/v3';
 import { hasBlockBetween } from '../accounts/blocks.js';
 import { retryOnContention } from '../platform/contention.js';
 import { defineCallable } from '../platform/defineCallable.js';
-import { readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { assertPostVisible } from '../posts/postAccess.js';
 import { removeTemplate } from './removeTemplates.js';

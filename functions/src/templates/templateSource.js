@@ -1,6 +1,6 @@
 import { assertCondition } from '@roamfold/domain/errors';
 import { getSnapshotChunkId } from '@roamfold/domain/publishing';
-import { readSnapshots } from '../platform/paging.js';
+import { readSnapshots } from '../platform/lookups.js';
 import { readTemplateCodes } from './templateCodes.js';
 
 const listPaths = ({ id, revision }, collectionName, chunkCount = 0) =>

@@ -1,11 +1,11 @@
 import { idSchema } from '@roamfold/domain/validation';
-import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import { deleteInvitations, queryTripInvitations } from '../invites/invitationDocuments.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
-import { deleteCollections } from '../platform/concurrency.js';
+import { createFieldDeletions } from '../platform/createFieldDeletions.js';
 import { defineCallable } from '../platform/defineCallable.js';
+import { deleteCollections } from '../platform/deleteCollections.js';
 import { HOUR_MS } from '../platform/rateLimit.js';
 import { changeJourney, changeTrip } from './changeTrip.js';
 import { setTripAccess } from './membership.js';
@@ -24,8 +24,8 @@ export function markTripDeleted(dependencies, tripId, { shouldDeleteAllParts } =
     if (trip.journeyId && !shouldDeleteAllParts) {
       enqueueJob(firestore, batch, 'refreshInvitations', { journeyId: trip.journeyId });
     }
-    const deletions = Object.keys(trip).map((field) => [field, FieldValue.delete()]);
-    return { ...Object.fromEntries(deletions), isDeleted: true, memberIds: [] };
+    const deletions = createFieldDeletions(Object.keys(trip));
+    return { ...deletions, isDeleted: true, memberIds: [] };
   });
 }
 
