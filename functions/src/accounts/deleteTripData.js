@@ -5,7 +5,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteParentMedia } from '../media/deleteMedia.js';
 import { removeTripMember } from '../members/changeMembers.js';
-import { deleteMatches, forEachMatch, forEachMatchConcurrently } from '../platform/scans.js';
+import {
+  deleteLargeMatches,
+  deleteMatches,
+  forEachMatch,
+  forEachMatchConcurrently,
+} from '../platform/scans.js';
 import { markTripDeleted } from '../trips/deleteTrip.js';
 
 const PRIVATE_KINDS = Object.values(kindsByName).filter(({ isPrivate }) => isPrivate);
@@ -22,8 +27,8 @@ async function deletePrivateRecords(dependencies, trip, userId) {
     dependencies.firestore.recursiveDelete(member),
     ...PRIVATE_KINDS.map((kind) => getCountReference(trip, kind, userId).delete()),
     deleteMatches(trip.collection('conflictNotices').where('recipientId', '==', userId)),
-    deleteMatches(trip.collection('aiJobs').where('userId', '==', userId)),
-    deleteMatches(trip.collection('journalIndex').where('authorId', '==', userId)),
+    deleteLargeMatches(trip.collection('aiJobs').where('userId', '==', userId)),
+    deleteLargeMatches(trip.collection('journalIndex').where('authorId', '==', userId)),
   ]);
 }
 

@@ -2,6 +2,8 @@ import { splitIntoChunks } from '@roamfold/domain/lists';
 
 const SCAN_PAGE_SIZE = 300;
 const MAX_CONCURRENCY = 10;
+/** A commit holds 10 MiB, and the documents and index entries that it deletes count too. */
+const MAX_LARGE_DELETION_COUNT = 8;
 
 /** Awaits `handlePage(docs)` for every page of `query`. The handler may delete its documents. */
 export async function forEachPage(query, handlePage) {
@@ -29,8 +31,21 @@ export function forEachMatchConcurrently(query, handleMatch) {
   });
 }
 
+function deleteInCommits(query, maxDeletionCount) {
+  return forEachPage(query, async (docs) => {
+    for (const snapshots of splitIntoChunks(docs, maxDeletionCount)) {
+      const batch = query.firestore.batch();
+      snapshots.forEach(({ ref }) => batch.delete(ref));
+      await batch.commit();
+    }
+  });
+}
+
 export function deleteMatches(query) {
-  return forEachPage(query, (docs) =>
-    docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit(),
-  );
+  return deleteInCommits(query, SCAN_PAGE_SIZE);
+}
+
+/** `deleteMatches` for documents that, with their index entries, can reach 1 MiB each. */
+export function deleteLargeMatches(query) {
+  return deleteInCommits(query, MAX_LARGE_DELETION_COUNT);
 }

@@ -4,7 +4,7 @@ import { deleteParentMedia } from '../media/deleteMedia.js';
 import { retryOnContention } from '../platform/contention.js';
 import { deleteCollections } from '../platform/deleteCollections.js';
 import { readSnapshots } from '../platform/lookups.js';
-import { deleteMatches } from '../platform/scans.js';
+import { deleteLargeMatches, deleteMatches } from '../platform/scans.js';
 
 async function deletePostContent(dependencies, postId) {
   const { firestore } = dependencies;
@@ -92,7 +92,7 @@ export async function reconcilePost(dependencies, { postId }) {
     keptKeys: [...mediaKeys, ...(stagedRevision > revision ? stagedMediaKeys : [])],
   });
   const chunks = firestore.collection(`posts/${postId}/snapshotChunks`).select('revision');
-  return deleteMatches(chunks.where('revision', '<', revision));
+  return deleteLargeMatches(chunks.where('revision', '<', revision));
 }
 
 /** A job for a journal entry whose audience changed. */
