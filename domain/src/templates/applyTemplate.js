@@ -1,7 +1,11 @@
 import { IDEAS_DAY_ID, MAX_IDEA_COUNT } from '../itinerary/index.js';
 import { listDuplicateMutations } from '../memories/duplicateTrip.js';
 import { redactCopiedContent } from '../publishing/index.js';
-import { convertTemplateToValues, getTemplateDayId, listUnplacedItems } from './templateForms.js';
+import {
+  convertTemplateToValues,
+  getTemplateDayId,
+  listUnscheduledItems,
+} from './templateForms.js';
 
 export function listTemplateDayIds(dayCount) {
   return Array.from({ length: dayCount }, (_, index) => getTemplateDayId(index + 1));
@@ -19,7 +23,7 @@ export function removeTemplateCodes({ redactions = [], ...template }, content = 
  */
 export function listNewTripMutations(template, tripArguments, dayIds) {
   const { dayDocuments, items } = convertTemplateToValues(removeTemplateCodes(template));
-  const ideas = listUnplacedItems(dayDocuments, dayIds).slice(0, MAX_IDEA_COUNT);
+  const ideas = listUnscheduledItems(dayDocuments, dayIds).slice(0, MAX_IDEA_COUNT);
   const documents = {
     days: { ...dayDocuments, [IDEAS_DAY_ID]: { items: ideas } },
     packingItems: items.map((item) => ({ ...item, scope: 'shared' })),

@@ -12,7 +12,7 @@ export {
   convertValuesToTemplate,
   EDITOR_SCHEMAS,
   EMPTY_GUIDE_SECTION,
-  listUnplacedItems,
+  listUnscheduledItems,
   templateFieldsSchema,
 } from './templateForms.js';
 export {

@@ -78,7 +78,7 @@ export function convertValuesToTemplate(values, defaultTimezone) {
 }
 
 /** Returns the items of `dayDocuments` whose day is not among `dayIds`. */
-export function listUnplacedItems(dayDocuments, dayIds) {
+export function listUnscheduledItems(dayDocuments, dayIds) {
   return Object.entries(dayDocuments).flatMap(([dayId, { items }]) =>
     dayIds.includes(dayId) ? [] : items,
   );

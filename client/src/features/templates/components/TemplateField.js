@@ -4,7 +4,7 @@ import {
   convertTemplateToValues,
   listNewTripMutations,
   listTemplateDayIds,
-  listUnplacedItems,
+  listUnscheduledItems,
 } from '@roamfold/domain/templates';
 import { formatCount } from '@roamfold/domain/text';
 import { addDaysToDate, getDayCount, isCalendarDate } from '@roamfold/domain/time';
@@ -61,7 +61,7 @@ function listTripDayIds({ isJourney, stops, startDate, endDate }) {
 
 function describeDayDifference(template, dayIds) {
   if (!template?.dayCount || dayIds.length === 0) return null;
-  const { length } = listUnplacedItems(convertTemplateToValues(template).dayDocuments, dayIds);
+  const { length } = listUnscheduledItems(convertTemplateToValues(template).dayDocuments, dayIds);
   if (length > 0) {
     const limitText = length > MAX_IDEA_COUNT ? `, up to ${MAX_IDEA_COUNT}` : '';
     return `Your trip leaves out part of the template, so ${formatCount(length, 'item')} will go to Ideas${limitText}.`;

@@ -10,7 +10,7 @@ import {
   PACKING_CATEGORIES,
   packingContentSchema,
 } from '@roamfold/domain/packing';
-import { listUnplacedItems } from '@roamfold/domain/templates';
+import { listUnscheduledItems } from '@roamfold/domain/templates';
 import { formatCount, joinDetails } from '@roamfold/domain/text';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -45,7 +45,7 @@ export function ItineraryFields({ control, header, footer }) {
   const [savedStops] = useState(stops);
   const { value: dayDocuments, onChange } = useController({ control, name: 'dayDocuments' }).field;
   const days = stops.flatMap((stop) => stop.dayIds.map((dayId) => ({ dayId, stop })));
-  const unplacedItems = listUnplacedItems(
+  const unscheduledItems = listUnscheduledItems(
     dayDocuments,
     days.map(({ dayId }) => dayId),
   );
@@ -66,10 +66,10 @@ export function ItineraryFields({ control, header, footer }) {
         label="Stops and days"
         savedStops={savedStops}
       />
-      {unplacedItems.length > 0 && (
+      {unscheduledItems.length > 0 && (
         <Banner
           tone="accent"
-          message={`Saving drops ${formatCount(unplacedItems.length, 'item')} of the days you removed.`}
+          message={`Saving drops ${formatCount(unscheduledItems.length, 'item')} of the days you removed.`}
         />
       )}
     </>
