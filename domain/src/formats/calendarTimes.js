@@ -11,6 +11,17 @@ import { assertImportable } from './importLimits.js';
 const OFFSET_TIME_PATTERN =
   /^(DTSTART|DTEND)[^:\n]*:(\d{4})-?(\d\d)-?(\d\d)T(\d\d):?(\d\d):?\d\d(?:\.\d+)?(?:Z|([+-]\d\d):?(\d\d)?) *$/gim;
 
+/** Legacy IANA links that booking systems still write. */
+const LEGACY_TIMEZONES = new Map([
+  ['US/Eastern', 'America/New_York'],
+  ['US/Central', 'America/Chicago'],
+  ['US/Mountain', 'America/Denver'],
+  ['US/Arizona', 'America/Phoenix'],
+  ['US/Pacific', 'America/Los_Angeles'],
+  ['US/Alaska', 'America/Anchorage'],
+  ['US/Hawaii', 'Pacific/Honolulu'],
+]);
+
 /** Some senders write an ISO 8601 offset or fraction, after which the parser would ignore the zone. */
 export function convertOffsetsToUtc(text) {
   return text.replace(
@@ -45,7 +56,7 @@ function readTime(property, defaultTimezone) {
     const instant = convertToInstant(localTime, 'UTC');
     return { localTime: getLocalDateTime(instant, defaultTimezone), timezone: defaultTimezone };
   }
-  const timezone = findIanaName(timezoneId);
+  const timezone = LEGACY_TIMEZONES.get(timezoneId) ?? findIanaName(timezoneId);
   if (timezone) return { localTime, timezone };
   const time = property.getFirstValue();
   assertImportable(time.zone.tzid !== 'floating', `Its time zone “${timezoneId}” isn’t known.`);

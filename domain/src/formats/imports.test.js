@@ -45,6 +45,11 @@ describe('calendar files', () => {
     [['DTSTART:20270610T130000Z', 'DURATION:PT90M'], '2027-06-10T14:00', '2027-06-10T15:30'],
     [['DTSTART:20270610T130000'], '2027-06-10T13:00', null],
     [['DTSTART;TZID=/vendor/1/Asia/Tokyo:20270610T130000'], '2027-06-10T13:00', null],
+    [
+      ['DTSTART;TZID=US/Pacific:20270610T130000', 'DTEND:20270610T210000Z'],
+      '2027-06-10T13:00',
+      '2027-06-10T14:00',
+    ],
     [['DTSTART;TZID=Tokyo Standard Time:20270610T130000'], '2027-06-10T05:00', null],
   ])('%j starts at %s and ends at %s', (lines, startAt, endAt) => {
     const offsets = wrapLines('STANDARD', [
