@@ -16,8 +16,11 @@ import {
 export const MAX_TEMPLATE_COUNT = 200;
 export const MAX_GUIDE_SECTION_COUNT = 20;
 export const MAX_SECTION_PHOTO_COUNT = 5;
-/** One 10 MiB commit writes a public and an original form, and deletes the previous two. */
-const MAX_TEMPLATE_BYTE_COUNT = 2_400_000;
+/**
+ * One 10 MiB commit writes a public and an original form, and deletes the previous two. The two
+ * written forms must also fit in the emulator's 4 MiB request.
+ */
+const MAX_TEMPLATE_BYTE_COUNT = 2_000_000;
 
 export const templateKindSchema = z.enum(['itinerary', 'packing', 'guide']);
 export const visibilitySchema = z.enum(['private', 'public']);

@@ -3,8 +3,11 @@ import { createMediaDocument, MEDIA_QUOTA_BYTE_COUNT } from '@roamfold/domain/me
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { retryOnContention } from '../platform/contention.js';
 
-/** A commit holds 10 MiB, and the documents that it deletes count too. */
-const MAX_COMMIT_BYTE_COUNT = 8_000_000;
+/**
+ * The emulator refuses a request over 4 MiB, with an error that the SDK keeps retrying. In
+ * production a commit holds 10 MiB, and the documents that it deletes count too.
+ */
+const MAX_COMMIT_BYTE_COUNT = 4_000_000;
 
 const getUsageReference = (firestore, ownerId) =>
   firestore.doc(`users/${ownerId}/quotas/mediaStorage`);
