@@ -55,7 +55,7 @@ export function CommentRow({ comment, context }) {
   const openProfile = (userId) => navigation.navigate('Person', { userId });
   const details = joinDetails(
     comment.authorId === context.post.authorId && 'Author',
-    formatTimeAgo(comment.createdAt, now),
+    formatTimeAgo(comment.createdAt, now).replaceAll(' ', '\u00a0'),
     comment.editedAt && 'edited',
   );
   return (
