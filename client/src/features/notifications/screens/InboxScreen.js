@@ -28,7 +28,7 @@ export function InboxScreen({ navigation }) {
       <FlatList
         data={groups}
         keyExtractor={([latest]) => latest.id}
-        windowSize={7}
+        windowSize={5}
         onEndReached={loadNextPage}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListEmptyComponent={<EmptyInbox isLoading={!groups} />}
