@@ -1,5 +1,5 @@
 /** The Firestore SDK processes a query's first result in one task, which must stay short. */
-const MAX_WINDOW_SIZE = 120;
+const MAX_WINDOW_SIZE = 60;
 
 /**
  * Listens to the documents of `query` with the highest values of `paging.field`: ranges with fixed

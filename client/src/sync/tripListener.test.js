@@ -77,7 +77,7 @@ test('a long journal loads in bounded results, and changes leave no gap between 
   const entries = createEntries(1000);
   while (deliverJournal(entries).pages.journalEntries.isFull) loadNextPage('journalEntries');
   expect(Object.values(deliverJournal(entries).journalEntries)).toEqual(entries);
-  expect(Math.max(...resultSizes)).toBeLessThan(130);
+  expect(Math.max(...resultSizes)).toBeLessThan(70);
 
   const changedEntries = createEntries(1050).filter((_, index) => index % 3 > 0);
   const { journalEntries, pages } = deliverJournal(changedEntries);
