@@ -14,8 +14,8 @@ export function usePartQueries(parts, createQuery) {
 
   useEffect(() => {
     const unsubscribers = joinedTripIds.split(',').map((tripId) => {
-      const listen = (observer) => database.listenToQuery(createQuery(tripId), observer);
-      return listenWithRetry(systemClock, listen, {
+      const startListener = (observer) => database.listenToQuery(createQuery(tripId), observer);
+      return listenWithRetry(systemClock, startListener, {
         onData(documents) {
           const partDocuments = documents.map((document) => ({ ...document, tripId }));
           setDocumentsByTripId((previous) => ({ ...previous, [tripId]: partDocuments }));
